@@ -1,0 +1,52 @@
+import * as z from 'zod';
+import { isTimeZone } from './dates';
+import { documentType } from './documents';
+import { endpoint } from './endpoint';
+import * as field from './fields';
+
+const requiredTypes = z.array(documentType).max(10);
+
+export const companySettings = z.object({
+  name: field.text(1, 100),
+  currency: z
+    .string()
+    .trim()
+    .toUpperCase()
+    .regex(/^[A-Z]{3}$/, 'Enter a three-letter ISO code, such as EUR.'),
+  timeZone: field.text(1, 64).refine(isTimeZone, 'Enter a time zone, such as Europe/Berlin.'),
+  emergencyNumber: field.phone,
+  requiredVehicleDocuments: requiredTypes,
+  requiredDriverDocuments: requiredTypes,
+});
+
+export const companySchema = z
+  .object({
+    id: field.id,
+    name: z.string(),
+    currency: z.string(),
+    minorDigits: z.number(),
+    timeZone: z.string(),
+    emergencyNumber: z.string(),
+    requiredVehicleDocuments: requiredTypes,
+    requiredDriverDocuments: requiredTypes,
+    createdAt: field.instant,
+  })
+  .meta({ id: 'Company' });
+export type Company = z.infer<typeof companySchema>;
+
+export const companyEndpoints = {
+  get: endpoint({ method: 'GET', path: '/company', summary: 'Your company', response: companySchema }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/company',
+    summary: 'Change the company’s settings',
+    body: companySettings.partial(),
+    response: companySchema,
+  }),
+  runReminders: endpoint({
+    method: 'POST',
+    path: '/jobs/reminders',
+    summary: 'Send the company’s due reminders now',
+    response: z.object({ sent: z.number() }),
+  }),
+};

@@ -1,0 +1,73 @@
+import * as z from 'zod';
+import { endpoint, pageOf, pageQuery } from './endpoint';
+import * as field from './fields';
+
+export const EXPENSE_CATEGORIES = ['service', 'fuel', 'parts', 'wash', 'fine', 'other'] as const;
+const category = z.enum(EXPENSE_CATEGORIES);
+export type ExpenseCategory = z.infer<typeof category>;
+
+const response = z
+  .object({
+    id: field.id,
+    companyId: field.id,
+    vehicleId: field.id,
+    plate: z.string(),
+    date: field.date,
+    category,
+    amountMinor: z.number(),
+    note: z.string(),
+    sourceId: field.id.nullable().describe('The service request or fine that generated it'),
+  })
+  .meta({ id: 'Expense' });
+export type Expense = z.infer<typeof response>;
+
+const filter = z
+  .object({ vehicleId: field.id, category, from: field.date, to: field.date, sourceId: field.id })
+  .partial();
+export type ExpenseFilter = z.infer<typeof filter>;
+
+const expenseInput = z.object({
+  date: field.date,
+  category,
+  amountMinor: field.amountMinor,
+  note: field.text(0, 2000).nullish(),
+});
+
+export const expenseEndpoints = {
+  list: endpoint({
+    method: 'GET',
+    path: '/expenses',
+    summary: 'List expenses, newest first, with the totals of the whole period (both ends included)',
+    query: pageQuery.extend(filter.shape),
+    response: pageOf(response).extend({ totalMinor: z.number(), byCategory: z.record(category, z.number()) }),
+  }),
+  export: endpoint({
+    method: 'GET',
+    path: '/expenses/export',
+    summary: 'Expenses as CSV',
+    query: filter,
+    produces: 'text/csv',
+  }),
+  get: endpoint({ method: 'GET', path: '/expenses/:id', summary: 'One expense', response }),
+  create: endpoint({
+    method: 'POST',
+    path: '/expenses',
+    summary: 'Add an expense. One for a past service may carry a reading and complete plans',
+    body: expenseInput.extend({
+      vehicleId: field.id,
+      odometerKm: field.odometerKm.nullish(),
+      planIds: z.array(field.id).max(50).optional(),
+      clientId: field.clientId.optional(),
+    }),
+    response,
+    creates: true,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/expenses/:id',
+    summary: 'Edit an expense that was added by hand',
+    body: expenseInput.partial(),
+    response,
+  }),
+  remove: endpoint({ method: 'DELETE', path: '/expenses/:id', summary: 'Delete an expense that was added by hand' }),
+};

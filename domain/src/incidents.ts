@@ -1,0 +1,103 @@
+import * as z from 'zod';
+import { endpoint, pageOf, pageQuery } from './endpoint';
+import * as field from './fields';
+import { photoPath } from './media';
+import { timelineEntrySchema } from './timeline';
+
+export const MAX_INCIDENT_PHOTOS = 10;
+export const INCIDENT_STATUSES = ['reported', 'acknowledged', 'in_progress', 'resolved'] as const;
+const status = z.enum(INCIDENT_STATUSES);
+export type IncidentStatus = z.infer<typeof status>;
+
+/** An incident moves forward only, and may skip steps. */
+export const statusesAfter = (current: IncidentStatus): IncidentStatus[] =>
+  INCIDENT_STATUSES.slice(INCIDENT_STATUSES.indexOf(current) + 1);
+
+const kind = z.enum(['technical', 'accident']);
+export const INCIDENT_NAMES: Record<z.infer<typeof kind>, string> = {
+  technical: 'Technical problem',
+  accident: 'Accident',
+};
+
+const incidentSchema = z
+  .object({
+    id: field.id,
+    companyId: field.id,
+    kind,
+    status,
+    vehicleId: field.id,
+    plate: z.string(),
+    driverId: field.id,
+    driverName: z.string(),
+    driverPhone: z.string().nullable(),
+    description: z.string(),
+    photoPaths: z.array(z.string()),
+    lat: z.number().nullable(),
+    lng: z.number().nullable(),
+    locationText: z.string().nullable(),
+    injuries: z.boolean(),
+    otherParty: z.string().nullable(),
+    resolution: z.string().nullable(),
+    version: z.number(),
+    createdAt: field.instant,
+  })
+  .meta({ id: 'Incident' });
+export type Incident = z.infer<typeof incidentSchema>;
+
+const response = incidentSchema.extend({ timeline: z.array(timelineEntrySchema) });
+export type IncidentDetail = z.infer<typeof response>;
+
+export const incidentSummarySchema = z.object({
+  open: z.number(),
+  accidents: z.array(incidentSchema).describe('The newest few that no manager has acknowledged'),
+});
+
+export const incidentEndpoints = {
+  list: endpoint({
+    method: 'GET',
+    path: '/incidents',
+    summary: 'List problems and accidents, newest first',
+    query: pageQuery.extend({
+      status: status.optional(),
+      open: field.queryFlag.optional(),
+      kind: kind.optional(),
+      vehicleId: field.id.optional(),
+      driverId: field.id.optional(),
+    }),
+    response: pageOf(incidentSchema),
+  }),
+  get: endpoint({ method: 'GET', path: '/incidents/:id', summary: 'One incident, with its timeline', response }),
+  create: endpoint({
+    method: 'POST',
+    path: '/incidents',
+    summary: 'Report a problem or an accident. Every manager is told at once',
+    body: z.object({
+      vehicleId: field.id,
+      kind,
+      description: field.description,
+      injuries: z.boolean().default(false),
+      lat: z.number().min(-90).max(90).nullish(),
+      lng: z.number().min(-180).max(180).nullish(),
+      locationText: field.text(0, 500).nullish(),
+      otherParty: field.text(0, 2000).nullish(),
+      photoPaths: z.array(photoPath).max(MAX_INCIDENT_PHOTOS, `Add at most ${MAX_INCIDENT_PHOTOS} photos.`).optional(),
+      clientId: field.clientId.optional(),
+    }),
+    response,
+    creates: true,
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/incidents/:id',
+    summary: 'Move an incident forward. Resolving needs a note',
+    body: z.object({ status, resolution: field.text(1, 2000).nullable(), version: field.version }).partial(),
+    response,
+  }),
+  addPhoto: endpoint({
+    method: 'POST',
+    path: '/incidents/:id/photos',
+    summary: 'Add a photo that was uploaded after the report',
+    body: z.object({ path: photoPath }),
+    response,
+  }),
+};

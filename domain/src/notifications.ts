@@ -1,0 +1,69 @@
+import * as z from 'zod';
+import { endpoint, pageOf, pageQuery } from './endpoint';
+import * as field from './fields';
+
+export const NOTIFICATION_CATEGORIES = [
+  'fine',
+  'document',
+  'maintenance',
+  'request',
+  'incident',
+  'chat',
+  'policy',
+] as const;
+export const notificationCategory = z.enum(NOTIFICATION_CATEGORIES);
+export type NotificationCategory = z.infer<typeof notificationCategory>;
+
+/** A category that is not listed is on. */
+export const notifPrefsSchema = z.partialRecord(notificationCategory, z.boolean());
+export type NotifPrefs = z.infer<typeof notifPrefsSchema>;
+
+export const notificationSchema = z
+  .object({
+    id: field.id,
+    userId: field.id,
+    category: notificationCategory,
+    title: z.string(),
+    body: z.string(),
+    refPath: z.string().describe('The record’s path, in the API and under /app'),
+    createdAt: field.instant,
+    read: z.boolean(),
+    urgent: z.boolean().describe('An accident: announced even when its category is off'),
+    groupKey: z.string().nullable().describe('Notices that share this key are shown as one group'),
+    key: z.string().nullable().describe('Names the reminder or message, so that a phone never shows it twice'),
+  })
+  .meta({ id: 'Notification' });
+export type Notification = z.infer<typeof notificationSchema>;
+
+export function shouldAnnounce(notice: Pick<Notification, 'category' | 'urgent'>, prefs: NotifPrefs): boolean {
+  return notice.urgent || prefs[notice.category] !== false;
+}
+
+export const notificationEndpoints = {
+  list: endpoint({
+    method: 'GET',
+    path: '/notifications',
+    summary: 'List your notifications, newest first',
+    query: pageQuery.extend({ category: notificationCategory.optional(), read: field.queryFlag.optional() }),
+    response: pageOf(notificationSchema),
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/notifications/:id',
+    summary: 'Mark one notification read or unread',
+    body: z.object({ read: z.boolean() }),
+    response: notificationSchema,
+  }),
+  markRead: endpoint({
+    method: 'POST',
+    path: '/notifications/read',
+    summary: 'Mark notifications read: those about one record, or all',
+    body: z.object({ refPath: field.text(1, 200).optional() }),
+  }),
+  events: endpoint({
+    method: 'GET',
+    path: '/events',
+    summary: 'Your live events: `change`, `notification`, `resync` and `ping`',
+    produces: 'text/event-stream',
+  }),
+};

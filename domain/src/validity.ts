@@ -1,0 +1,60 @@
+import { addDays, addMonths, daysBetween, formatDay } from './dates';
+import type { Document, DocumentStatus } from './documents';
+import { counted } from './words';
+
+export const EXPIRING_DAYS = 30;
+
+export type Term = Pick<Document, 'validFrom' | 'expiresOn' | 'successorFrom' | 'retired'>;
+
+export interface Gap {
+  from: string;
+  to: string;
+}
+
+export function statusOn(expiresOn: string | null, today: string): DocumentStatus {
+  if (expiresOn === null) return 'valid';
+  if (expiresOn < today) return 'expired';
+  return daysBetween(today, expiresOn) <= EXPIRING_DAYS ? 'expiring' : 'valid';
+}
+
+export function isInForce({ validFrom, expiresOn, retired }: Omit<Term, 'successorFrom'>, day: string): boolean {
+  return !retired && validFrom <= day && (expiresOn === null || day <= expiresOn);
+}
+
+export const isReplaced = ({ successorFrom }: Term, today: string): boolean =>
+  successorFrom !== null && successorFrom <= today;
+
+/** The days that neither a document nor its successor covers. */
+export function gapAfter({ expiresOn, successorFrom }: Term): Gap | null {
+  if (expiresOn === null || successorFrom === null || daysBetween(expiresOn, successorFrom) <= 1) return null;
+  return { from: addDays(expiresOn, 1), to: addDays(successorFrom, -1) };
+}
+
+/** Whether it belongs in reminders and counters. After a gap, it does until its successor is in force. */
+export function isWatched(term: Term, today: string): boolean {
+  if (term.retired || isReplaced(term, today)) return false;
+  return term.successorFrom === null || gapAfter(term) !== null;
+}
+
+/** "expires in 7 days", "expires today", "expired 2 days ago". */
+export function describeExpiry(expiresOn: string, today: string): string {
+  const days = daysBetween(today, expiresOn);
+  if (days === 0) return 'expires today';
+  return days > 0 ? `expires in ${counted(days, 'day')}` : `expired ${counted(-days, 'day')} ago`;
+}
+
+export function describeGap({ from, to }: Gap): string {
+  const start = from === to ? '' : `${formatDay(from, from.slice(0, 7) === to.slice(0, 7) ? 'd' : 'd MMM')}–`;
+  return `No cover ${start}${formatDay(to, 'd MMM')}`;
+}
+
+/** The dates that a renewal most likely has: as long again, from the day after, or from today once lapsed. */
+export function nextTerm(
+  { validFrom, expiresOn }: Pick<Term, 'validFrom' | 'expiresOn'>,
+  today: string,
+): Pick<Document, 'issuedOn' | 'validFrom' | 'expiresOn'> {
+  if (expiresOn === null) return { issuedOn: today, validFrom: today, expiresOn: null };
+  const start = expiresOn < today ? today : addDays(expiresOn, 1);
+  const months = Math.max(1, Math.round(daysBetween(validFrom, expiresOn) / (365.25 / 12)));
+  return { issuedOn: today, validFrom: start, expiresOn: addDays(addMonths(start, months), -1) };
+}
