@@ -2,6 +2,10 @@
 CREATE FUNCTION iso(at timestamptz) RETURNS text LANGUAGE sql STABLE PARALLEL SAFE
   RETURN to_char(at AT TIME ZONE INTERVAL '0', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"');
 
+-- Every ending of a text, so that an index can find any part of it by prefix. It needs no extension.
+CREATE FUNCTION endings(whole text) RETURNS tsvector LANGUAGE sql IMMUTABLE PARALLEL SAFE
+  RETURN array_to_tsvector(ARRAY(SELECT substr(whole, n) FROM generate_series(1, length(whole)) n));
+
 CREATE TABLE companies (
   id uuid PRIMARY KEY,
   name text NOT NULL,
@@ -26,20 +30,22 @@ CREATE TABLE users (
   password_hash text,
   notif_prefs jsonb NOT NULL DEFAULT '{}',
   calendar_hash text UNIQUE,
+  search tsvector GENERATED ALWAYS AS (endings(lower(display_name)) || array_to_tsvector(array_remove(ARRAY[email], NULL))) STORED,
   created_at timestamptz NOT NULL,
   UNIQUE (id, company_id),
   CHECK (email IS NOT NULL OR status = 'removed'),
   CHECK ((password_hash IS NOT NULL) = (status = 'active'))
 );
 CREATE INDEX users_by_name ON users (company_id, lower(display_name), id);
-CREATE INDEX users_managers ON users (company_id) WHERE status = 'active' AND role IN ('manager', 'admin');
+CREATE INDEX users_by_role ON users (company_id, role) WHERE status = 'active';
+CREATE INDEX users_search ON users USING gin (search);
 
 CREATE TABLE access_codes (
   hash text PRIMARY KEY,
-  purpose text NOT NULL CHECK (purpose IN ('setup', 'invite', 'reset')),
+  purpose text NOT NULL CHECK (purpose IN ('first_setup', 'setup', 'invite', 'reset')),
   user_id uuid UNIQUE REFERENCES users,
   expires_at timestamptz NOT NULL,
-  CHECK ((user_id IS NULL) = (purpose = 'setup'))
+  CHECK ((user_id IS NULL) = (purpose IN ('first_setup', 'setup')))
 );
 
 CREATE TABLE sessions (

@@ -7,6 +7,7 @@ CREATE TABLE client_writes (
   remains jsonb,
   PRIMARY KEY (user_id, client_id)
 );
+CREATE INDEX client_writes_by_record ON client_writes (record_id);
 
 CREATE TABLE media (
   path text PRIMARY KEY,

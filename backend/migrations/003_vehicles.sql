@@ -2,9 +2,9 @@ CREATE TABLE vehicles (
   id uuid PRIMARY KEY,
   company_id uuid NOT NULL REFERENCES companies,
   plate text NOT NULL,
-  compact_plate text GENERATED ALWAYS AS (replace(plate, ' ', '')) STORED,
   make text NOT NULL,
   model text NOT NULL,
+  search tsvector GENERATED ALWAYS AS (endings(replace(plate, ' ', '')) || endings(lower(make || ' ' || model))) STORED,
   year smallint NOT NULL,
   vin text,
   -- The latest accepted reading in odometer_readings.
@@ -17,6 +17,7 @@ CREATE TABLE vehicles (
 );
 CREATE UNIQUE INDEX vehicles_active_plate ON vehicles (company_id, plate) WHERE NOT archived;
 CREATE INDEX vehicles_by_plate ON vehicles (company_id, archived, plate, id);
+CREATE INDEX vehicles_search ON vehicles USING gin (search);
 
 CREATE TABLE vehicle_drivers (
   vehicle_id uuid NOT NULL,

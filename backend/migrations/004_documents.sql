@@ -44,7 +44,6 @@ CREATE TABLE standings (
   stale_on date NOT NULL,
   owner_type text,
   name text,
-  search_text text,
   state text,
   rank smallint,
   ends_on date,

@@ -28,3 +28,9 @@ CREATE TABLE deletion_requests (
   FOREIGN KEY (user_id, company_id) REFERENCES users (id, company_id)
 );
 CREATE INDEX deletion_requests_newest ON deletion_requests (company_id, requested_at, id);
+
+-- Outlives a restore, so that a backup from before an erasure does not bring the person back.
+CREATE TABLE erasures (
+  user_id uuid PRIMARY KEY,
+  requested_at timestamptz NOT NULL
+);

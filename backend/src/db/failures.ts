@@ -1,0 +1,25 @@
+import pg from 'pg';
+import { conflict, Refusal } from '../errors';
+
+const TAKEN: Record<string, [field: string, message: string]> = {
+  users_email_key: ['email', 'This e-mail address already has an account.'],
+  vehicles_active_plate: ['plate', 'Another vehicle already has this plate.'],
+  workshops_name: ['name', 'Another workshop already has this name.'],
+  fines_external_ref: ['externalRef', 'A fine with this reference is already on file.'],
+};
+
+export function unreachable(cause: unknown): Refusal {
+  return Object.assign(new Refusal(503, 'database_unavailable', 'The database cannot be reached just now. Try again in a moment.'), { cause });
+}
+
+export const isDeadlock = (error: unknown): boolean => error instanceof pg.DatabaseError && error.code === '40P01';
+
+/** Turns a failed query into what the caller should hear. What is left is a fault of ours. */
+export function explainFailure(error: unknown): unknown {
+  // Classes 08, 53 and 57: the connection, the server's resources, or a shutdown.
+  if (!(error instanceof pg.DatabaseError) || /^(08|53|57)/.test(error.code ?? '')) return unreachable(error);
+  const taken = TAKEN[error.constraint ?? ''];
+  if (taken) return conflict('duplicate', taken[1], taken[0]);
+  if (error.code === '23503' || error.code === '23505') return conflict('stale', 'Someone changed this at the same moment. Check what it says now, then try again.');
+  return error;
+}

@@ -1,0 +1,43 @@
+import { describeFields, type FieldErrors } from '@corporate-car/domain/errors';
+
+/** Something that the caller can act on. Its message is shown to them as it is. */
+export class Refusal extends Error {
+  constructor(readonly status: number, readonly code: string, message: string, readonly fields?: FieldErrors) {
+    super(message);
+  }
+}
+
+export const invalid = (fields: FieldErrors): Refusal => new Refusal(400, 'invalid', describeFields(fields), fields);
+export const unauthorized = (message = 'Sign in again.'): Refusal => new Refusal(401, 'unauthorized', message);
+export const forbidden = (message: string): Refusal => new Refusal(403, 'forbidden', message);
+export const notFound = (what: string): Refusal => new Refusal(404, 'not_found', `This ${what} does not exist, or has been deleted.`);
+export const conflict = (code: string, message: string, field?: string): Refusal => new Refusal(409, code, message, field ? { [field]: message } : undefined);
+export const tooLarge = (message: string): Refusal => new Refusal(413, 'too_large', message);
+export const unsupported = (message: string): Refusal => new Refusal(415, 'unsupported', message);
+/** For the operator, on the command line. */
+export const cannotRun = (message: string): Refusal => new Refusal(503, 'cannot_run', message);
+
+export function requireValid(problems: FieldErrors): void {
+  if (Object.keys(problems).length > 0) throw invalid(problems);
+}
+
+export function requireVersion(record: { version: number }, expected: number | undefined): void {
+  if (expected !== undefined && expected !== record.version) {
+    throw conflict('stale', 'Someone changed this while you had it open. Check what it says now, then save again.');
+  }
+}
+
+export function found<T>(record: T | undefined, what: string): T {
+  if (record === undefined) throw notFound(what);
+  return record;
+}
+
+export const codeOf = (error: unknown): string => String((error as { code?: unknown } | undefined)?.code ?? '');
+
+/** For the log. An unexpected error's message may quote what a user typed, so only its kind and place are kept. */
+export function describeFault(error: unknown): string {
+  if (error instanceof Refusal) return error.code;
+  if (!(error instanceof Error)) return 'unknown error';
+  const frames = (error.stack ?? '').replace(error.message, '').split('\n').filter((line) => line.startsWith('    at '));
+  return [`${error.name} ${codeOf(error)}`, ...frames].join('\n');
+}

@@ -1,0 +1,9 @@
+import { readFileSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+
+// This file and the bundled server both sit two folders below the package's root, beside a migrations folder.
+const near = (path: string): string => fileURLToPath(new URL(path, import.meta.url));
+
+export const MIGRATIONS_DIR = near('../migrations');
+export const WEB_DIR = near('../../dist/web');
+export const RELEASE = (JSON.parse(readFileSync(near('../../package.json'), 'utf8')) as { version: string }).version;

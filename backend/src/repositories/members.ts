@@ -1,0 +1,64 @@
+import type { InputOf } from '@corporate-car/domain/endpoint';
+import type { Member, memberEndpoints } from '@corporate-car/domain/members';
+import type { NotifPrefs } from '@corporate-car/domain/notifications';
+import sql from 'sql-template-tag';
+import type { Context, Scope, Work } from '../context';
+import { matching, whether } from '../db/fragments';
+import { selectPage, type JsonPage } from '../db/pages';
+import { writesTo } from './records';
+import { membersMatching } from './search';
+import { visible } from './visibility';
+
+interface UserRow extends Pick<Member, 'role' | 'status' | 'email' | 'displayName'> {
+  id: string;
+  phone?: string | null;
+  passwordHash?: string | null;
+  calendarHash?: string | null;
+  notifPrefs?: NotifPrefs;
+}
+
+export const users = writesTo<UserRow>('users', { createdAt: true });
+
+const columns = sql`u.id AS "userId", u.company_id AS "companyId", u.role, u.status, u.email, u.display_name AS "displayName", u.phone`;
+const assignable = sql`u.status <> 'removed' AND u.role <> 'support'`;
+
+export async function pageOfMembers(context: Context, query: InputOf<typeof memberEndpoints.list>): Promise<JsonPage<Member>> {
+  const { role, status, q } = query;
+  const where = [visible(context, 'users', 'u'), ...matching('u', { role, status }), whether(query.assignable, assignable), q && sql`u.id = ANY (${await membersMatching(context, q)})`];
+  return selectPage(context.db, { columns, from: sql`users u`, where, order: { 'lower(u.display_name)': 'text', 'u.id': 'uuid' } }, query);
+}
+
+export function findMember({ db, company }: Scope, id: string): Promise<Member | undefined> {
+  return db.maybe(sql`SELECT ${columns} FROM users u WHERE u.id = ${id} AND u.company_id = ${company.id}`);
+}
+
+/** Looks across companies, since an address has one account on the whole server. */
+export function accountsByEmail({ db }: Work, emails: string[]): Promise<Member[]> {
+  return db.rows(sql`SELECT ${columns} FROM users u WHERE u.email = ANY (${emails})`);
+}
+
+/** Those who can hold a vehicle, a licence or a fine. None of them can be removed before the commit. */
+export function assignableAmong({ db, company }: Scope, ids: string[]): Promise<string[]> {
+  return db.column(sql`SELECT u.id FROM users u WHERE u.id = ANY (${ids}) AND u.company_id = ${company.id} AND ${assignable} FOR SHARE`);
+}
+
+export const lastAdmin = sql`
+  u.role = 'admin' AND u.status = 'active' AND NOT EXISTS (
+    SELECT FROM users other
+    WHERE other.company_id = u.company_id AND other.role = 'admin' AND other.status = 'active' AND other.id <> u.id)`;
+
+export function isLastAdmin({ db, company }: Scope, id: string): Promise<boolean> {
+  return db.value(sql`SELECT ${lastAdmin} FROM users u WHERE u.id = ${id} AND u.company_id = ${company.id}`);
+}
+
+export function managersToCall({ db, company, actor }: Context): Promise<{ displayName: string; phone: string }[]> {
+  return db.rows(sql`
+    SELECT display_name AS "displayName", phone FROM users
+    WHERE company_id = ${company.id} AND status = 'active' AND role IN ('manager', 'admin')
+      AND phone IS NOT NULL AND id <> ${actor.id}
+    ORDER BY role DESC, display_name LIMIT 5`);
+}
+
+export function hasCalendarFeed({ db, actor }: Context): Promise<boolean> {
+  return db.value(sql`SELECT calendar_hash IS NOT NULL FROM users WHERE id = ${actor.id}`);
+}

@@ -1,0 +1,87 @@
+import type { DocumentDetail } from '@corporate-car/domain/documents';
+import type { InputOf } from '@corporate-car/domain/endpoint';
+import type { Role } from '@corporate-car/domain/members';
+import type { Notification, notificationEndpoints } from '@corporate-car/domain/notifications';
+import sql from 'sql-template-tag';
+import type { Context, Scope } from '../context';
+import { allOf, matching, whether } from '../db/fragments';
+import { selectPage, type JsonPage } from '../db/pages';
+import { visible } from './visibility';
+
+/** Members by role, by a vehicle that they drive, and by name. */
+export interface Audience {
+  roles?: Role[];
+  vehicleIds?: string[];
+  userIds?: string[];
+}
+
+export interface Notice extends Pick<Notification, 'category' | 'title' | 'body' | 'refPath'>, Audience {
+  exceptUserId?: string;
+  /** Whom it names or quotes. It is deleted with that person's data. */
+  aboutUserId?: string;
+  urgent?: boolean;
+  groupKey?: string;
+  key?: string;
+}
+
+const columns = sql`
+  n.id, n.user_id AS "userId", n.category, n.title, n.body, n.ref_path AS "refPath", iso(n.created_at) AS "createdAt",
+  n.read_at IS NOT NULL AS read, n.urgent, n.group_key AS "groupKey", n.key`;
+
+/** Gives each active member of each notice's audience one notification. */
+export function insertNotifications({ db, company, now }: Scope, notices: Notice[]): Promise<{ userId: string; count: number }[]> {
+  return db.rows(sql`
+    WITH sent AS (
+      INSERT INTO notifications (company_id, user_id, category, title, body, ref_path, urgent, group_key, key, about_user_id, created_at)
+      SELECT ${company.id}, recipient.id, n.category, n.title, n.body, n."refPath", n.urgent IS TRUE, n."groupKey", n.key,
+        n."aboutUserId", ${now}
+      FROM json_to_recordset(${JSON.stringify(notices)}) AS n (
+          category text, title text, body text, "refPath" text, urgent boolean, "groupKey" text, key text,
+          "aboutUserId" uuid, "exceptUserId" uuid, roles text[], "vehicleIds" uuid[], "userIds" uuid[]),
+        LATERAL (
+          SELECT id FROM users WHERE company_id = ${company.id} AND status = 'active' AND role = ANY (n.roles)
+          UNION
+          SELECT (SELECT id FROM users WHERE id = named AND status = 'active')
+          FROM unnest(n."userIds" || ARRAY(SELECT user_id FROM vehicle_drivers WHERE vehicle_id = ANY (n."vehicleIds"))) named
+        ) recipient
+      WHERE recipient.id IS NOT NULL AND recipient.id IS DISTINCT FROM n."exceptUserId"
+      RETURNING user_id)
+    SELECT user_id AS "userId", count(*) FROM sent GROUP BY user_id`);
+}
+
+export function pageOfNotifications(context: Context, query: InputOf<typeof notificationEndpoints.list>): Promise<JsonPage<Notification>> {
+  const where = [visible(context, 'notifications', 'n'), ...matching('n', { category: query.category }), whether(query.read, sql`n.read_at IS NOT NULL`)];
+  return selectPage(context.db, { columns, from: sql`notifications n`, where, order: { 'n.seq': 'bigint' }, descending: true }, query);
+}
+
+export function setRead({ db, actor, now }: Context, id: string, read: boolean): Promise<Notification> {
+  return db.one(sql`
+    UPDATE notifications n SET read_at = CASE WHEN ${read} THEN coalesce(read_at, ${now}) END
+    WHERE id = ${id} AND user_id = ${actor.id} RETURNING ${columns}`);
+}
+
+/** Returns the paths of the records whose notices were unread. */
+export function setAllRead({ db, actor, now }: Context, refPath?: string): Promise<string[]> {
+  return db.column(sql`
+    WITH seen AS (
+      UPDATE notifications n SET read_at = ${now}
+      WHERE ${allOf(sql`n.read_at IS NULL`, ...matching('n', { userId: actor.id, refPath }))} RETURNING ref_path)
+    SELECT DISTINCT ref_path FROM seen`);
+}
+
+export function countUnread({ db, actor }: Context): Promise<number> {
+  return db.value(sql`
+    SELECT count(*) FROM (SELECT FROM notifications WHERE user_id = ${actor.id} AND read_at IS NULL ORDER BY seq LIMIT 100) unread`);
+}
+
+export function whoWasTold({ db, company }: Scope, refPath: string): Promise<DocumentDetail['reminders']> {
+  return db.rows(sql`
+    SELECT u.id AS "userId", u.display_name AS name, iso(n.created_at) AS "sentAt", iso(n.read_at) AS "seenAt"
+    FROM notifications n JOIN users u ON u.id = n.user_id
+    WHERE n.ref_path = ${refPath} AND n.company_id = ${company.id} ORDER BY n.created_at DESC, u.display_name`);
+}
+
+/** Returns who had them. */
+export function deleteNotifications({ db, company }: Scope, about: { refPath: string; key?: string; userId?: string }): Promise<string[]> {
+  return db.column(sql`DELETE FROM notifications n WHERE ${allOf(...matching('n', { ...about, companyId: company.id }))} RETURNING user_id`);
+}
