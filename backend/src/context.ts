@@ -41,7 +41,11 @@ export interface Context extends Scope {
 
 export const workOf = (runtime: Runtime): Work => ({ runtime, db: runtime.database.db, now: runtime.config.clock() });
 
-export const scopeOf = (work: Work, company: Company): Scope => ({ ...work, company, today: dayIn(work.now, company.timeZone) });
+export const scopeOf = (work: Work, company: Company): Scope => ({
+  ...work,
+  company,
+  today: dayIn(work.now, company.timeZone),
+});
 
 export function atomically<W extends Work, T>(work: W, run: (work: W) => Promise<T>): Promise<T> {
   return work.db.transaction((db) => run({ ...work, db }));

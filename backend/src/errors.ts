@@ -2,7 +2,12 @@ import { describeFields, type FieldErrors } from '@corporate-car/domain/errors';
 
 /** Something that the caller can act on. Its message is shown to them as it is. */
 export class Refusal extends Error {
-  constructor(readonly status: number, readonly code: string, message: string, readonly fields?: FieldErrors) {
+  constructor(
+    readonly status: number,
+    readonly code: string,
+    message: string,
+    readonly fields?: FieldErrors,
+  ) {
     super(message);
   }
 }
@@ -10,8 +15,10 @@ export class Refusal extends Error {
 export const invalid = (fields: FieldErrors): Refusal => new Refusal(400, 'invalid', describeFields(fields), fields);
 export const unauthorized = (message = 'Sign in again.'): Refusal => new Refusal(401, 'unauthorized', message);
 export const forbidden = (message: string): Refusal => new Refusal(403, 'forbidden', message);
-export const notFound = (what: string): Refusal => new Refusal(404, 'not_found', `This ${what} does not exist, or has been deleted.`);
-export const conflict = (code: string, message: string, field?: string): Refusal => new Refusal(409, code, message, field ? { [field]: message } : undefined);
+export const notFound = (what: string): Refusal =>
+  new Refusal(404, 'not_found', `This ${what} does not exist, or has been deleted.`);
+export const conflict = (code: string, message: string, field?: string): Refusal =>
+  new Refusal(409, code, message, field ? { [field]: message } : undefined);
 export const tooLarge = (message: string): Refusal => new Refusal(413, 'too_large', message);
 export const unsupported = (message: string): Refusal => new Refusal(415, 'unsupported', message);
 /** For the operator, on the command line. */
@@ -38,6 +45,9 @@ export const codeOf = (error: unknown): string => String((error as { code?: unkn
 export function describeFault(error: unknown): string {
   if (error instanceof Refusal) return error.code;
   if (!(error instanceof Error)) return 'unknown error';
-  const frames = (error.stack ?? '').replace(error.message, '').split('\n').filter((line) => line.startsWith('    at '));
+  const frames = (error.stack ?? '')
+    .replace(error.message, '')
+    .split('\n')
+    .filter((line) => line.startsWith('    at '));
   return [`${error.name} ${codeOf(error)}`, ...frames].join('\n');
 }

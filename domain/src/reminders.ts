@@ -8,7 +8,7 @@ import type { NotifPrefs } from './notifications';
 import type { ServiceRequest } from './serviceRequests';
 import { describeExpiry } from './validity';
 
-const STAGES = [30, 7, 0];
+export const STAGES = [30, 7, 0];
 export const REMINDER_TIME = '08:00';
 export const VISIT_NOTICE_MS = DAY_MS;
 

@@ -3,6 +3,7 @@ import { clashSchema, MAX_DURATION_MIN } from './booking';
 import { endpoint, pageOf, pageQuery } from './endpoint';
 import * as field from './fields';
 import { mediaPath, photoPath } from './media';
+import { isManager, type Role } from './members';
 import { timelineEntrySchema } from './timeline';
 
 export const MAX_REQUEST_PHOTOS = 5;
@@ -88,6 +89,24 @@ const response = serviceRequestSchema
   })
   .meta({ id: 'ServiceRequestDetail' });
 export type ServiceRequestDetail = z.infer<typeof response>;
+
+export type Part = 'manager' | 'author' | 'answerer' | 'participant';
+
+/** The parts that a member plays in a request. A former driver of the car plays none, and only reads. */
+export function partsIn(
+  request: Pick<ServiceRequestDetail, 'driverId' | 'vehicleDriverIds'>,
+  user: { id: string; role: Role },
+): Record<Part, boolean> {
+  const manager = isManager(user.role);
+  const drives = request.vehicleDriverIds.includes(user.id);
+  const participant = manager || drives;
+  return {
+    manager,
+    participant,
+    author: participant && request.driverId === user.id,
+    answerer: drives || (manager && request.vehicleDriverIds.length === 0),
+  };
+}
 
 export const serviceRequestSummarySchema = z.object({
   counts: z.record(z.enum(WORK_QUEUES), z.number()),

@@ -28,8 +28,14 @@ const settingsSchema = z.object({
   PORT: queryNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
-  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Write it as postgres://user:password@host/database.').optional(),
-  PUBLIC_URL: z.url({ protocol: /^https?$/, abort: true, error: 'Write it as https://cars.example.com.' }).refine((url) => new URL(url).pathname === '/', 'Give the server a host name of its own, with no path.').optional(),
+  DATABASE_URL: z
+    .string()
+    .regex(/^postgres(ql)?:\/\//, 'Write it as postgres://user:password@host/database.')
+    .optional(),
+  PUBLIC_URL: z
+    .url({ protocol: /^https?$/, abort: true, error: 'Write it as https://cars.example.com.' })
+    .refine((url) => new URL(url).pathname === '/', 'Give the server a host name of its own, with no path.')
+    .optional(),
   TLS_CERT: z.string().optional(),
   TLS_KEY: z.string().optional(),
   TRUST_PROXY: z.string().optional(),

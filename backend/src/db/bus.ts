@@ -1,7 +1,7 @@
 import type { LiveEvent } from '@corporate-car/domain/events';
 
 /** `recheck` makes a stream look its member up again, and end if they are signed out. */
-export type Signal = LiveEvent | { type: 'recheck' };
+export type Signal = LiveEvent | { type: 'recheck' } | { type: 'end' };
 export type Listener = (signal: Signal) => void;
 
 /** Carries signals to this server's open streams and, through `forward`, to those of other servers. */
@@ -10,7 +10,8 @@ export class Bus {
   private readonly listeners = new Map<string, Set<Listener>>();
 
   subscribe(channels: string[], listener: Listener): () => void {
-    for (const channel of channels) this.listeners.set(channel, (this.listeners.get(channel) ?? new Set()).add(listener));
+    for (const channel of channels)
+      this.listeners.set(channel, (this.listeners.get(channel) ?? new Set()).add(listener));
     return () => {
       for (const channel of channels) {
         const listeners = this.listeners.get(channel);
@@ -29,10 +30,11 @@ export class Bus {
   }
 
   deliver(channels: string[], signal: Signal): void {
-    for (const listener of new Set(channels.flatMap((channel) => [...(this.listeners.get(channel) ?? [])]))) listener(signal);
+    for (const listener of new Set(channels.flatMap((channel) => [...(this.listeners.get(channel) ?? [])])))
+      listener(signal);
   }
 
-  recheckAll(): void {
-    this.deliver([...this.listeners.keys()], { type: 'recheck' });
+  deliverToAll(signal: Signal): void {
+    this.deliver([...this.listeners.keys()], signal);
   }
 }

@@ -31,12 +31,24 @@ const SESSION = `SET search_path = ${SCHEMA}; SET timezone = 'UTC'; SET datestyl
 
 async function startEngine({ databaseUrl, dataDir }: Config): Promise<Engine> {
   if (!databaseUrl) return (await import('./embedded')).startEmbedded(dataDir);
-  return { poolConfig: { connectionString: databaseUrl, max: 10, connectionTimeoutMillis: 10_000, idleTimeoutMillis: 300_000, keepAlive: true } };
+  return {
+    poolConfig: {
+      connectionString: databaseUrl,
+      max: 10,
+      connectionTimeoutMillis: 10_000,
+      idleTimeoutMillis: 300_000,
+      keepAlive: true,
+    },
+  };
 }
 
 export async function openDatabase(config: Config): Promise<Database> {
   const engine = await startEngine(config);
-  const pool = new pg.Pool({ ...engine.poolConfig, types, onConnect: async (client) => void (await client.query(SESSION)) });
+  const pool = new pg.Pool({
+    ...engine.poolConfig,
+    types,
+    onConnect: async (client) => void (await client.query(SESSION)),
+  });
   // A lost connection fails its own query, and the pool opens another.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -44,7 +56,8 @@ export async function openDatabase(config: Config): Promise<Database> {
   const database: Database = {
     kind: config.databaseUrl ? 'postgresql' : 'embedded',
     db: new Db(pool),
-    migrate: (schema, count) => withClient(pool, (client) => migrate(client, schema, count).finally(() => client.query(SESSION))),
+    migrate: (schema, count) =>
+      withClient(pool, (client) => migrate(client, schema, count).finally(() => client.query(SESSION))),
     close: async () => {
       await pool.end();
       await engine.stop?.();

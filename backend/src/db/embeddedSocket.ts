@@ -19,9 +19,10 @@ export class EmbeddedSocket extends Duplex {
 
   connect(): this {
     // The engine has one session. Whatever an earlier connection left in it goes first.
-    this.engine
-      .exec('ROLLBACK; DEALLOCATE ALL')
-      .then(() => this.emit('connect'), (error: Error) => this.destroy(error));
+    this.engine.exec('ROLLBACK; DEALLOCATE ALL').then(
+      () => this.emit('connect'),
+      (error: Error) => this.destroy(error),
+    );
     return this;
   }
 
@@ -40,7 +41,9 @@ export class EmbeddedSocket extends Duplex {
 
     const answer: Buffer[] = [];
     this.engine
-      .execProtocolRawStream(Buffer.concat(this.messages.splice(0)), { onRawData: (bytes) => answer.push(Buffer.from(bytes)) })
+      .execProtocolRawStream(Buffer.concat(this.messages.splice(0)), {
+        onRawData: (bytes) => answer.push(Buffer.from(bytes)),
+      })
       .then(() => {
         done();
         setImmediate(() => this.push(Buffer.concat(answer)));

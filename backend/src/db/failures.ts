@@ -9,7 +9,10 @@ const TAKEN: Record<string, [field: string, message: string]> = {
 };
 
 export function unreachable(cause: unknown): Refusal {
-  return Object.assign(new Refusal(503, 'database_unavailable', 'The database cannot be reached just now. Try again in a moment.'), { cause });
+  return Object.assign(
+    new Refusal(503, 'database_unavailable', 'The database cannot be reached just now. Try again in a moment.'),
+    { cause },
+  );
 }
 
 export const isDeadlock = (error: unknown): boolean => error instanceof pg.DatabaseError && error.code === '40P01';
@@ -20,6 +23,7 @@ export function explainFailure(error: unknown): unknown {
   if (!(error instanceof pg.DatabaseError) || /^(08|53|57)/.test(error.code ?? '')) return unreachable(error);
   const taken = TAKEN[error.constraint ?? ''];
   if (taken) return conflict('duplicate', taken[1], taken[0]);
-  if (error.code === '23503' || error.code === '23505') return conflict('stale', 'Someone changed this at the same moment. Check what it says now, then try again.');
+  if (error.code === '23503' || error.code === '23505')
+    return conflict('stale', 'Someone changed this at the same moment. Check what it says now, then try again.');
   return error;
 }

@@ -17,17 +17,24 @@ export function manyValues(table: string, rows: object[]): Sql {
 }
 
 /** `a = $1, b = $2`, leaving out what is undefined. */
-export const assignments = (changes: object): Sql => join(given(changes).map(([key, value]) => sql`${raw(column(key))} = ${value}`));
+export const assignments = (changes: object): Sql =>
+  join(given(changes).map(([key, value]) => sql`${raw(column(key))} = ${value}`));
 
 /** The same, for a record that counts its edits. */
 export const versioned = (changes: object): Sql => assignments({ ...changes, version: raw('version + 1') });
 
 export type Condition = Sql | false | null | undefined | '';
 
-export const allOf = (...conditions: Condition[]): Sql => join(conditions.filter(Boolean).map((condition) => sql`(${condition})`), ' AND ');
+export const allOf = (...conditions: Condition[]): Sql =>
+  join(
+    conditions.filter(Boolean).map((condition) => sql`(${condition})`),
+    ' AND ',
+  );
 
 /** One `alias.column = value` for each filter that is set. */
-export const matching = (alias: string, filters: object): Sql[] => given(filters).map(([key, value]) => sql`${raw(`${alias}.${column(key)}`)} = ${value}`);
+export const matching = (alias: string, filters: object): Sql[] =>
+  given(filters).map(([key, value]) => sql`${raw(`${alias}.${column(key)}`)} = ${value}`);
 
 /** A yes/no filter: the condition, its opposite, or nothing. */
-export const whether = (wanted: boolean | undefined, condition: Sql): Condition => wanted !== undefined && (wanted ? condition : sql`NOT (${condition})`);
+export const whether = (wanted: boolean | undefined, condition: Sql): Condition =>
+  wanted !== undefined && (wanted ? condition : sql`NOT (${condition})`);

@@ -4,10 +4,13 @@ import type pg from 'pg';
 import { cannotRun } from '../errors';
 import { MIGRATIONS_DIR } from '../paths';
 
-export const MIGRATIONS = readdirSync(MIGRATIONS_DIR).map((file) => basename(file, '.sql')).sort();
+export const MIGRATIONS = readdirSync(MIGRATIONS_DIR)
+  .map((file) => basename(file, '.sql'))
+  .sort();
 
 export function requireKnownMigrations(applied: string[], what: string): void {
-  if (applied.some((name) => !MIGRATIONS.includes(name))) throw cannotRun(`This ${what} was written by a newer release. Upgrade Corporate Car to open it.`);
+  if (applied.some((name) => !MIGRATIONS.includes(name)))
+    throw cannotRun(`This ${what} was written by a newer release. Upgrade Corporate Car to open it.`);
 }
 
 async function appliedMigrations(client: pg.ClientBase, schema: string): Promise<string[]> {
@@ -24,5 +27,16 @@ export async function migrate(client: pg.ClientBase, schema: string, count?: num
   const { rows } = await client.query<{ server_encoding: string }>('SHOW server_encoding');
   if (rows[0]?.server_encoding !== 'UTF8') throw cannotRun('Create the database with the encoding UTF8.');
   const { runner } = await import('node-pg-migrate');
-  await runner({ dbClient: client, dir: MIGRATIONS_DIR, direction: 'up', count, schema, createSchema: true, migrationsTable: 'migrations', singleTransaction: true, advisoryLockMode: 'wait', log: () => {} });
+  await runner({
+    dbClient: client,
+    dir: MIGRATIONS_DIR,
+    direction: 'up',
+    count,
+    schema,
+    createSchema: true,
+    migrationsTable: 'migrations',
+    singleTransaction: true,
+    advisoryLockMode: 'wait',
+    log: () => {},
+  });
 }

@@ -30,7 +30,8 @@ export async function selectPage<T>(db: Db, listing: Listing, { limit, cursor }:
   // Written into the statement, since a plan made for an unknown limit reads far too much.
   const size = raw(limit.toFixed());
   const page = await db
-    .one<{ items: string | null; last: string | null }>(sql`
+    .one<{ items: string | null; last: string | null }>(
+      sql`
       SELECT array_to_string((array_agg(item))[1:${size}], ',') AS items,
         CASE WHEN count(*) > ${size} THEN (array_agg(place))[${size}] END AS last
       FROM (
@@ -39,9 +40,12 @@ export async function selectPage<T>(db: Db, listing: Listing, { limit, cursor }:
         WHERE ${allOf(...listing.where, cursor && after(listing, cursor))}
         ORDER BY ${raw(keys.map((key) => (listing.descending ? `${key} DESC` : key)).join())}
         LIMIT ${size} + 1
-      ) page`)
+      ) page`,
+    )
     .catch((error: unknown) => {
-      throw cursor && codeOf(error).startsWith('22') ? invalid({ cursor: 'Use the nextCursor of the page before.' }) : error;
+      throw cursor && codeOf(error).startsWith('22')
+        ? invalid({ cursor: 'Use the nextCursor of the page before.' })
+        : error;
     });
   const nextCursor = page.last && Buffer.from(page.last).toString('base64url');
   return new Json(`{"items":[${page.items ?? ''}],"nextCursor":${JSON.stringify(nextCursor)}}`);

@@ -5,12 +5,14 @@ import { explainFailure, isDeadlock, unreachable } from './failures';
 const MAX_PREPARED = 500;
 const statementNames = new Map<string, string>();
 
-const isBulky = (value: unknown): boolean => (Array.isArray(value) && value.length > 20) || (typeof value === 'string' && value.length > 10_000);
+const isBulky = (value: unknown): boolean =>
+  (Array.isArray(value) && value.length > 20) || (typeof value === 'string' && value.length > 10_000);
 
 /** Statements are planned once per connection, except with bulk input, which needs a plan of its own. */
 function statementName(text: string, values: unknown[]): string | undefined {
   if (values.length === 0 || values.some(isBulky)) return undefined;
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED) statementNames.set(text, `s${statementNames.size}`);
+  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED)
+    statementNames.set(text, `s${statementNames.size}`);
   return statementNames.get(text);
 }
 
@@ -40,7 +42,10 @@ const DEADLOCK_ATTEMPTS = 4;
 
 /** The pool, or one transaction in it. */
 export class Db {
-  constructor(private readonly pool: pg.Pool, private readonly open?: Transaction) {}
+  constructor(
+    private readonly pool: pg.Pool,
+    private readonly open?: Transaction,
+  ) {}
 
   private query(query: Sql): Promise<pg.QueryResult> {
     return this.open ? send(this.open.client, query) : withClient(this.pool, (client) => send(client, query));

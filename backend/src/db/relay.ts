@@ -25,7 +25,9 @@ export async function startRelay(connectionString: string, bus: Bus): Promise<()
   function flush(): Promise<unknown> {
     sending = sending.then(() => {
       const sender = client;
-      return sender?.query('SELECT pg_notify($1, payload) FROM unnest($2::text[]) payload', [RELAY_NAME, outbox.splice(0)]).catch(() => sender.end());
+      return sender
+        ?.query('SELECT pg_notify($1, payload) FROM unnest($2::text[]) payload', [RELAY_NAME, outbox.splice(0)])
+        .catch(() => sender.end());
     });
     return sending;
   }
@@ -38,7 +40,7 @@ export async function startRelay(connectionString: string, bus: Bus): Promise<()
     const [sender, channels, signal] = JSON.parse(payload ?? '[]') as Payload;
     if (sender === origin) return;
     if (channels && signal) bus.deliver(channels, signal);
-    else bus.recheckAll();
+    else bus.deliverToAll({ type: 'recheck' });
   }
 
   async function connect(): Promise<void> {
@@ -55,12 +57,13 @@ export async function startRelay(connectionString: string, bus: Bus): Promise<()
     outbox.length = 0;
     while (!stopped && !client) await connect().catch(() => sleep(RETRY_MS));
     if (stopped) return;
-    bus.recheckAll();
+    bus.deliverToAll({ type: 'recheck' });
     post([origin]);
   }
 
   await connect();
-  bus.forward = (channels, signal) => chunks(channels, CHANNELS_PER_NOTIFY).forEach((some) => post([origin, some, signal]));
+  bus.forward = (channels, signal) =>
+    chunks(channels, CHANNELS_PER_NOTIFY).forEach((some) => post([origin, some, signal]));
   const heartbeat = setInterval(flush, HEARTBEAT_MS);
   return async () => {
     stopped = true;

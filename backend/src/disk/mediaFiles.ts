@@ -6,10 +6,12 @@ import { flush } from './durable';
 export const mediaDir = (dataDir: string): string => join(dataDir, 'media');
 export const mediaFile = (dataDir: string, name: string): string => join(mediaDir(dataDir), name.slice(0, 2), name);
 
-export const fileName = (path: string, size: 'full' | 'thumb'): string => size === 'thumb' ? basename(path).replace('.jpg', '.thumb.jpg') : basename(path);
+export const fileName = (path: string, size: 'full' | 'thumb'): string =>
+  size === 'thumb' ? basename(path).replace('.jpg', '.thumb.jpg') : basename(path);
 
 /** Every file that stands behind one media path. */
-export const fileNames = (path: string): string[] => isPdf(path) ? [fileName(path, 'full')] : [fileName(path, 'full'), fileName(path, 'thumb')];
+export const fileNames = (path: string): string[] =>
+  isPdf(path) ? [fileName(path, 'full')] : [fileName(path, 'full'), fileName(path, 'thumb')];
 
 async function place(file: string, put: () => Promise<void>): Promise<void> {
   const created = await mkdir(dirname(file), { recursive: true, mode: 0o700 });

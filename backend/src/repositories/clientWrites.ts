@@ -8,7 +8,12 @@ interface ClientWrite {
 }
 
 /** Records the write, or returns the earlier one with the same clientId, waiting for it if it is under way. */
-export function claimClientId({ db, actor }: Context, clientId: string, kind: string, recordId: string): Promise<ClientWrite> {
+export function claimClientId(
+  { db, actor }: Context,
+  clientId: string,
+  kind: string,
+  recordId: string,
+): Promise<ClientWrite> {
   return db.one(sql`
     INSERT INTO client_writes AS w (user_id, client_id, kind, record_id)
     VALUES (${actor.id}, ${clientId}, ${kind}, ${recordId})

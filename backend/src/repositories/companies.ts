@@ -8,16 +8,23 @@ export const companyColumns = sql`
   c.emergency_number AS "emergencyNumber", c.required_vehicle_documents AS "requiredVehicleDocuments",
   c.required_driver_documents AS "requiredDriverDocuments", iso(c.created_at) AS "createdAt"`;
 
-export const allCompanies = ({ db }: Work): Promise<Company[]> => db.rows(sql`SELECT ${companyColumns} FROM companies c`);
+export const allCompanies = ({ db }: Work): Promise<Company[]> =>
+  db.rows(sql`SELECT ${companyColumns} FROM companies c`);
 
-export const anyCompanyExists = ({ db }: Work): Promise<boolean> => db.value(sql`SELECT EXISTS (SELECT FROM companies)`);
+export const anyCompanyExists = ({ db }: Work): Promise<boolean> =>
+  db.value(sql`SELECT EXISTS (SELECT FROM companies)`);
 
-export function insertCompany({ db, now }: Work, company: Pick<Company, 'id' | 'name' | 'currency' | 'minorDigits' | 'timeZone'>): Promise<Company> {
+export function insertCompany(
+  { db, now }: Work,
+  company: Pick<Company, 'id' | 'name' | 'currency' | 'minorDigits' | 'timeZone'>,
+): Promise<Company> {
   return db.one(sql`INSERT INTO companies AS c ${values({ ...company, createdAt: now })} RETURNING ${companyColumns}`);
 }
 
 export function updateCompany({ db, company }: Scope, changes: Partial<Company>): Promise<Company> {
-  return db.one(sql`UPDATE companies c SET ${assignments(changes)} WHERE id = ${company.id} RETURNING ${companyColumns}`);
+  return db.one(
+    sql`UPDATE companies c SET ${assignments(changes)} WHERE id = ${company.id} RETURNING ${companyColumns}`,
+  );
 }
 
 export function holdsAmounts({ db, company }: Scope): Promise<boolean> {
@@ -27,6 +34,9 @@ export function holdsAmounts({ db, company }: Scope): Promise<boolean> {
 }
 
 /** Makes the company's other transactions that do the same thing wait for this one, on every server. */
-export function takeTurn({ db, company }: Scope, activity: 'booking' | 'members' | 'import' | 'reminders'): Promise<void> {
+export function takeTurn(
+  { db, company }: Scope,
+  activity: 'booking' | 'members' | 'import' | 'reminders',
+): Promise<void> {
   return db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${`${activity}:${company.id}`}, 0))`);
 }

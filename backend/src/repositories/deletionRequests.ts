@@ -1,4 +1,8 @@
-import { DELETION_DEADLINE_DAYS, type DeletionRequest, type deletionRequestEndpoints } from '@corporate-car/domain/deletionRequests';
+import {
+  DELETION_DEADLINE_DAYS,
+  type DeletionRequest,
+  type deletionRequestEndpoints,
+} from '@corporate-car/domain/deletionRequests';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import sql from 'sql-template-tag';
 import type { Context, Scope } from '../context';
@@ -12,9 +16,19 @@ const columns = sql`
   d.id, d.user_id AS "userId", u.display_name AS "userName", iso(d.requested_at) AS "requestedAt",
   iso(d.requested_at + make_interval(days => ${DELETION_DEADLINE_DAYS})) AS "dueAt", d.status, ${lastAdmin} AS "needsSuccessor"`;
 
-export function pageOfDeletionRequests(context: Context, query: InputOf<typeof deletionRequestEndpoints.list>): Promise<JsonPage<DeletionRequest>> {
-  const where = [visible(context, 'deletion_requests', 'd'), ...matching('d', { status: query.status, userId: query.userId })];
-  return selectPage(context.db, { columns, from, where, order: { 'd.requested_at': 'timestamptz', 'd.id': 'uuid' }, descending: true }, query);
+export function pageOfDeletionRequests(
+  context: Context,
+  query: InputOf<typeof deletionRequestEndpoints.list>,
+): Promise<JsonPage<DeletionRequest>> {
+  const where = [
+    visible(context, 'deletion_requests', 'd'),
+    ...matching('d', { status: query.status, userId: query.userId }),
+  ];
+  return selectPage(
+    context.db,
+    { columns, from, where, order: { 'd.requested_at': 'timestamptz', 'd.id': 'uuid' }, descending: true },
+    query,
+  );
 }
 
 export function findDeletionRequest({ db, company }: Scope, id: string): Promise<DeletionRequest | undefined> {
@@ -29,7 +43,9 @@ export function insertDeletionRequest({ db, company, actor, now }: Context, id: 
 }
 
 export function openRequestsBefore({ db, company }: Scope, moment: Date): Promise<DeletionRequest[]> {
-  return db.rows(sql`SELECT ${columns} FROM ${from} WHERE d.company_id = ${company.id} AND d.status = 'received' AND d.requested_at <= ${moment} ORDER BY d.requested_at`);
+  return db.rows(
+    sql`SELECT ${columns} FROM ${from} WHERE d.company_id = ${company.id} AND d.status = 'received' AND d.requested_at <= ${moment} ORDER BY d.requested_at`,
+  );
 }
 
 export async function recordErasure({ db, company }: Scope, userId: string, requestedAt: string): Promise<void> {

@@ -9,12 +9,18 @@ import { selectPage, type JsonPage, type Order } from '../db/pages';
 import { writesTo } from './records';
 import { visible } from './visibility';
 
-export interface DocumentRow extends Pick<Document, 'id' | 'type' | 'title' | 'number' | 'issuedOn' | 'validFrom' | 'expiresOn' | 'scanPath' | 'predecessorId' | 'retired'> {
+export interface DocumentRow extends Pick<
+  Document,
+  'id' | 'type' | 'title' | 'number' | 'issuedOn' | 'validFrom' | 'expiresOn' | 'scanPath' | 'predecessorId' | 'retired'
+> {
   vehicleId: string | null;
   driverId: string | null;
 }
 
-export const documents = writesTo<DocumentRow, DocumentRow & Pick<Document, 'remindedStages'>>('documents', { version: true, createdAt: true });
+export const documents = writesTo<DocumentRow, DocumentRow & Pick<Document, 'remindedStages'>>('documents', {
+  version: true,
+  createdAt: true,
+});
 
 const from = sql`documents d LEFT JOIN LATERAL (SELECT id, valid_from FROM documents WHERE predecessor_id = d.id LIMIT 1) successor ON true`;
 const order: Order = { 'd.ends_on': 'date', 'd.id': 'uuid' };
@@ -25,7 +31,11 @@ export const ownerColumns = sql`
 
 function statuses({ today }: Scope): Record<DocumentStatus, Sql> {
   const horizon = addDays(today, EXPIRING_DAYS);
-  return { expired: sql`d.ends_on < ${today}`, expiring: sql`d.ends_on BETWEEN ${today} AND ${horizon}`, valid: sql`d.ends_on > ${horizon}` };
+  return {
+    expired: sql`d.ends_on < ${today}`,
+    expiring: sql`d.ends_on BETWEEN ${today} AND ${horizon}`,
+    valid: sql`d.ends_on > ${horizon}`,
+  };
 }
 
 function columns(scope: Scope): Sql {
@@ -40,7 +50,10 @@ function columns(scope: Scope): Sql {
     d.retired, d.version`;
 }
 
-export function pageOfDocuments(context: Context, query: InputOf<typeof documentEndpoints.list>): Promise<JsonPage<Document>> {
+export function pageOfDocuments(
+  context: Context,
+  query: InputOf<typeof documentEndpoints.list>,
+): Promise<JsonPage<Document>> {
   const { ownerId, ownerType, type, status } = query;
   const where = [
     visible(context, 'documents', 'd'),
@@ -54,23 +67,36 @@ export function pageOfDocuments(context: Context, query: InputOf<typeof document
 }
 
 /** What is watched, and what has been renewed but is still running. */
-export function pageOfDocumentsToExport(context: Context, query: PageQuery): Promise<JsonPage<Document & { email: string | null }>> {
+export function pageOfDocumentsToExport(
+  context: Context,
+  query: PageQuery,
+): Promise<JsonPage<Document & { email: string | null }>> {
   const current = sql`d.watched OR (
     NOT d.retired AND successor.valid_from > ${context.today} AND EXISTS (SELECT FROM standings WHERE owner_id = d.owner_id))`;
   const withEmail = sql`${columns(context)}, (SELECT email FROM users WHERE id = d.driver_id) AS email`;
-  return selectPage(context.db, { columns: withEmail, from, where: [visible(context, 'documents', 'd'), current], order }, query);
+  return selectPage(
+    context.db,
+    { columns: withEmail, from, where: [visible(context, 'documents', 'd'), current], order },
+    query,
+  );
 }
 
 function documentsWhere(scope: Scope, condition: Sql): Promise<Document[]> {
-  return scope.db.rows(sql`SELECT ${columns(scope)} FROM ${from} WHERE d.company_id = ${scope.company.id} AND ${condition} ORDER BY d.valid_from DESC, d.expires_on DESC`);
+  return scope.db.rows(
+    sql`SELECT ${columns(scope)} FROM ${from} WHERE d.company_id = ${scope.company.id} AND ${condition} ORDER BY d.valid_from DESC, d.expires_on DESC`,
+  );
 }
 
-export const findDocument = async (scope: Scope, id: string): Promise<Document | undefined> => (await documentsWhere(scope, sql`d.id = ${id}`))[0];
+export const findDocument = async (scope: Scope, id: string): Promise<Document | undefined> =>
+  (await documentsWhere(scope, sql`d.id = ${id}`))[0];
 
-export const documentsOf = (scope: Scope, ownerIds: string[]): Promise<Document[]> => documentsWhere(scope, sql`d.owner_id = ANY (${ownerIds})`);
+export const documentsOf = (scope: Scope, ownerIds: string[]): Promise<Document[]> =>
+  documentsWhere(scope, sql`d.owner_id = ANY (${ownerIds})`);
 
 export async function lockDocuments(scope: Scope, ids: string[]): Promise<Document[]> {
-  await scope.db.run(sql`SELECT FROM documents WHERE id = ANY (${ids}) AND company_id = ${scope.company.id} ORDER BY id FOR NO KEY UPDATE`);
+  await scope.db.run(
+    sql`SELECT FROM documents WHERE id = ANY (${ids}) AND company_id = ${scope.company.id} ORDER BY id FOR NO KEY UPDATE`,
+  );
   return documentsWhere(scope, sql`d.id = ANY (${ids})`);
 }
 

@@ -8,7 +8,9 @@ export async function deletePersonalRecords(scope: Scope, userId: string): Promi
   const { db, company } = scope;
   const ours = sql`company_id = ${company.id}`;
   const licences = await db.column<string>(sql`DELETE FROM documents WHERE owner_id = ${userId} RETURNING id`);
-  const receipts = await db.column<string>(sql`UPDATE fines SET receipt_path = NULL WHERE driver_id = ${userId} RETURNING id`);
+  const receipts = await db.column<string>(
+    sql`UPDATE fines SET receipt_path = NULL WHERE driver_id = ${userId} RETURNING id`,
+  );
   const messages = await db.rows<{ id: string; threadId: string }>(sql`
     DELETE FROM messages WHERE ${ours} AND ${userId} IN (thread_id, sender_id) RETURNING id, thread_id AS "threadId"`);
 
@@ -52,7 +54,8 @@ export async function strikeMentions({ db, company }: Scope, userId: string, men
     ['documents', ['title', 'number']],
     ['workshops', ['address']],
   ];
-  const patternFor = (own = raw('false')): Sql => sql`CASE WHEN ${own} THEN ${mentions.inOwnRecords} ELSE ${mentions.anywhere} END`;
+  const patternFor = (own = raw('false')): Sql =>
+    sql`CASE WHEN ${own} THEN ${mentions.inOwnRecords} ELSE ${mentions.anywhere} END`;
 
   for (const [table, names, own] of freeText) {
     const [columns, pattern] = [names.map(raw), patternFor(own)];

@@ -17,14 +17,32 @@ const columns = sql`
   e.date, e.category, e.amount_minor AS "amountMinor", e.note, e.source_id AS "sourceId"`;
 
 function conditions(context: Context, { vehicleId, category, sourceId, from, to }: ExpenseFilter): Condition[] {
-  return [visible(context, 'expenses', 'e'), ...matching('e', { vehicleId, category, sourceId }), from && sql`e.date >= ${from}`, to && sql`e.date <= ${to}`];
+  return [
+    visible(context, 'expenses', 'e'),
+    ...matching('e', { vehicleId, category, sourceId }),
+    from && sql`e.date >= ${from}`,
+    to && sql`e.date <= ${to}`,
+  ];
 }
 
 export function pageOfExpenses(context: Context, query: ExpenseFilter & PageQuery): Promise<JsonPage<Expense>> {
-  return selectPage(context.db, { columns, from: sql`expenses e`, where: conditions(context, query), order: { 'e.date': 'date', 'e.seq': 'bigint' }, descending: true }, query);
+  return selectPage(
+    context.db,
+    {
+      columns,
+      from: sql`expenses e`,
+      where: conditions(context, query),
+      order: { 'e.date': 'date', 'e.seq': 'bigint' },
+      descending: true,
+    },
+    query,
+  );
 }
 
-export function sumExpenses(context: Context, filter: ExpenseFilter): Promise<{ category: ExpenseCategory; sum: number }[]> {
+export function sumExpenses(
+  context: Context,
+  filter: ExpenseFilter,
+): Promise<{ category: ExpenseCategory; sum: number }[]> {
   const wholeFleet = isManager(context.actor.role) && !filter.vehicleId && !filter.sourceId;
   return context.db.rows(sql`
     SELECT e.category, sum(e.amount_minor) FROM ${raw(wholeFleet ? 'expense_days' : 'expenses')} e
@@ -36,5 +54,7 @@ export function findExpense({ db, company }: Scope, id: string): Promise<Expense
 }
 
 export function setGeneratedAmount({ db, company }: Scope, sourceId: string, amountMinor: number): Promise<void> {
-  return db.run(sql`UPDATE expenses SET amount_minor = ${amountMinor} WHERE source_id = ${sourceId} AND company_id = ${company.id}`);
+  return db.run(
+    sql`UPDATE expenses SET amount_minor = ${amountMinor} WHERE source_id = ${sourceId} AND company_id = ${company.id}`,
+  );
 }

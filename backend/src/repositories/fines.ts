@@ -8,7 +8,21 @@ import { writesTo } from './records';
 import { timelineOf } from './timeline';
 import { visible } from './visibility';
 
-export type FineRow = Pick<Fine, 'id' | 'vehicleId' | 'driverId' | 'externalRef' | 'violation' | 'location' | 'issuedAt' | 'amountMinor' | 'discountUntil' | 'discountedMinor' | 'dueDate' | 'paymentUrl'>;
+export type FineRow = Pick<
+  Fine,
+  | 'id'
+  | 'vehicleId'
+  | 'driverId'
+  | 'externalRef'
+  | 'violation'
+  | 'location'
+  | 'issuedAt'
+  | 'amountMinor'
+  | 'discountUntil'
+  | 'discountedMinor'
+  | 'dueDate'
+  | 'paymentUrl'
+>;
 export type FinePayment = Pick<Fine, 'status' | 'receiptPath' | 'paidOn' | 'paidAt'>;
 
 export const fines = writesTo<FineRow, FineRow & FinePayment>('fines', { version: true });
@@ -25,16 +39,30 @@ const columns = ({ today }: Scope): Sql => sql`
 export function pageOfFines(context: Context, query: InputOf<typeof fineEndpoints.list>): Promise<JsonPage<Fine>> {
   const { status, vehicleId, driverId } = query;
   const where = [visible(context, 'fines', 'f'), ...matching('f', { status, vehicleId, driverId })];
-  return selectPage(context.db, { columns: columns(context), from: sql`fines f`, where, order: { 'f.issued_at': 'timestamptz', 'f.id': 'uuid' }, descending: true }, query);
+  return selectPage(
+    context.db,
+    {
+      columns: columns(context),
+      from: sql`fines f`,
+      where,
+      order: { 'f.issued_at': 'timestamptz', 'f.id': 'uuid' },
+      descending: true,
+    },
+    query,
+  );
 }
 
 export function findFine(scope: Scope, id: string): Promise<FineDetail | undefined> {
-  return scope.db.maybe(sql`SELECT ${columns(scope)}, ${timelineOf(sql`f.id`)} AS timeline FROM fines f WHERE f.id = ${id} AND f.company_id = ${scope.company.id}`);
+  return scope.db.maybe(
+    sql`SELECT ${columns(scope)}, ${timelineOf(sql`f.id`)} AS timeline FROM fines f WHERE f.id = ${id} AND f.company_id = ${scope.company.id}`,
+  );
 }
 
 export function countFines(context: Context): Promise<{ unpaid: number; toConfirm: number }> {
   const count = sql`SELECT count(*) FROM fines f WHERE ${visible(context, 'fines', 'f')}`;
-  return context.db.one(sql`SELECT (${count} AND f.status = 'unpaid') AS unpaid, (${count} AND f.status = 'pending_confirmation') AS "toConfirm"`);
+  return context.db.one(
+    sql`SELECT (${count} AND f.status = 'unpaid') AS unpaid, (${count} AND f.status = 'pending_confirmation') AS "toConfirm"`,
+  );
 }
 
 /** Those of the references that are on file, in any letter case. */

@@ -8,7 +8,10 @@ import { writesTo } from './records';
 import { timelineOf } from './timeline';
 import { visible } from './visibility';
 
-export const incidents = writesTo<Partial<Omit<Incident, 'plate' | 'driverName' | 'driverPhone' | 'version'>>>('incidents', { version: true, createdAt: true });
+export const incidents = writesTo<Partial<Omit<Incident, 'plate' | 'driverName' | 'driverPhone' | 'version'>>>(
+  'incidents',
+  { version: true, createdAt: true },
+);
 
 const isOpen = sql`i.status <> 'resolved'`;
 const from = sql`incidents i JOIN users u ON u.id = i.driver_id`;
@@ -18,14 +21,24 @@ const columns = sql`
   u.phone AS "driverPhone", i.description, i.photo_paths AS "photoPaths", i.lat, i.lng, i.location_text AS "locationText",
   i.injuries, i.other_party AS "otherParty", i.resolution, i.version, iso(i.created_at) AS "createdAt"`;
 
-export function pageOfIncidents(context: Context, query: InputOf<typeof incidentEndpoints.list>): Promise<JsonPage<Incident>> {
+export function pageOfIncidents(
+  context: Context,
+  query: InputOf<typeof incidentEndpoints.list>,
+): Promise<JsonPage<Incident>> {
   const { status, kind, vehicleId, driverId } = query;
-  const where = [visible(context, 'incidents', 'i'), ...matching('i', { status, kind, vehicleId, driverId }), whether(query.open, isOpen)];
+  const where = [
+    visible(context, 'incidents', 'i'),
+    ...matching('i', { status, kind, vehicleId, driverId }),
+    whether(query.open, isOpen),
+  ];
   return selectPage(context.db, { columns, from, where, order: { 'i.seq': 'bigint' }, descending: true }, query);
 }
 
 export function findIncident({ db, company }: Scope, id: string): Promise<IncidentDetail | undefined> {
-  return db.maybe(sql`SELECT ${columns}, ${timelineOf(sql`i.id`)} AS timeline FROM ${from} WHERE i.id = ${id} AND i.company_id = ${company.id}`);
+  return db.maybe(
+    sql`SELECT ${columns}, ${timelineOf(sql`i.id`)} AS timeline FROM ${from} WHERE i.id = ${id} AND i.company_id = ${company.id}`,
+  );
 }
 
-export const countOpenIncidents = (context: Context): Promise<number> => context.db.value(sql`SELECT count(*) FROM incidents i WHERE ${visible(context, 'incidents', 'i')} AND ${isOpen}`);
+export const countOpenIncidents = (context: Context): Promise<number> =>
+  context.db.value(sql`SELECT count(*) FROM incidents i WHERE ${visible(context, 'incidents', 'i')} AND ${isOpen}`);

@@ -15,8 +15,10 @@ export interface PlanRow extends Pick<MaintenancePlan, 'id' | 'vehicleId' | 'nam
 
 export const plans = writesTo<PlanRow>('maintenance_plans', { version: true });
 
-const state = ({ today }: Scope): Sql => sql`CASE WHEN p.due_on < ${today} OR p.km_left < 0 THEN 'overdue' WHEN p.due_soon_from <= ${today} THEN 'due_soon' ELSE 'ok' END`;
-const needsRequest = ({ today }: Scope): Sql => sql`NOT p.paused AND p.due_soon_from <= ${today} AND p.open_request_id IS NULL`;
+const state = ({ today }: Scope): Sql =>
+  sql`CASE WHEN p.due_on < ${today} OR p.km_left < 0 THEN 'overdue' WHEN p.due_soon_from <= ${today} THEN 'due_soon' ELSE 'ok' END`;
+const needsRequest = ({ today }: Scope): Sql =>
+  sql`NOT p.paused AND p.due_soon_from <= ${today} AND p.open_request_id IS NULL`;
 
 const columns = (scope: Scope): Sql => sql`
   p.id, p.vehicle_id AS "vehicleId", (SELECT plate FROM vehicles WHERE id = p.vehicle_id) AS plate, p.name,
@@ -24,22 +26,47 @@ const columns = (scope: Scope): Sql => sql`
   p.last_done_km AS "lastDoneKm", ${state(scope)} AS state, p.due_on AS "dueOn", p.due_km AS "dueKm",
   p.km_left AS "kmLeft", p.forecast_on AS "forecastOn", p.open_request_id AS "openRequestId", p.version`;
 
-export function pageOfPlans(context: Context, query: InputOf<typeof maintenancePlanEndpoints.list>): Promise<JsonPage<MaintenancePlan>> {
-  const where = [visible(context, 'maintenance_plans', 'p'), sql`NOT p.paused`, ...matching('p', { vehicleId: query.vehicleId }), query.state && sql`${state(context)} = ${query.state}`, whether(query.needsRequest, needsRequest(context))];
-  return selectPage(context.db, { columns: columns(context), from: sql`maintenance_plans p`, where, order: { 'p.due_soon_from': 'date', 'p.id': 'uuid' } }, query);
+export function pageOfPlans(
+  context: Context,
+  query: InputOf<typeof maintenancePlanEndpoints.list>,
+): Promise<JsonPage<MaintenancePlan>> {
+  const where = [
+    visible(context, 'maintenance_plans', 'p'),
+    sql`NOT p.paused`,
+    ...matching('p', { vehicleId: query.vehicleId }),
+    query.state && sql`${state(context)} = ${query.state}`,
+    whether(query.needsRequest, needsRequest(context)),
+  ];
+  return selectPage(
+    context.db,
+    {
+      columns: columns(context),
+      from: sql`maintenance_plans p`,
+      where,
+      order: { 'p.due_soon_from': 'date', 'p.id': 'uuid' },
+    },
+    query,
+  );
 }
 
 export const countPlansNeedingRequest = (context: Context): Promise<number> =>
-  context.db.value(sql`SELECT count(*) FROM maintenance_plans p WHERE ${visible(context, 'maintenance_plans', 'p')} AND ${needsRequest(context)}`);
+  context.db.value(
+    sql`SELECT count(*) FROM maintenance_plans p WHERE ${visible(context, 'maintenance_plans', 'p')} AND ${needsRequest(context)}`,
+  );
 
 export function findPlan(scope: Scope, id: string): Promise<MaintenancePlan | undefined> {
-  return scope.db.maybe(sql`SELECT ${columns(scope)} FROM maintenance_plans p WHERE p.id = ${id} AND p.company_id = ${scope.company.id}`);
+  return scope.db.maybe(
+    sql`SELECT ${columns(scope)} FROM maintenance_plans p WHERE p.id = ${id} AND p.company_id = ${scope.company.id}`,
+  );
 }
 
-export const planIdsOf = ({ db }: Scope, vehicleId: string): Promise<string[]> => db.column(sql`SELECT id FROM maintenance_plans WHERE vehicle_id = ${vehicleId}`);
+export const planIdsOf = ({ db }: Scope, vehicleId: string): Promise<string[]> =>
+  db.column(sql`SELECT id FROM maintenance_plans WHERE vehicle_id = ${vehicleId}`);
 
 export function vehiclesWithPlan({ db }: Scope, vehicleIds: string[], name: string): Promise<string[]> {
-  return db.column(sql`SELECT vehicle_id FROM maintenance_plans WHERE vehicle_id = ANY (${vehicleIds}) AND lower(name) = lower(${name})`);
+  return db.column(
+    sql`SELECT vehicle_id FROM maintenance_plans WHERE vehicle_id = ANY (${vehicleIds}) AND lower(name) = lower(${name})`,
+  );
 }
 
 export function vehiclesUnreadSince({ db, actor }: Context, since: Date): Promise<string[]> {

@@ -9,15 +9,19 @@ export type MediaHolder = (typeof HOLDERS)[number];
 const unlinked = sql`NOT EXISTS (SELECT FROM media_links WHERE path = m.path)`;
 
 export function insertMedia({ db, company, actor, now }: Context, path: string, bytes: number): Promise<void> {
-  return db.run(sql`INSERT INTO media ${values({ path, bytes, companyId: company.id, uploaderId: actor.id, createdAt: now })}`);
+  return db.run(
+    sql`INSERT INTO media ${values({ path, bytes, companyId: company.id, uploaderId: actor.id, createdAt: now })}`,
+  );
 }
 
 /** Undefined when the company has no such file. One that no record uses yet is its uploader's alone. */
 export async function maySeeMedia(context: Context, path: string): Promise<boolean | undefined> {
-  const throughRecords = HOLDERS.map((table) => sql`
+  const throughRecords = HOLDERS.map(
+    (table) => sql`
     EXISTS (
       SELECT FROM media_links l JOIN ${raw(table)} t ON t.id = l.record_id
-      WHERE l.path = m.path AND l.record_type = ${table} AND ${visible(context, table, 't')})`);
+      WHERE l.path = m.path AND l.record_type = ${table} AND ${visible(context, table, 't')})`,
+  );
   const [allowed] = await context.db.column<boolean>(sql`
     SELECT (m.uploader_id = ${context.actor.id} AND ${unlinked}) OR ${join(throughRecords, ' OR ')}
     FROM media m WHERE m.path = ${path} AND m.company_id = ${context.company.id}`);
@@ -40,12 +44,22 @@ export function insertLinks({ db }: Work, holder: MediaHolder, recordIds: string
 }
 
 export function deleteLinks({ db }: Work, recordIds: string[], keep: string[]): Promise<string[]> {
-  return db.column(sql`DELETE FROM media_links WHERE record_id = ANY (${recordIds}) AND path <> ALL (${keep}) RETURNING path`);
+  return db.column(
+    sql`DELETE FROM media_links WHERE record_id = ANY (${recordIds}) AND path <> ALL (${keep}) RETURNING path`,
+  );
 }
 
 /** Moves the chosen files to the trash, unless a record still uses them. */
-export function trashUnlinked({ db }: Work, which: { paths: string[] } | { uploaderId: string } | { before: Date }): Promise<void> {
-  const chosen = 'paths' in which ? sql`m.path = ANY (${which.paths})` : 'uploaderId' in which ? sql`m.uploader_id = ${which.uploaderId}` : sql`m.created_at < ${which.before}`;
+export function trashUnlinked(
+  { db }: Work,
+  which: { paths: string[] } | { uploaderId: string } | { before: Date },
+): Promise<void> {
+  const chosen =
+    'paths' in which
+      ? sql`m.path = ANY (${which.paths})`
+      : 'uploaderId' in which
+        ? sql`m.uploader_id = ${which.uploaderId}`
+        : sql`m.created_at < ${which.before}`;
   return db.run(sql`
     WITH gone AS (DELETE FROM media m WHERE ${chosen} AND ${unlinked} RETURNING path)
     INSERT INTO media_trash SELECT path FROM gone ON CONFLICT DO NOTHING`);
@@ -53,4 +67,5 @@ export function trashUnlinked({ db }: Work, which: { paths: string[] } | { uploa
 
 export const someTrash = ({ db }: Work): Promise<string[]> => db.column(sql`SELECT path FROM media_trash LIMIT 500`);
 
-export const forgetTrash = ({ db }: Work, paths: string[]): Promise<void> => db.run(sql`DELETE FROM media_trash WHERE path = ANY (${paths})`);
+export const forgetTrash = ({ db }: Work, paths: string[]): Promise<void> =>
+  db.run(sql`DELETE FROM media_trash WHERE path = ANY (${paths})`);

@@ -22,10 +22,22 @@ export const users = writesTo<UserRow>('users', { createdAt: true });
 const columns = sql`u.id AS "userId", u.company_id AS "companyId", u.role, u.status, u.email, u.display_name AS "displayName", u.phone`;
 const assignable = sql`u.status <> 'removed' AND u.role <> 'support'`;
 
-export async function pageOfMembers(context: Context, query: InputOf<typeof memberEndpoints.list>): Promise<JsonPage<Member>> {
+export async function pageOfMembers(
+  context: Context,
+  query: InputOf<typeof memberEndpoints.list>,
+): Promise<JsonPage<Member>> {
   const { role, status, q } = query;
-  const where = [visible(context, 'users', 'u'), ...matching('u', { role, status }), whether(query.assignable, assignable), q && sql`u.id = ANY (${await membersMatching(context, q)})`];
-  return selectPage(context.db, { columns, from: sql`users u`, where, order: { 'lower(u.display_name)': 'text', 'u.id': 'uuid' } }, query);
+  const where = [
+    visible(context, 'users', 'u'),
+    ...matching('u', { role, status }),
+    whether(query.assignable, assignable),
+    q && sql`u.id = ANY (${await membersMatching(context, q)})`,
+  ];
+  return selectPage(
+    context.db,
+    { columns, from: sql`users u`, where, order: { 'lower(u.display_name)': 'text', 'u.id': 'uuid' } },
+    query,
+  );
 }
 
 export function findMember({ db, company }: Scope, id: string): Promise<Member | undefined> {
@@ -34,12 +46,14 @@ export function findMember({ db, company }: Scope, id: string): Promise<Member |
 
 /** Looks across companies, since an address has one account on the whole server. */
 export function accountsByEmail({ db }: Work, emails: string[]): Promise<Member[]> {
-  return db.rows(sql`SELECT ${columns} FROM users u WHERE u.email = ANY (${emails})`);
+  return db.rows(sql`SELECT ${columns} FROM users u WHERE u.email = ANY (${emails}) FOR SHARE`);
 }
 
 /** Those who can hold a vehicle, a licence or a fine. None of them can be removed before the commit. */
 export function assignableAmong({ db, company }: Scope, ids: string[]): Promise<string[]> {
-  return db.column(sql`SELECT u.id FROM users u WHERE u.id = ANY (${ids}) AND u.company_id = ${company.id} AND ${assignable} FOR SHARE`);
+  return db.column(
+    sql`SELECT u.id FROM users u WHERE u.id = ANY (${ids}) AND u.company_id = ${company.id} AND ${assignable} FOR SHARE`,
+  );
 }
 
 export const lastAdmin = sql`

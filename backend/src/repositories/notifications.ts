@@ -29,7 +29,10 @@ const columns = sql`
   n.read_at IS NOT NULL AS read, n.urgent, n.group_key AS "groupKey", n.key`;
 
 /** Gives each active member of each notice's audience one notification. */
-export function insertNotifications({ db, company, now }: Scope, notices: Notice[]): Promise<{ userId: string; count: number }[]> {
+export function insertNotifications(
+  { db, company, now }: Scope,
+  notices: Notice[],
+): Promise<{ userId: string; count: number }[]> {
   return db.rows(sql`
     WITH sent AS (
       INSERT INTO notifications (company_id, user_id, category, title, body, ref_path, urgent, group_key, key, about_user_id, created_at)
@@ -49,9 +52,20 @@ export function insertNotifications({ db, company, now }: Scope, notices: Notice
     SELECT user_id AS "userId", count(*) FROM sent GROUP BY user_id`);
 }
 
-export function pageOfNotifications(context: Context, query: InputOf<typeof notificationEndpoints.list>): Promise<JsonPage<Notification>> {
-  const where = [visible(context, 'notifications', 'n'), ...matching('n', { category: query.category }), whether(query.read, sql`n.read_at IS NOT NULL`)];
-  return selectPage(context.db, { columns, from: sql`notifications n`, where, order: { 'n.seq': 'bigint' }, descending: true }, query);
+export function pageOfNotifications(
+  context: Context,
+  query: InputOf<typeof notificationEndpoints.list>,
+): Promise<JsonPage<Notification>> {
+  const where = [
+    visible(context, 'notifications', 'n'),
+    ...matching('n', { category: query.category }),
+    whether(query.read, sql`n.read_at IS NOT NULL`),
+  ];
+  return selectPage(
+    context.db,
+    { columns, from: sql`notifications n`, where, order: { 'n.seq': 'bigint' }, descending: true },
+    query,
+  );
 }
 
 export function setRead({ db, actor, now }: Context, id: string, read: boolean): Promise<Notification> {
@@ -82,6 +96,11 @@ export function whoWasTold({ db, company }: Scope, refPath: string): Promise<Doc
 }
 
 /** Returns who had them. */
-export function deleteNotifications({ db, company }: Scope, about: { refPath: string; key?: string; userId?: string }): Promise<string[]> {
-  return db.column(sql`DELETE FROM notifications n WHERE ${allOf(...matching('n', { ...about, companyId: company.id }))} RETURNING user_id`);
+export function deleteNotifications(
+  { db, company }: Scope,
+  about: { refPath: string; key?: string; userId?: string },
+): Promise<string[]> {
+  return db.column(
+    sql`DELETE FROM notifications n WHERE ${allOf(...matching('n', { ...about, companyId: company.id }))} RETURNING user_id`,
+  );
 }

@@ -6,7 +6,12 @@ import { isOpen } from './serviceRequests';
 
 const accepted = sql`odometer_readings o WHERE o.vehicle_id = p.vehicle_id AND o.status = 'accepted'`;
 
-export function insertCompletions({ db }: Scope, planIds: string[], expenseId: string, readingId: string | undefined): Promise<void> {
+export function insertCompletions(
+  { db }: Scope,
+  planIds: string[],
+  expenseId: string,
+  readingId: string | undefined,
+): Promise<void> {
   return db.run(sql`
     INSERT INTO plan_completions (plan_id, expense_id, reading_id, last_reading_seq)
     SELECT p.id, ${expenseId}, ${readingId}, (SELECT max(seq) FROM odometer_readings WHERE vehicle_id = p.vehicle_id)
@@ -14,7 +19,9 @@ export function insertCompletions({ db }: Scope, planIds: string[], expenseId: s
 }
 
 export function deleteCompletions({ db }: Scope, of: { planId: string } | { expenseId: string }): Promise<void> {
-  return db.run(sql`DELETE FROM plan_completions WHERE ${'planId' in of ? sql`plan_id = ${of.planId}` : sql`expense_id = ${of.expenseId}`}`);
+  return db.run(
+    sql`DELETE FROM plan_completions WHERE ${'planId' in of ? sql`plan_id = ${of.planId}` : sql`expense_id = ${of.expenseId}`}`,
+  );
 }
 
 /** Works out every derived column of the vehicles' plans afresh. Returns whether they have any. */

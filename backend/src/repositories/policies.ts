@@ -7,20 +7,39 @@ import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { visible } from './visibility';
 
-export const policies = writesTo<Partial<Omit<Policy, 'ackedAt' | 'version'>>>('policies', { version: true, createdAt: true });
+export const policies = writesTo<Partial<Omit<Policy, 'ackedAt' | 'version'>>>('policies', {
+  version: true,
+  createdAt: true,
+});
 
-const ackedAt = ({ actor }: Context): Sql => sql`(SELECT iso(acked_at) FROM policy_acks WHERE policy_id = p.id AND user_id = ${actor.id})`;
+const ackedAt = ({ actor }: Context): Sql =>
+  sql`(SELECT iso(acked_at) FROM policy_acks WHERE policy_id = p.id AND user_id = ${actor.id})`;
 const columns = (context: Context): Sql => sql`
   p.id, p.company_id AS "companyId", p.kind, p.title, p.body_md AS "bodyMd", p.requires_ack AS "requiresAck", p.status,
   iso(p.published_at) AS "publishedAt", ${ackedAt(context)} AS "ackedAt", p.version`;
 
-export function pageOfPolicies(context: Context, query: InputOf<typeof policyEndpoints.list>): Promise<JsonPage<Policy>> {
+export function pageOfPolicies(
+  context: Context,
+  query: InputOf<typeof policyEndpoints.list>,
+): Promise<JsonPage<Policy>> {
   const where = [visible(context, 'policies', 'p'), ...matching('p', { status: query.status, kind: query.kind })];
-  return selectPage(context.db, { columns: columns(context), from: sql`policies p`, where, order: { 'coalesce(p.published_at, p.created_at)': 'timestamptz', 'p.id': 'uuid' }, descending: true }, query);
+  return selectPage(
+    context.db,
+    {
+      columns: columns(context),
+      from: sql`policies p`,
+      where,
+      order: { 'coalesce(p.published_at, p.created_at)': 'timestamptz', 'p.id': 'uuid' },
+      descending: true,
+    },
+    query,
+  );
 }
 
 export function findPolicy(context: Context, id: string): Promise<Policy | undefined> {
-  return context.db.maybe(sql`SELECT ${columns(context)} FROM policies p WHERE p.id = ${id} AND p.company_id = ${context.company.id}`);
+  return context.db.maybe(
+    sql`SELECT ${columns(context)} FROM policies p WHERE p.id = ${id} AND p.company_id = ${context.company.id}`,
+  );
 }
 
 export function countToAcknowledge(context: Context): Promise<number> {
@@ -30,16 +49,31 @@ export function countToAcknowledge(context: Context): Promise<number> {
 }
 
 export function insertAck({ db, actor, now }: Context, policyId: string): Promise<void> {
-  return db.run(sql`INSERT INTO policy_acks (policy_id, user_id, acked_at) VALUES (${policyId}, ${actor.id}, ${now}) ON CONFLICT DO NOTHING`);
+  return db.run(
+    sql`INSERT INTO policy_acks (policy_id, user_id, acked_at) VALUES (${policyId}, ${actor.id}, ${now}) ON CONFLICT DO NOTHING`,
+  );
 }
 
-export const deleteAcks = ({ db }: Scope, policyId: string): Promise<void> => db.run(sql`DELETE FROM policy_acks WHERE policy_id = ${policyId}`);
+export const deleteAcks = ({ db }: Scope, policyId: string): Promise<void> =>
+  db.run(sql`DELETE FROM policy_acks WHERE policy_id = ${policyId}`);
 
-export function pageOfAcks(context: Context, query: InputOf<typeof policyEndpoints.acks>): Promise<JsonPage<PolicyAck>> {
-  return selectPage(context.db, {
+export function pageOfAcks(
+  context: Context,
+  query: InputOf<typeof policyEndpoints.acks>,
+): Promise<JsonPage<PolicyAck>> {
+  return selectPage(
+    context.db,
+    {
       columns: sql`${query.id}::uuid AS "policyId", u.id AS "userId", u.display_name AS "displayName", iso(a.acked_at) AS "ackedAt"`,
       from: sql`users u LEFT JOIN policy_acks a ON a.user_id = u.id AND a.policy_id = ${query.id}`,
-      where: [visible(context, 'users', 'u'), query.acknowledged ? sql`a.user_id IS NOT NULL` : sql`a.user_id IS NULL AND u.role = 'driver' AND u.status = 'active'`],
+      where: [
+        visible(context, 'users', 'u'),
+        query.acknowledged
+          ? sql`a.user_id IS NOT NULL`
+          : sql`a.user_id IS NULL AND u.role = 'driver' AND u.status = 'active'`,
+      ],
       order: { 'lower(u.display_name)': 'text', 'u.id': 'uuid' },
-    }, query);
+    },
+    query,
+  );
 }

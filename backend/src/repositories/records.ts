@@ -11,17 +11,33 @@ export interface Writes<Row, Changes> {
   remove: (scope: Scope, id: string) => Promise<void>;
 }
 
-export function writesTo<Row extends object, Changes = Row>(table: Table, has: { version?: true; createdAt?: true } = {}): Writes<Row, Changes> {
-  const stamped = ({ company, now }: Scope, row: Row): object => ({ ...row, companyId: company.id, ...(has.createdAt && { createdAt: now }) });
+export function writesTo<Row extends object, Changes = Row>(
+  table: Table,
+  has: { version?: true; createdAt?: true } = {},
+): Writes<Row, Changes> {
+  const stamped = ({ company, now }: Scope, row: Row): object => ({
+    ...row,
+    companyId: company.id,
+    ...(has.createdAt && { createdAt: now }),
+  });
   return {
     insert: (scope, row) => scope.db.run(sql`INSERT INTO ${raw(table)} ${values(stamped(scope, row))}`),
     insertMany: async (scope, rows) => {
-      if (rows.length > 0) await scope.db.run(sql`INSERT INTO ${manyValues(table, rows.map((row) => stamped(scope, row)))}`);
+      if (rows.length > 0)
+        await scope.db.run(
+          sql`INSERT INTO ${manyValues(
+            table,
+            rows.map((row) => stamped(scope, row)),
+          )}`,
+        );
     },
     update: async ({ db, company }, id, changes) => {
       if (!has.version && Object.values(changes).every((value) => value === undefined)) return;
-      await db.run(sql`UPDATE ${raw(table)} SET ${has.version ? versioned(changes) : assignments(changes)} WHERE id = ${id} AND company_id = ${company.id}`);
+      await db.run(
+        sql`UPDATE ${raw(table)} SET ${has.version ? versioned(changes) : assignments(changes)} WHERE id = ${id} AND company_id = ${company.id}`,
+      );
     },
-    remove: ({ db, company }, id) => db.run(sql`DELETE FROM ${raw(table)} WHERE id = ${id} AND company_id = ${company.id}`),
+    remove: ({ db, company }, id) =>
+      db.run(sql`DELETE FROM ${raw(table)} WHERE id = ${id} AND company_id = ${company.id}`),
   };
 }

@@ -1,6 +1,12 @@
 import { addDays, HOUR_MS, startOfDay } from '@corporate-car/domain/dates';
 import type { InputOf } from '@corporate-car/domain/endpoint';
-import { WORK_QUEUES, type ServiceRequest, type ServiceRequestDetail, type serviceRequestEndpoints, type WorkQueue } from '@corporate-car/domain/serviceRequests';
+import {
+  WORK_QUEUES,
+  type ServiceRequest,
+  type ServiceRequestDetail,
+  type serviceRequestEndpoints,
+  type WorkQueue,
+} from '@corporate-car/domain/serviceRequests';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
 import { matching, values, whether } from '../db/fragments';
@@ -11,7 +17,9 @@ import { timelineOf } from './timeline';
 import { visible } from './visibility';
 
 export type StoredRequest = Omit<ServiceRequestDetail, 'warnings'>;
-export type RequestChanges = Partial<Omit<ServiceRequest, 'plate' | 'driverName' | 'slotPassed' | 'version'> & { reminded: boolean }>;
+export type RequestChanges = Partial<
+  Omit<ServiceRequest, 'plate' | 'driverName' | 'slotPassed' | 'version'> & { reminded: boolean }
+>;
 
 export const serviceRequests = writesTo<never, RequestChanges>('service_requests', { version: true });
 
@@ -21,16 +29,19 @@ export const isOpen = sql`r.status IN ('new', 'scheduled', 'in_progress')`;
 export const isBooked = sql`r.status IN ('scheduled', 'in_progress')`;
 export const plate = sql`(SELECT plate FROM vehicles WHERE id = r.vehicle_id) AS plate`;
 
-const slotPassed = ({ now }: Scope): Sql => sql`r.status = 'scheduled' AND r.slot_at <= ${new Date(now.getTime() - SLOT_PASSES_AFTER_MS)}`;
+const slotPassed = ({ now }: Scope): Sql =>
+  sql`r.status = 'scheduled' AND r.slot_at <= ${new Date(now.getTime() - SLOT_PASSES_AFTER_MS)}`;
 const fromDay = ({ company }: Scope, day: string): Sql => sql`r.slot_at >= ${startOfDay(day, company.timeZone)}`;
-const toDay = ({ company }: Scope, day: string): Sql => sql`r.slot_at < ${startOfDay(addDays(day, 1), company.timeZone)}`;
+const toDay = ({ company }: Scope, day: string): Sql =>
+  sql`r.slot_at < ${startOfDay(addDays(day, 1), company.timeZone)}`;
 
 /** Each queue's list and its count use the same condition. */
 const QUEUES: Record<WorkQueue, (scope: Scope) => Sql> = {
   needs_slot: () => sql`r.status = 'new'`,
   asked_to_move: () => sql`r.status = 'scheduled' AND r.asked_date IS NOT NULL`,
   slot_passed: slotPassed,
-  unconfirmed: (scope) => sql`r.status = 'scheduled' AND r.confirmed_at IS NULL AND r.asked_date IS NULL AND NOT (${slotPassed(scope)})`,
+  unconfirmed: (scope) =>
+    sql`r.status = 'scheduled' AND r.confirmed_at IS NULL AND r.asked_date IS NULL AND NOT (${slotPassed(scope)})`,
   today: (scope) => sql`${isBooked} AND ${fromDay(scope, scope.today)} AND ${toDay(scope, scope.today)}`,
   in_workshop: () => sql`r.status = 'in_progress'`,
   upcoming: (scope) => sql`r.status = 'scheduled' AND ${fromDay(scope, addDays(scope.today, 1))}`,
@@ -53,12 +64,21 @@ const selectDetail = (scope: Scope, source: string): Sql => sql`
 
 async function searchFor(scope: Scope, text: string): Promise<Sql> {
   const [, hash, number] = /^(#?)(\d{1,9})$/.exec(text) ?? [];
-  const [vehicleIds, driverIds] = hash ? [[], []] : [await vehiclesMatching(scope, text), await membersMatching(scope, text)];
-  const ways = [number && sql`r.number = ${number}`, vehicleIds.length > 0 && sql`r.vehicle_id = ANY (${vehicleIds})`, driverIds.length > 0 && sql`r.driver_id = ANY (${driverIds})`];
+  const [vehicleIds, driverIds] = hash
+    ? [[], []]
+    : [await vehiclesMatching(scope, text), await membersMatching(scope, text)];
+  const ways = [
+    number && sql`r.number = ${number}`,
+    vehicleIds.length > 0 && sql`r.vehicle_id = ANY (${vehicleIds})`,
+    driverIds.length > 0 && sql`r.driver_id = ANY (${driverIds})`,
+  ];
   return join([raw('false'), ...ways.filter(Boolean)], ' OR ');
 }
 
-export async function pageOfRequests(context: Context, query: InputOf<typeof serviceRequestEndpoints.list>): Promise<JsonPage<ServiceRequest>> {
+export async function pageOfRequests(
+  context: Context,
+  query: InputOf<typeof serviceRequestEndpoints.list>,
+): Promise<JsonPage<ServiceRequest>> {
   const { status, type, vehicleId, driverId, workshopId, queue, from, to, q } = query;
   const where = [
     visible(context, 'service_requests', 'r'),
@@ -72,23 +92,39 @@ export async function pageOfRequests(context: Context, query: InputOf<typeof ser
   ];
   const bySlot = from || to || (queue && queue !== 'needs_slot');
   const order: Order = bySlot ? { 'r.slot_at': 'timestamptz', 'r.number': 'bigint' } : { 'r.number': 'bigint' };
-  return selectPage(context.db, { columns: columns(context), from: sql`service_requests r`, where, order, descending: !bySlot }, query);
+  return selectPage(
+    context.db,
+    { columns: columns(context), from: sql`service_requests r`, where, order, descending: !bySlot },
+    query,
+  );
 }
 
 export function countQueues(context: Context): Promise<Record<WorkQueue, number>> {
   const mine = sql`FROM service_requests r WHERE ${visible(context, 'service_requests', 'r')}`;
-  const booked = WORK_QUEUES.filter((queue) => queue !== 'needs_slot').map((queue) => sql`count(*) FILTER (WHERE ${QUEUES[queue](context)}) AS ${raw(queue)}`);
-  return context.db.one(sql`SELECT (SELECT count(*) ${mine} AND ${QUEUES.needs_slot(context)}) AS needs_slot, ${join(booked)} ${mine} AND ${isBooked}`);
+  const booked = WORK_QUEUES.filter((queue) => queue !== 'needs_slot').map(
+    (queue) => sql`count(*) FILTER (WHERE ${QUEUES[queue](context)}) AS ${raw(queue)}`,
+  );
+  return context.db.one(
+    sql`SELECT (SELECT count(*) ${mine} AND ${QUEUES.needs_slot(context)}) AS needs_slot, ${join(booked)} ${mine} AND ${isBooked}`,
+  );
 }
 
 export function findRequest(scope: Scope, id: string): Promise<StoredRequest | undefined> {
-  return scope.db.maybe(sql`${selectDetail(scope, 'service_requests')} WHERE r.id = ${id} AND r.company_id = ${scope.company.id}`);
+  return scope.db.maybe(
+    sql`${selectDetail(scope, 'service_requests')} WHERE r.id = ${id} AND r.company_id = ${scope.company.id}`,
+  );
 }
 
 /** Takes the company's next number, which makes its other new requests wait for the commit: call it last. */
 export function insertRequest(scope: Scope, request: RequestChanges): Promise<StoredRequest> {
   const { db, company, now } = scope;
-  const row = { ...request, companyId: company.id, number: sql`(SELECT last_number FROM counter)`, createdAt: now, updatedAt: now };
+  const row = {
+    ...request,
+    companyId: company.id,
+    number: sql`(SELECT last_number FROM counter)`,
+    createdAt: now,
+    updatedAt: now,
+  };
   return db.one(sql`
     WITH counter AS (
         INSERT INTO service_request_numbers AS n VALUES (${company.id}, 1)
@@ -98,7 +134,9 @@ export function insertRequest(scope: Scope, request: RequestChanges): Promise<St
 }
 
 export async function openInspectionFor({ db, company }: Scope, documentId: string): Promise<string | null> {
-  const [id] = await db.column<string>(sql`SELECT r.id FROM service_requests r WHERE r.document_id = ${documentId} AND r.company_id = ${company.id} AND ${isOpen}`);
+  const [id] = await db.column<string>(
+    sql`SELECT r.id FROM service_requests r WHERE r.document_id = ${documentId} AND r.company_id = ${company.id} AND ${isOpen}`,
+  );
   return id ?? null;
 }
 

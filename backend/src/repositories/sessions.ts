@@ -21,34 +21,54 @@ function findIdentity({ db }: Work, sessionId: string | null, who: Sql): Promise
     WHERE u.status = 'active' AND ${who}`);
 }
 
-export const identityBySession = (work: Work, id: string): Promise<Identity | undefined> => findIdentity(work, id, sql`u.id = (SELECT user_id FROM sessions WHERE id = ${id})`);
+export const identityBySession = (work: Work, id: string): Promise<Identity | undefined> =>
+  findIdentity(work, id, sql`u.id = (SELECT user_id FROM sessions WHERE id = ${id})`);
 
-export const identityByCalendar = (work: Work, hash: string): Promise<Identity | undefined> => findIdentity(work, null, sql`u.calendar_hash = ${hash}`);
+export const identityByCalendar = (work: Work, hash: string): Promise<Identity | undefined> =>
+  findIdentity(work, null, sql`u.calendar_hash = ${hash}`);
 
-export function findCredentials({ db }: Work, email: string): Promise<{ id: string; passwordHash: string } | undefined> {
-  return db.maybe(sql`SELECT id, password_hash AS "passwordHash" FROM users WHERE email = ${email} AND status = 'active' FOR SHARE`);
+export function findCredentials(
+  { db }: Work,
+  email: string,
+): Promise<{ id: string; passwordHash: string } | undefined> {
+  return db.maybe(
+    sql`SELECT id, password_hash AS "passwordHash" FROM users WHERE email = ${email} AND status = 'active' FOR SHARE`,
+  );
 }
 
 /** Gives a member a password, which makes a pending one active. */
-export function setCredentials({ db }: Work, userId: string, passwordHash: string, displayName?: string): Promise<void> {
+export function setCredentials(
+  { db }: Work,
+  userId: string,
+  passwordHash: string,
+  displayName?: string,
+): Promise<void> {
   return db.run(sql`
     UPDATE users SET status = 'active', password_hash = ${passwordHash}, display_name = coalesce(${displayName}, display_name)
     WHERE id = ${userId} AND status <> 'removed'`);
 }
 
-export const insertSession = ({ db }: Work, id: string, userId: string): Promise<void> => db.run(sql`INSERT INTO sessions ${values({ id, userId })}`);
+export const insertSession = ({ db }: Work, id: string, userId: string): Promise<void> =>
+  db.run(sql`INSERT INTO sessions ${values({ id, userId })}`);
 
-export const deleteSession = ({ db }: Work, id: string): Promise<void> => db.run(sql`DELETE FROM sessions WHERE id = ${id}`);
+export const deleteSession = ({ db }: Work, id: string): Promise<void> =>
+  db.run(sql`DELETE FROM sessions WHERE id = ${id}`);
 
 export function deleteSessionsOf({ db }: Work, userId: string, keep: string | null): Promise<void> {
   return db.run(sql`DELETE FROM sessions WHERE user_id = ${userId} AND id IS DISTINCT FROM ${keep}`);
 }
 
-export function insertRefreshToken({ db }: Work, token: { hash: string; sessionId: string; parentHash: string | null; expiresAt: Date }): Promise<void> {
+export function insertRefreshToken(
+  { db }: Work,
+  token: { hash: string; sessionId: string; parentHash: string | null; expiresAt: Date },
+): Promise<void> {
   return db.run(sql`INSERT INTO refresh_tokens ${values(token)}`);
 }
 
-export function lockSessionByToken({ db, now }: Work, hash: string): Promise<{ id: string; userId: string; replayed: boolean } | undefined> {
+export function lockSessionByToken(
+  { db, now }: Work,
+  hash: string,
+): Promise<{ id: string; userId: string; replayed: boolean } | undefined> {
   return db.maybe(sql`
     SELECT s.id, s.user_id AS "userId",
       s.last_used_hash IS DISTINCT FROM t.hash AND s.last_used_hash IS DISTINCT FROM t.parent_hash AS replayed

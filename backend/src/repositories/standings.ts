@@ -1,5 +1,11 @@
 import type { InputOf } from '@corporate-car/domain/endpoint';
-import { CONCERNS, type ConcernCounts, type FiledTerm, type overviewEndpoint, type Standing } from '@corporate-car/domain/standings';
+import {
+  CONCERNS,
+  type ConcernCounts,
+  type FiledTerm,
+  type overviewEndpoint,
+  type Standing,
+} from '@corporate-car/domain/standings';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
 import { manyValues, matching } from '../db/fragments';
@@ -55,19 +61,26 @@ export async function saveStandings({ db }: Scope, rows: StandingRow[], goneIds:
 }
 
 export async function flipWatched({ db }: Scope, documentIds: string[]): Promise<void> {
-  if (documentIds.length > 0) await db.run(sql`UPDATE documents SET watched = NOT watched WHERE id = ANY (${documentIds})`);
+  if (documentIds.length > 0)
+    await db.run(sql`UPDATE documents SET watched = NOT watched WHERE id = ANY (${documentIds})`);
 }
 
 export function staleOwners({ db, company, today }: Scope): Promise<string[]> {
-  return db.column(sql`SELECT owner_id FROM standings WHERE company_id = ${company.id} AND stale_on <= ${today} ORDER BY stale_on`);
+  return db.column(
+    sql`SELECT owner_id FROM standings WHERE company_id = ${company.id} AND stale_on <= ${today} ORDER BY stale_on`,
+  );
 }
 
-export const markAllStale = ({ db, company }: Scope): Promise<void> => db.run(sql`UPDATE standings SET stale_on = '-infinity' WHERE company_id = ${company.id}`);
+export const markAllStale = ({ db, company }: Scope): Promise<void> =>
+  db.run(sql`UPDATE standings SET stale_on = '-infinity' WHERE company_id = ${company.id}`);
 
 /** An owner ranks by their worst concern, so nobody with a given concern ranks after it. */
 const rankedUpTo = (index: number): Sql => raw(`s.rank <= ${index}`);
 
-export async function pageOfStandings(context: Context, query: InputOf<typeof overviewEndpoint>): Promise<JsonPage<Standing>> {
+export async function pageOfStandings(
+  context: Context,
+  query: InputOf<typeof overviewEndpoint>,
+): Promise<JsonPage<Standing>> {
   const { concern, ownerType, ownerId, q } = query;
   const where = [
     visible(context, 'standings', 's'),
@@ -76,7 +89,16 @@ export async function pageOfStandings(context: Context, query: InputOf<typeof ov
     q && sql`s.owner_id = ANY (${[...(await vehiclesMatching(context, q)), ...(await membersMatching(context, q))]})`,
   ];
   const columns = sql`s.owner_type AS "ownerType", s.owner_id AS "ownerId", s.name AS "ownerName", s.state, s.cells`;
-  return selectPage(context.db, { columns, from: sql`standings s`, where, order: { 's.rank': 'bigint', 's.ends_on': 'date', 's.name': 'text', 's.owner_id': 'uuid' } }, query);
+  return selectPage(
+    context.db,
+    {
+      columns,
+      from: sql`standings s`,
+      where,
+      order: { 's.rank': 'bigint', 's.ends_on': 'date', 's.name': 'text', 's.owner_id': 'uuid' },
+    },
+    query,
+  );
 }
 
 export function countConcerns(context: Context): Promise<ConcernCounts> {

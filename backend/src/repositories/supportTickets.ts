@@ -15,15 +15,34 @@ const columns = sql`
     SELECT json_build_object('by', u.id, 'byName', u.display_name, 'text', m.text, 'at', iso(m.at))
     FROM ticket_messages m JOIN users u ON u.id = m.author_id WHERE m.ticket_id = t.id ORDER BY m.seq) AS messages`;
 
-export function pageOfTickets(context: Context, query: InputOf<typeof supportTicketEndpoints.list>): Promise<JsonPage<SupportTicket>> {
+export function pageOfTickets(
+  context: Context,
+  query: InputOf<typeof supportTicketEndpoints.list>,
+): Promise<JsonPage<SupportTicket>> {
   const where = [visible(context, 'support_tickets', 't'), ...matching('t', { status: query.status })];
-  return selectPage(context.db, { columns, from: sql`support_tickets t`, where, order: { 't.updated_at': 'timestamptz', 't.id': 'uuid' }, descending: true }, query);
+  return selectPage(
+    context.db,
+    {
+      columns,
+      from: sql`support_tickets t`,
+      where,
+      order: { 't.updated_at': 'timestamptz', 't.id': 'uuid' },
+      descending: true,
+    },
+    query,
+  );
 }
 
 export function findTicket({ db, company }: Scope, id: string): Promise<SupportTicket | undefined> {
   return db.maybe(sql`SELECT ${columns} FROM support_tickets t WHERE t.id = ${id} AND t.company_id = ${company.id}`);
 }
 
-export function insertTicketMessage({ db, company, actor, now }: Context, ticketId: string, text: string): Promise<void> {
-  return db.run(sql`INSERT INTO ticket_messages ${values({ ticketId, text, companyId: company.id, authorId: actor.id, at: now })}`);
+export function insertTicketMessage(
+  { db, company, actor, now }: Context,
+  ticketId: string,
+  text: string,
+): Promise<void> {
+  return db.run(
+    sql`INSERT INTO ticket_messages ${values({ ticketId, text, companyId: company.id, authorId: actor.id, at: now })}`,
+  );
 }

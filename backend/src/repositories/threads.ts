@@ -22,9 +22,26 @@ const messageColumns = sql`
   iso(m.sent_at) AS "sentAt", m.client_id AS "clientId", m.sender_id || ARRAY(
     SELECT user_id FROM thread_reads WHERE thread_id = m.thread_id AND seq >= m.seq AND user_id <> m.sender_id) AS "readBy"`;
 
-export function pageOfThreads(context: Context, query: InputOf<typeof threadEndpoints.list>): Promise<JsonPage<Thread>> {
-  const where = [visible(context, 'threads', 't'), sql`t.last_message_at IS NOT NULL`, whether(query.unanswered, sql`t.unanswered`)];
-  return selectPage(context.db, { columns: threadColumns(context), from: sql`threads t JOIN users u ON u.id = t.id`, where, order: { 't.last_message_at': 'timestamptz', 't.id': 'uuid' }, descending: true }, query);
+export function pageOfThreads(
+  context: Context,
+  query: InputOf<typeof threadEndpoints.list>,
+): Promise<JsonPage<Thread>> {
+  const where = [
+    visible(context, 'threads', 't'),
+    sql`t.last_message_at IS NOT NULL`,
+    whether(query.unanswered, sql`t.unanswered`),
+  ];
+  return selectPage(
+    context.db,
+    {
+      columns: threadColumns(context),
+      from: sql`threads t JOIN users u ON u.id = t.id`,
+      where,
+      order: { 't.last_message_at': 'timestamptz', 't.id': 'uuid' },
+      descending: true,
+    },
+    query,
+  );
 }
 
 /** Every driver has a thread, even before its first message. */
@@ -35,7 +52,8 @@ export function findThread(context: Context, id: string): Promise<Thread | undef
       AND (t.id IS NOT NULL OR (u.role = 'driver' AND u.status <> 'removed'))`);
 }
 
-export const countUnanswered = (context: Context): Promise<number> => context.db.value(sql`SELECT count(*) FROM threads t WHERE ${visible(context, 'threads', 't')} AND t.unanswered`);
+export const countUnanswered = (context: Context): Promise<number> =>
+  context.db.value(sql`SELECT count(*) FROM threads t WHERE ${visible(context, 'threads', 't')} AND t.unanswered`);
 
 /** Also locks the thread, so that its messages commit in the order of their numbers. */
 export function nextMessageSeq({ db, company }: Scope, threadId: string): Promise<number> {
@@ -53,7 +71,11 @@ export function summarizeThread({ db, company }: Scope, id: string): Promise<voi
 
 export function pageOfMessages(context: Context, query: PageQuery & { id: string }): Promise<JsonPage<Message>> {
   const where = [visible(context, 'messages', 'm'), sql`m.thread_id = ${query.id}`];
-  return selectPage(context.db, { columns: messageColumns, from: sql`messages m`, where, order: { 'm.seq': 'bigint' }, descending: true }, query);
+  return selectPage(
+    context.db,
+    { columns: messageColumns, from: sql`messages m`, where, order: { 'm.seq': 'bigint' }, descending: true },
+    query,
+  );
 }
 
 export function messagesAfter(context: Context, threadId: string, seq: number): Promise<Message[]> {
@@ -63,7 +85,9 @@ export function messagesAfter(context: Context, threadId: string, seq: number): 
 }
 
 export function lastMessageSeq({ db, company }: Scope, threadId: string): Promise<number> {
-  return db.value(sql`SELECT coalesce(max(last_seq), 0) FROM threads WHERE id = ${threadId} AND company_id = ${company.id}`);
+  return db.value(
+    sql`SELECT coalesce(max(last_seq), 0) FROM threads WHERE id = ${threadId} AND company_id = ${company.id}`,
+  );
 }
 
 export function findMessage({ db, company }: Scope, id: string): Promise<Message | undefined> {

@@ -2,7 +2,8 @@ import type { Health } from '@corporate-car/domain/health';
 import sql, { raw } from 'sql-template-tag';
 import type { Work } from '../context';
 
-export const jobRuns = ({ db }: Work): Promise<Health['jobs']> => db.rows(sql`SELECT name, iso(last_run_at) AS "lastRunAt", ok FROM job_runs ORDER BY name`);
+export const jobRuns = ({ db }: Work): Promise<Health['jobs']> =>
+  db.rows(sql`SELECT name, iso(last_run_at) AS "lastRunAt", ok FROM job_runs ORDER BY name`);
 
 export function recordJobRun({ db, now }: Work, name: string, ok: boolean): Promise<void> {
   return db.run(sql`

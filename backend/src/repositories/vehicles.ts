@@ -8,7 +8,11 @@ import { writesTo } from './records';
 import { vehiclesMatching } from './search';
 import { visible } from './visibility';
 
-export type VehicleRow = Pick<Vehicle, 'id' | 'plate' | 'make' | 'model' | 'year' | 'odometerKm'> & { vin?: string | null; odometerAt: Date; archived?: boolean };
+export type VehicleRow = Pick<Vehicle, 'id' | 'plate' | 'make' | 'model' | 'year' | 'odometerKm'> & {
+  vin?: string | null;
+  odometerAt: Date;
+  archived?: boolean;
+};
 export type VehicleBrief = Pick<Vehicle, 'id' | 'plate' | 'archived' | 'odometerKm'>;
 
 export const vehicles = writesTo<VehicleRow>('vehicles', { version: true, createdAt: true });
@@ -22,7 +26,10 @@ const columns = sql`
   ARRAY(SELECT user_id FROM vehicle_drivers WHERE vehicle_id = v.id) AS "driverIds",
   ARRAY(SELECT json_build_object('id', u.id, 'displayName', u.display_name) FROM ${drivers} ORDER BY u.display_name) AS drivers`;
 
-export async function pageOfVehicles(context: Context, query: InputOf<typeof vehicleEndpoints.list>): Promise<JsonPage<Vehicle>> {
+export async function pageOfVehicles(
+  context: Context,
+  query: InputOf<typeof vehicleEndpoints.list>,
+): Promise<JsonPage<Vehicle>> {
   const { archived, driverId, q } = query;
   const where = [
     visible(context, 'vehicles', 'v'),
@@ -33,9 +40,16 @@ export async function pageOfVehicles(context: Context, query: InputOf<typeof veh
   return selectPage(context.db, { columns, from, where, order }, query);
 }
 
-export function pageOfVehiclesToExport(context: Context, query: PageQuery): Promise<JsonPage<Omit<VehicleRow, 'odometerAt'> & { emails: string[] }>> {
+export function pageOfVehiclesToExport(
+  context: Context,
+  query: PageQuery,
+): Promise<JsonPage<Omit<VehicleRow, 'odometerAt'> & { emails: string[] }>> {
   const exported = sql`${brief}, v.make, v.model, v.year, v.vin, ARRAY(SELECT u.email FROM ${drivers} ORDER BY u.email) AS emails`;
-  return selectPage(context.db, { columns: exported, from, where: [visible(context, 'vehicles', 'v'), sql`v.archived = false`], order }, query);
+  return selectPage(
+    context.db,
+    { columns: exported, from, where: [visible(context, 'vehicles', 'v'), sql`v.archived = false`], order },
+    query,
+  );
 }
 
 export function findVehicle({ db, company }: Scope, id: string): Promise<Vehicle | undefined> {
@@ -51,15 +65,25 @@ export function holdVehicles(context: Context, ids: string[]): Promise<(VehicleB
 }
 
 export function everyVehicle({ db, company }: Scope): Promise<VehicleBrief[]> {
-  return db.rows(sql`SELECT ${brief} FROM ${from} WHERE v.company_id = ${company.id} ORDER BY v.archived, v.created_at DESC`);
+  return db.rows(
+    sql`SELECT ${brief} FROM ${from} WHERE v.company_id = ${company.id} ORDER BY v.archived, v.created_at DESC`,
+  );
 }
 
-export const hasVehicles = (context: Context): Promise<boolean> => context.db.value(sql`SELECT EXISTS (SELECT FROM ${from} WHERE ${visible(context, 'vehicles', 'v')} AND NOT v.archived)`);
+export const hasVehicles = (context: Context): Promise<boolean> =>
+  context.db.value(
+    sql`SELECT EXISTS (SELECT FROM ${from} WHERE ${visible(context, 'vehicles', 'v')} AND NOT v.archived)`,
+  );
 
 /** Waits for whoever is adding something to the vehicle, and keeps others from doing so until the commit. */
-export async function lockVehicleUse({ db, company }: Scope, id: string): Promise<{ hasOpenWork: boolean; hasHistory: boolean }> {
+export async function lockVehicleUse(
+  { db, company }: Scope,
+  id: string,
+): Promise<{ hasOpenWork: boolean; hasHistory: boolean }> {
   await db.run(sql`SELECT FROM vehicles WHERE id = ${id} AND company_id = ${company.id} FOR UPDATE`);
-  const history = ['service_requests', 'incidents', 'fines', 'expenses', 'documents'].map((table) => sql`EXISTS (SELECT FROM ${raw(table)} WHERE vehicle_id = ${id})`);
+  const history = ['service_requests', 'incidents', 'fines', 'expenses', 'documents'].map(
+    (table) => sql`EXISTS (SELECT FROM ${raw(table)} WHERE vehicle_id = ${id})`,
+  );
   return db.one(sql`
     SELECT EXISTS (SELECT FROM service_requests WHERE vehicle_id = ${id} AND status NOT IN ('done', 'cancelled'))
         OR EXISTS (SELECT FROM incidents WHERE vehicle_id = ${id} AND status <> 'resolved') AS "hasOpenWork",
@@ -67,8 +91,17 @@ export async function lockVehicleUse({ db, company }: Scope, id: string): Promis
         OR EXISTS (SELECT FROM odometer_readings WHERE vehicle_id = ${id} AND source <> 'vehicle') AS "hasHistory"`);
 }
 
-export async function insertAssignments({ db, company }: Scope, pairs: { vehicleId: string; userId: string }[]): Promise<void> {
-  if (pairs.length > 0) await db.run(sql`INSERT INTO ${manyValues('vehicle_drivers', pairs.map((pair) => ({ ...pair, companyId: company.id })))}`);
+export async function insertAssignments(
+  { db, company }: Scope,
+  pairs: { vehicleId: string; userId: string }[],
+): Promise<void> {
+  if (pairs.length > 0)
+    await db.run(
+      sql`INSERT INTO ${manyValues(
+        'vehicle_drivers',
+        pairs.map((pair) => ({ ...pair, companyId: company.id })),
+      )}`,
+    );
 }
 
 /** From one vehicle, or from all. Returns the vehicles. */

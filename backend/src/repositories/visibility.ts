@@ -6,7 +6,10 @@ import type { Actor, Context } from '../context';
 /** Which rows a member sees in their company; `true` is all of them. */
 type Rule = (row: Sql, actor: Actor) => Sql | true;
 
-const managersOr = (rule: Rule): Rule => (row, actor) => isManager(actor.role) || (actor.role === 'driver' ? rule(row, actor) : raw('false'));
+const managersOr =
+  (rule: Rule): Rule =>
+  (row, actor) =>
+    isManager(actor.role) || (actor.role === 'driver' ? rule(row, actor) : raw('false'));
 
 const ofMyCars: Rule = (row, actor) => sql`${row}.vehicle_id = ANY (${actor.vehicleIds})`;
 const mine: Rule = (row, actor) => sql`${row}.driver_id = ${actor.id}`;
@@ -20,7 +23,9 @@ const RULES = {
   standings: managersOr(ownedByMeOrMyCars),
   maintenance_plans: managersOr(ofMyCars),
   odometer_readings: managersOr(ofMyCars),
-  expenses: managersOr((row, actor) => sql`${ofMyCars(row, actor)} AND (${row}.category <> 'fine' OR ${mine(row, actor)})`),
+  expenses: managersOr(
+    (row, actor) => sql`${ofMyCars(row, actor)} AND (${row}.category <> 'fine' OR ${mine(row, actor)})`,
+  ),
   fines: managersOr(mine),
   incidents: managersOr(mine),
   threads: managersOr((row, actor) => sql`${row}.id = ${actor.id}`),

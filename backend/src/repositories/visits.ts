@@ -31,10 +31,15 @@ export function adoptOpenVisits({ db, company }: Scope, workshop: { id: string; 
 }
 
 export function hasOpenVisits({ db, company }: Scope, workshopId: string): Promise<boolean> {
-  return db.value(sql`SELECT EXISTS (SELECT FROM service_requests r WHERE r.company_id = ${company.id} AND r.workshop_id = ${workshopId} AND ${isBooked})`);
+  return db.value(
+    sql`SELECT EXISTS (SELECT FROM service_requests r WHERE r.company_id = ${company.id} AND r.workshop_id = ${workshopId} AND ${isBooked})`,
+  );
 }
 
-export function agendaCells({ db, company }: Scope, days: { day: string; starts: Date; ends: Date }[]): Promise<AgendaCell[]> {
+export function agendaCells(
+  { db, company }: Scope,
+  days: { day: string; starts: Date; ends: Date }[],
+): Promise<AgendaCell[]> {
   return db.rows(sql`
     SELECT d.day, cell.workshop_id AS "workshopId", cell.count, (
         SELECT json_agg(visit ORDER BY visit."slotAt", visit.number) FROM (
@@ -49,7 +54,11 @@ export function agendaCells({ db, company }: Scope, days: { day: string; starts:
 }
 
 /** Marks the visits whose 24-hour reminder is due as reminded, and returns them. */
-export function claimVisitsToRemind({ db, company, now }: Scope): Promise<(BookedVisit & { vehicleId: string; hasDriver: boolean })[]> {
+export function claimVisitsToRemind({
+  db,
+  company,
+  now,
+}: Scope): Promise<(BookedVisit & { vehicleId: string; hasDriver: boolean })[]> {
   return db.rows(sql`
     UPDATE service_requests r SET reminded = true
     WHERE r.company_id = ${company.id} AND r.status = 'scheduled' AND NOT r.reminded

@@ -7,12 +7,24 @@ import { writesTo } from './records';
 import { visible } from './visibility';
 
 /** `openingHours` is JSON text. */
-export const workshops = writesTo<Partial<Omit<Workshop, 'openingHours' | 'version'>> & { openingHours?: string }>('workshops', { version: true });
+export const workshops = writesTo<Partial<Omit<Workshop, 'openingHours' | 'version'>> & { openingHours?: string }>(
+  'workshops',
+  { version: true },
+);
 
 const columns = sql`w.id, w.name, w.address, w.phone, w.opening_hours AS "openingHours", w.capacity, w.version`;
 
 export function pageOfWorkshops(context: Context, query: PageQuery): Promise<JsonPage<Workshop>> {
-  return selectPage(context.db, { columns, from: sql`workshops w`, where: [visible(context, 'workshops', 'w')], order: { 'lower(w.name)': 'text' } }, query);
+  return selectPage(
+    context.db,
+    {
+      columns,
+      from: sql`workshops w`,
+      where: [visible(context, 'workshops', 'w')],
+      order: { 'lower(w.name)': 'text' },
+    },
+    query,
+  );
 }
 
 export function findWorkshop({ db, company }: Scope, id: string): Promise<Workshop | undefined> {
@@ -20,5 +32,10 @@ export function findWorkshop({ db, company }: Scope, id: string): Promise<Worksh
 }
 
 export function findWorkshopByName({ db, company }: Scope, name: string): Promise<Workshop | undefined> {
-  return db.maybe(sql`SELECT ${columns} FROM workshops w WHERE w.company_id = ${company.id} AND lower(w.name) = lower(${name})`);
+  return db.maybe(
+    sql`SELECT ${columns} FROM workshops w WHERE w.company_id = ${company.id} AND lower(w.name) = lower(${name})`,
+  );
 }
+
+export const workshopNames = ({ db, company }: Scope): Promise<Pick<Workshop, 'id' | 'name'>[]> =>
+  db.rows(sql`SELECT id, name FROM workshops WHERE company_id = ${company.id} ORDER BY lower(name)`);

@@ -1,0 +1,65 @@
+import type { accountEndpoints as api, SignIn } from '@corporate-car/domain/accounts';
+import { atomically, scopeOf, type Work } from '../../context';
+import { invalid, Refusal } from '../../errors';
+import { deleteCodeOf, takeCode } from '../../repositories/accessCodes';
+import { deleteSessionsOf, findCredentials, setCredentials } from '../../repositories/sessions';
+import { memberChanged } from '../members/members';
+import { recheckStreams } from '../shared/live';
+import type { Service } from '../shared/service';
+import { hashCode, hashPassword, passwordMatches } from './secrets';
+import { openSession } from './sessions';
+
+// Hashing takes a tenth of a second, so each of these does it before opening its transaction.
+
+export const signIn: Service<typeof api.signIn, Work> = async (outer, { email, password }) => {
+  const wrong = new Refusal(401, 'bad_credentials', 'Wrong e-mail or password.');
+  const known = await findCredentials(outer, email);
+  if (!(await passwordMatches(outer, password, known?.passwordHash))) throw wrong;
+  return atomically(outer, async (work) => {
+    const current = await findCredentials(work, email);
+    if (!current || current.passwordHash !== known?.passwordHash) throw wrong;
+    return openSession(work, current.id);
+  });
+};
+
+async function replacePassword(
+  work: Work,
+  userId: string,
+  hash: string,
+  keepSession: string | null,
+  displayName?: string,
+): Promise<void> {
+  await setCredentials(work, userId, hash, displayName);
+  await deleteSessionsOf(work, userId, keepSession);
+  await deleteCodeOf(work, userId);
+  recheckStreams(work, [userId]);
+}
+
+async function redeem(
+  outer: Work,
+  purpose: 'invite' | 'reset',
+  input: { code: string; password: string; displayName?: string },
+): Promise<SignIn> {
+  const hash = await hashPassword(outer, input.password);
+  return atomically(outer, async (work) => {
+    const userId = (await takeCode(work, hashCode(input.code), [purpose]))?.userId;
+    if (!userId)
+      throw invalid({ code: `This ${purpose} code is wrong, used or out of date. Ask your manager for a new one.` });
+    await replacePassword(work, userId, hash, null, input.displayName);
+    const session = await openSession(work, userId);
+    await memberChanged(scopeOf(work, session.company), userId);
+    return session;
+  });
+}
+
+export const acceptInvite: Service<typeof api.acceptInvite, Work> = (work, input) => redeem(work, 'invite', input);
+export const resetPassword: Service<typeof api.resetPassword, Work> = (work, input) => redeem(work, 'reset', input);
+
+export const changePassword: Service<typeof api.changePassword> = async (context, { currentPassword, password }) => {
+  const { id, email, sessionId } = context.actor;
+  if (!(await passwordMatches(context, currentPassword, (await findCredentials(context, email))?.passwordHash))) {
+    throw invalid({ currentPassword: 'This is not your current password.' });
+  }
+  const hash = await hashPassword(context, password);
+  await atomically(context, (work) => replacePassword(work, id, hash, sessionId));
+};

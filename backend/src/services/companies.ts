@@ -1,0 +1,70 @@
+import { randomUUID } from 'node:crypto';
+import type { accountEndpoints } from '@corporate-car/domain/accounts';
+import type { companyEndpoints as api } from '@corporate-car/domain/companies';
+import { unique } from '@corporate-car/domain/lists';
+import { ROLES } from '@corporate-car/domain/members';
+import { atomically, scopeOf, type Work } from '../context';
+import { conflict, invalid, Refusal } from '../errors';
+import { deleteFirstSetupCodes, takeCode } from '../repositories/accessCodes';
+import { holdsAmounts, insertCompany, updateCompany } from '../repositories/companies';
+import { users } from '../repositories/members';
+import { markAllStale } from '../repositories/standings';
+import { hashCode, hashPassword } from './accounts/secrets';
+import { openSession } from './accounts/sessions';
+import { freshenStandings } from './documents/standings';
+import { differences } from './shared/input';
+import { changed } from './shared/live';
+import type { Service } from './shared/service';
+
+function minorDigitsOf(currency: string): number {
+  if (!Intl.supportedValuesOf('currency').includes(currency))
+    throw invalid({ currency: 'This is not a known currency. Enter its ISO code, such as EUR.' });
+  return new Intl.NumberFormat('en', { style: 'currency', currency }).resolvedOptions().maximumFractionDigits ?? 2;
+}
+
+export const createCompany: Service<typeof accountEndpoints.createCompany, Work> = async (outer, input) => {
+  const { name, currency, timeZone, displayName, email } = input;
+  const minorDigits = minorDigitsOf(currency);
+  const passwordHash = await hashPassword(outer, input.password);
+  return atomically(outer, async (work) => {
+    if (!(await takeCode(work, hashCode(input.setupCode), ['first_setup', 'setup']))) {
+      const message =
+        'This setup code is wrong or used. The server’s operator can make one with “corporate-car setup-code”.';
+      throw new Refusal(403, 'bad_setup_code', message, { setupCode: message });
+    }
+    await deleteFirstSetupCodes(work);
+    const company = await insertCompany(work, { id: randomUUID(), name, currency, minorDigits, timeZone });
+    const id = randomUUID();
+    await users.insert(scopeOf(work, company), {
+      id,
+      role: 'admin',
+      status: 'active',
+      email,
+      displayName,
+      passwordHash,
+    });
+    return openSession(work, id);
+  });
+};
+
+export const getCompany: Service<typeof api.get> = async ({ company }) => company;
+
+export const changeSettings: Service<typeof api.update> = async (context, input) => {
+  const changes = differences(context.company, {
+    ...input,
+    requiredVehicleDocuments: input.requiredVehicleDocuments && unique(input.requiredVehicleDocuments),
+    requiredDriverDocuments: input.requiredDriverDocuments && unique(input.requiredDriverDocuments),
+  });
+  if (Object.keys(changes).length === 0) return context.company;
+  const minorDigits = changes.currency ? minorDigitsOf(changes.currency) : undefined;
+  if (changes.currency && (await holdsAmounts(context)))
+    throw conflict('currency_fixed', 'The currency cannot change once an amount has been recorded.', 'currency');
+
+  const company = await updateCompany(context, { ...changes, minorDigits });
+  if (changes.timeZone || changes.requiredVehicleDocuments || changes.requiredDriverDocuments) {
+    await markAllStale(context);
+    await freshenStandings(scopeOf(context, company));
+  }
+  changed(context, 'company', { roles: [...ROLES] });
+  return company;
+};

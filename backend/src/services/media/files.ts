@@ -1,0 +1,46 @@
+import { randomUUID } from 'node:crypto';
+import type { InputOf } from '@corporate-car/domain/endpoint';
+import type { mediaEndpoints } from '@corporate-car/domain/media';
+import type { Context } from '../../context';
+import { fileName, mediaFile, writeMediaFile } from '../../disk/mediaFiles';
+import { codeOf, forbidden, found, invalid, Refusal, unsupported } from '../../errors';
+import { insertMedia, maySeeMedia } from '../../repositories/media';
+import { discardUnused } from './attachments';
+import { preparePhoto } from './photos';
+
+export async function storeUpload(context: Context, bytes: Buffer | undefined): Promise<{ path: string }> {
+  if (!bytes?.length) throw invalid({ file: 'Send a photo or a PDF as the multipart field “file”.' });
+  const pdf = bytes.subarray(0, 5).toString() === '%PDF-';
+  if (pdf && !bytes.subarray(-2048).includes('%%EOF'))
+    throw unsupported('This PDF is cut off. Save it again and retry.');
+  const [full, thumb] = pdf ? [bytes] : await preparePhoto(bytes);
+  const path = `/media/${randomUUID()}.${pdf ? 'pdf' : 'jpg'}`;
+  const { dataDir, log } = context.runtime.config;
+
+  // The row comes first, so that a crash leaves no file that the sweep does not know of. Nobody has its path yet.
+  await insertMedia(context, path, full.length);
+  try {
+    await writeMediaFile(dataDir, fileName(path, 'full'), full);
+    if (thumb) await writeMediaFile(dataDir, fileName(path, 'thumb'), thumb);
+  } catch (error) {
+    log(`The media folder cannot be written: ${codeOf(error)}`);
+    await discardUnused(context, { paths: [path] });
+    throw new Refusal(
+      507,
+      'storage_unavailable',
+      'The server cannot store files just now: its disk is full or read-only. Tell its operator, then try again.',
+    );
+  }
+  return { path };
+}
+
+/** Where on the disk a file is that this member may see. */
+export async function locateFile(
+  context: Context,
+  { name, size }: InputOf<typeof mediaEndpoints.download>,
+): Promise<string> {
+  const path = `/media/${name}`;
+  if (!found(await maySeeMedia(context, path), 'file'))
+    throw forbidden('Access denied: this file is not yours to see.');
+  return mediaFile(context.runtime.config.dataDir, fileName(path, size));
+}

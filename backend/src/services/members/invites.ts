@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import type { Invite, Member, memberEndpoints as api, Role } from '@corporate-car/domain/members';
+import type { Context } from '../../context';
+import { conflict, found } from '../../errors';
+import { takeTurn } from '../../repositories/companies';
+import { accountsByEmail, users } from '../../repositories/members';
+import { draftCode, linkTo, saveCodes } from '../accounts/codes';
+import { refreshStandings } from '../documents/standings';
+import { changed } from '../shared/live';
+import type { Service } from '../shared/service';
+import { requireAuthorityOver, setRole } from './members';
+
+async function withCodes<M extends Member>(context: Context, members: M[]): Promise<(M & Invite)[]> {
+  const drafts = members.map((member) => ({ member, code: draftCode(context, 'invite', member.userId) }));
+  await saveCodes(
+    context,
+    drafts.map(({ code }) => code),
+  );
+  return drafts.map(({ member, code }) => ({
+    ...member,
+    inviteCode: code.code,
+    inviteUrl: linkTo(context.origin, code),
+    expiresAt: code.expiresAt,
+  }));
+}
+
+/** For addresses that have no account. */
+export async function inviteNewcomers(
+  context: Context,
+  emails: string[],
+  role: Role,
+): Promise<(Invite & { email: string })[]> {
+  const rows = emails.map((email) => ({
+    id: randomUUID(),
+    role,
+    status: 'pending' as const,
+    email,
+    displayName: email,
+    phone: null,
+  }));
+  await users.insertMany(context, rows);
+  await refreshStandings(
+    context,
+    rows.map((row) => row.id),
+  );
+  changed(context, 'members');
+  return withCodes(
+    context,
+    rows.map(({ id, ...row }) => ({ ...row, userId: id, companyId: context.company.id })),
+  );
+}
+
+export const invite: Service<typeof api.invite> = async (context, { email, role }) => {
+  requireAuthorityOver(context, role);
+  await takeTurn(context, 'members');
+  const [known] = await accountsByEmail(context, [email]);
+  if (!known) return found((await inviteNewcomers(context, [email], role))[0], 'member');
+
+  if (known.companyId !== context.company.id || known.status === 'active')
+    throw conflict('duplicate', 'This e-mail address already has an account.', 'email');
+  requireAuthorityOver(context, known.role);
+  await users.update(context, known.userId, { status: 'pending' });
+  await setRole(context, known.userId, role);
+  return found((await withCodes<Member>(context, [{ ...known, role, status: 'pending' }]))[0], 'member');
+};

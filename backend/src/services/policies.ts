@@ -1,0 +1,84 @@
+import type { Policy, policyEndpoints as api } from '@corporate-car/domain/policies';
+import type { Context } from '../context';
+import { conflict, requireVersion } from '../errors';
+import { deleteAcks, findPolicy, insertAck, pageOfAcks, policies } from '../repositories/policies';
+import { accessTo } from './shared/access';
+import { differences } from './shared/input';
+import { changed, MANAGERS, notify, withdrawNotices } from './shared/live';
+import { once, type Service } from './shared/service';
+
+export { pageOfPolicies as listPolicies } from '../repositories/policies';
+
+const access = accessTo('policies', 'policy', findPolicy);
+export const getPolicy = access.get;
+
+const wrongStatus = (message: string): Error => conflict('wrong_status', message);
+
+async function saved(context: Context, id: string, news?: 'New' | 'Changed'): Promise<Policy> {
+  const policy = await access.reread(context, { id });
+  if (news) {
+    const body = policy.requiresAck ? 'Please read it, and confirm that you have.' : 'Open it to read.';
+    await notify(context, {
+      category: 'policy',
+      title: `${news} ${policy.kind}: ${policy.title}`,
+      body,
+      refPath: `/policies/${id}`,
+      roles: ['driver'],
+    });
+  }
+  changed(context, 'policies', { id, roles: policy.status === 'draft' ? MANAGERS : [...MANAGERS, 'driver'] });
+  return policy;
+}
+
+export const createPolicy: Service<typeof api.create> = (context, { clientId, ...input }) =>
+  once(context, { kind: 'policy', clientId, find: findPolicy }, async (id) => {
+    await policies.insert(context, { ...input, id });
+    return saved(context, id);
+  });
+
+export const updatePolicy: Service<typeof api.update> = async (context, { id, version, ...input }) => {
+  const policy = await access.lock(context, { id });
+  requireVersion(policy, version);
+  const changes = differences(policy, input);
+  const newText = Boolean(changes.title ?? changes.bodyMd);
+  await policies.update(context, id, changes);
+  if (newText) await deleteAcks(context, id);
+  const asksAgain = policy.status === 'published' && (changes.requiresAck ?? (newText && policy.requiresAck));
+  return saved(context, id, asksAgain ? 'Changed' : undefined);
+};
+
+export const removePolicy: Service<typeof api.remove> = async (context, { id }) => {
+  if ((await access.lock(context, { id })).status !== 'draft')
+    throw wrongStatus('Only a draft can be deleted. Archive a published policy instead.');
+  await policies.remove(context, id);
+  changed(context, 'policies', { id });
+};
+
+export const publishPolicy: Service<typeof api.publish> = async (context, { id }) => {
+  const policy = await access.lock(context, { id });
+  if (policy.status === 'published') return policy;
+  await policies.update(context, id, { status: 'published', publishedAt: context.now.toISOString() });
+  return saved(context, id, 'New');
+};
+
+export const archivePolicy: Service<typeof api.archive> = async (context, { id }) => {
+  if ((await access.lock(context, { id })).status === 'draft')
+    throw wrongStatus('A draft has never been published. Delete it instead.');
+  await policies.update(context, id, { status: 'archived' });
+  await withdrawNotices(context, { refPath: `/policies/${id}` });
+  return saved(context, id);
+};
+
+export const acknowledgePolicy: Service<typeof api.ack> = async (context, { id, version }) => {
+  const policy = await access.lock(context, { id });
+  if (policy.status !== 'published') throw wrongStatus('Only a published policy can be acknowledged.');
+  requireVersion(policy, version);
+  await insertAck(context, id);
+  changed(context, 'policies', { id, userIds: [context.actor.id] });
+  return access.reread(context, { id });
+};
+
+export const listAcks: Service<typeof api.acks> = async (context, query) => {
+  await access.get(context, query);
+  return pageOfAcks(context, query);
+};

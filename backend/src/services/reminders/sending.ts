@@ -1,0 +1,67 @@
+import type { companyEndpoints } from '@corporate-car/domain/companies';
+import { timeIn } from '@corporate-car/domain/dates';
+import { groupBy } from '@corporate-car/domain/lists';
+import { documentReminder, REMINDER_TIME, stagesDue, visitReminder } from '@corporate-car/domain/reminders';
+import { atomically, type Scope } from '../../context';
+import { takeTurn } from '../../repositories/companies';
+import { lockDocumentsToRemind, setRemindedStages } from '../../repositories/documentReminders';
+import { claimVisitsToRemind } from '../../repositories/visits';
+import { freshenStandings } from '../documents/standings';
+import { announceDuePlans } from '../maintenance/planStates';
+import { changed, MANAGERS, notify } from '../shared/live';
+import type { Service } from '../shared/service';
+
+const DOCUMENTS_AT_ONCE = 2000;
+
+/** The notices and the stages that they stand for are one transaction. Null when nothing is due. */
+async function remindOfSomeDocuments(scope: Scope): Promise<number | null> {
+  const { today } = scope;
+  await takeTurn(scope, 'reminders');
+  const due = await lockDocumentsToRemind(scope, DOCUMENTS_AT_ONCE);
+  if (due.length === 0) return null;
+  for (const alike of groupBy(due, ({ expiresOn }) => stagesDue(expiresOn, today).length).values()) {
+    await setRemindedStages(
+      scope,
+      alike.map(({ id }) => id),
+      stagesDue(alike[0].expiresOn, today),
+    );
+  }
+  changed(scope, 'documents');
+  return notify(
+    scope,
+    due.map((document) => ({
+      ...documentReminder(document, today),
+      category: 'document',
+      groupKey: `documents:${today}`,
+      roles: MANAGERS,
+      ...(document.ownerType === 'vehicle'
+        ? { vehicleIds: [document.ownerId] }
+        : { userIds: [document.ownerId], aboutUserId: document.ownerId }),
+    })),
+  );
+}
+
+async function remindOfVisits(scope: Scope): Promise<number> {
+  const visits = await claimVisitsToRemind(scope);
+  return notify(
+    scope,
+    visits.map((visit) => ({
+      ...visitReminder(visit, scope.company.timeZone),
+      category: 'maintenance',
+      ...(visit.hasDriver ? { vehicleIds: [visit.vehicleId] } : { roles: MANAGERS }),
+    })),
+  );
+}
+
+/** Sends whatever is due and unsent, however long ago it fell due. Returns how many notifications that made. */
+export async function sendReminders(scope: Scope, anyHour = false): Promise<number> {
+  await freshenStandings(scope);
+  let sent = await atomically(scope, remindOfVisits);
+  if (!anyHour && timeIn(scope.now, scope.company.timeZone) < REMINDER_TIME) return sent;
+  for (let more: number | null = 0; more !== null; more = await atomically(scope, remindOfSomeDocuments)) sent += more;
+  return sent + (await atomically(scope, announceDuePlans));
+}
+
+export const runRemindersNow: Service<typeof companyEndpoints.runReminders> = async (context) => ({
+  sent: await sendReminders(context, true),
+});

@@ -1,0 +1,120 @@
+import { dayIn, formatDay } from '@corporate-car/domain/dates';
+import { DOCUMENT_NAMES } from '@corporate-car/domain/documents';
+import { isManager } from '@corporate-car/domain/members';
+import {
+  partsIn,
+  requestAllows,
+  type Part,
+  type RequestAction,
+  type RequestStatus,
+  type ServiceRequestDetail,
+} from '@corporate-car/domain/serviceRequests';
+import { isInForce } from '@corporate-car/domain/validity';
+import { shortened } from '@corporate-car/domain/words';
+import type { Context, Scope } from '../../context';
+import { conflict, forbidden, requireVersion } from '../../errors';
+import { documentsOf } from '../../repositories/documents';
+import type { Audience } from '../../repositories/notifications';
+import {
+  findRequest,
+  serviceRequests,
+  type RequestChanges,
+  type StoredRequest,
+} from '../../repositories/serviceRequests';
+import { appendStep, type Step } from '../../repositories/timeline';
+import { accessTo } from '../shared/access';
+import { changed, MANAGERS, notify } from '../shared/live';
+
+export const access = accessTo('service_requests', 'service request', findRequest);
+export const pathOf = (id: string): string => `/service-requests/${id}`;
+
+/** The papers that the car needs on the road and that will have run out by the slot. */
+export async function lapsesBy(scope: Scope, vehicleId: string, slotAt: string): Promise<string[]> {
+  const day = dayIn(slotAt, scope.company.timeZone);
+  const documents = await documentsOf(scope, [vehicleId]);
+  return (['insurance', 'diagnostic_card'] as const).flatMap((type) => {
+    const filed = documents.filter((document) => document.type === type && !document.retired);
+    const lastDay = filed
+      .flatMap(({ expiresOn }) => (expiresOn && expiresOn < day ? expiresOn : []))
+      .sort()
+      .at(-1);
+    if (!lastDay || filed.some((document) => isInForce(document, day))) return [];
+    return `${DOCUMENT_NAMES[type]} ${lastDay < scope.today ? 'ran' : 'runs'} out on ${formatDay(lastDay)}, before this visit.`;
+  });
+}
+
+export async function detailOf(context: Context, request: StoredRequest): Promise<ServiceRequestDetail> {
+  const { status, slotAt, vehicleId } = request;
+  const warn = status === 'scheduled' && slotAt && partsIn(request, context.actor).participant;
+  return { ...request, warnings: warn ? await lapsesBy(context, vehicleId, slotAt) : [] };
+}
+
+const WHO: Record<Part, string> = {
+  manager: 'a manager',
+  author: 'the driver who made this request',
+  answerer: 'one of the car’s drivers',
+  participant: 'a manager or one of the car’s drivers',
+};
+
+/** Locks the request for a member who plays one of these parts in it. */
+export async function lockAs(context: Context, id: string, ...parts: Part[]): Promise<StoredRequest> {
+  const request = await access.lock(context, { id });
+  const played = partsIn(request, context.actor);
+  if (!played.participant) throw forbidden('You no longer drive this car, so you can only read this request.');
+  if (!parts.some((part) => played[part]))
+    throw forbidden(`Only ${parts.map((part) => WHO[part]).join(' or ')} can do this.`);
+  return request;
+}
+
+const WHAT_NEXT: Record<RequestStatus, string> = {
+  new: 'has no slot yet. Book a visit first.',
+  scheduled: 'is booked, and the work has not started. It can be started, moved or cancelled.',
+  in_progress: 'is already in the workshop. A manager can finish or cancel it.',
+  done: 'is already done. Only its cost can be corrected.',
+  cancelled: 'has been cancelled. Make a new request if the work is still needed.',
+};
+
+export function requireMove(request: StoredRequest, action: RequestAction, version?: number): void {
+  if (!requestAllows(request.status, action))
+    throw conflict('wrong_status', `Request #${request.number} ${WHAT_NEXT[request.status]}`);
+  requireVersion(request, version);
+}
+
+type Parties = Pick<StoredRequest, 'id' | 'vehicleId' | 'driverId'>;
+
+export const driversOf = ({ vehicleId, driverId }: Parties): Audience => ({
+  vehicleIds: [vehicleId],
+  userIds: [driverId],
+});
+export const requestChanged = (scope: Scope, request: Parties): void =>
+  changed(scope, 'serviceRequests', { id: request.id, ...driversOf(request) });
+
+export interface Change {
+  set?: RequestChanges;
+  step: Step;
+  /** Goes to the other side, unless `to` says otherwise. */
+  notice: { title: string; body: string; to?: Audience };
+}
+
+/** A change to a locked request, with its timeline entry and its one notice. */
+export async function applyChange(
+  context: Context,
+  request: StoredRequest,
+  { set, step, notice }: Change,
+): Promise<ServiceRequestDetail> {
+  const { actor, now } = context;
+  const { id, number, plate } = request;
+  if (set) await serviceRequests.update(context, id, { ...set, updatedAt: now.toISOString() });
+  await appendStep(context, id, { ...step, status: set?.status === request.status ? undefined : set?.status });
+  await notify(context, {
+    category: 'request',
+    title: `${notice.title}: ${plate}`,
+    body: shortened(`#${number} · ${notice.body}`),
+    refPath: pathOf(id),
+    exceptUserId: actor.id,
+    aboutUserId: actor.id,
+    ...(notice.to ?? (isManager(actor.role) ? driversOf(request) : { roles: MANAGERS })),
+  });
+  requestChanged(context, request);
+  return detailOf(context, await access.reread(context, request));
+}

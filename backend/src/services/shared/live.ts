@@ -1,0 +1,58 @@
+import type { Topic } from '@corporate-car/domain/events';
+import { unique } from '@corporate-car/domain/lists';
+import type { Role } from '@corporate-car/domain/members';
+import type { Actor, Scope, Work } from '../../context';
+import type { Signal } from '../../db/bus';
+import { deleteNotifications, insertNotifications, type Audience, type Notice } from '../../repositories/notifications';
+
+export const MANAGERS: Role[] = ['manager', 'admin'];
+
+export const userChannel = (userId: string): string => `user:${userId}`;
+
+function channels(companyId: string, { roles = [], vehicleIds = [], userIds = [] }: Audience): string[] {
+  return unique([
+    ...roles.map((role) => `${role}:${companyId}`),
+    ...vehicleIds.map((id) => `vehicle:${id}`),
+    ...userIds.map(userChannel),
+  ]);
+}
+
+export const channelsOf = ({ id, companyId, role, vehicleIds }: Actor): string[] =>
+  channels(companyId, { roles: [role], vehicleIds, userIds: [id] });
+
+function publish({ db, runtime }: Work, to: string[], signal: Signal): void {
+  if (to.length > 0) db.afterCommit(() => runtime.bus.publish(to, signal));
+}
+
+/** Tells open apps to fetch something again. It reaches the managers unless `roles` says otherwise. */
+export function changed(
+  scope: Scope,
+  topic: Topic,
+  { id, roles = MANAGERS, ...others }: Audience & { id?: string } = {},
+): void {
+  publish(scope, channels(scope.company.id, { roles, ...others }), { type: 'change', topic, id });
+}
+
+/** For members whose sign-ins, role or vehicles have changed. */
+export function recheckStreams(work: Work, userIds: string[]): void {
+  publish(work, userIds.map(userChannel), { type: 'recheck' });
+}
+
+/** Records notices of one category. Returns how many notifications that made. */
+export async function notify(scope: Scope, what: Notice | Notice[]): Promise<number> {
+  const notices = [what].flat();
+  const [first] = notices;
+  if (!first) return 0;
+  const sent = await insertNotifications(scope, notices);
+  const refPath = notices.length === 1 ? first.refPath : undefined;
+  publish(
+    scope,
+    sent.map(({ userId }) => userChannel(userId)),
+    { type: 'notification', category: first.category, refPath },
+  );
+  return sent.reduce((sum, { count }) => sum + count, 0);
+}
+
+export async function withdrawNotices(scope: Scope, about: Parameters<typeof deleteNotifications>[1]): Promise<void> {
+  changed(scope, 'notifications', { roles: [], userIds: await deleteNotifications(scope, about) });
+}
