@@ -1,4 +1,5 @@
-import { describeFields, type FieldErrors } from '@corporate-car/domain/errors';
+import { check, describeFields, type FieldErrors } from '@corporate-car/domain/errors';
+import type * as z from 'zod';
 
 /** Something that the caller can act on. Its message is shown to them as it is. */
 export class Refusal extends Error {
@@ -23,6 +24,12 @@ export const tooLarge = (message: string): Refusal => new Refusal(413, 'too_larg
 export const unsupported = (message: string): Refusal => new Refusal(415, 'unsupported', message);
 /** For the operator, on the command line. */
 export const cannotRun = (message: string): Refusal => new Refusal(503, 'cannot_run', message);
+
+export function validated<S extends z.ZodType>(schema: S, input: unknown): z.output<S> {
+  const checked = check(schema, input);
+  if (!checked.ok) throw invalid(checked.fields);
+  return checked.value;
+}
 
 export function requireValid(problems: FieldErrors): void {
   if (Object.keys(problems).length > 0) throw invalid(problems);

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { queryNumber, text } from './fields';
+import { id, queryNumber, text } from './fields';
 
 /** One declaration feeds the server's validation, the OpenAPI page and the app's types. */
 export interface Endpoint {
@@ -24,11 +24,42 @@ export function endpoint<const E extends Endpoint>(declaration: E): E {
   return declaration;
 }
 
-export function pathParams(path: string): string[] {
+function pathParams(path: string): string[] {
   return path
     .split('/')
     .filter((part) => part.startsWith(':'))
     .map((part) => part.slice(1));
+}
+
+export const paramsOf = ({ params, path }: Endpoint): z.ZodObject =>
+  params ?? z.object(Object.fromEntries(pathParams(path).map((name) => [name, id])));
+
+export interface HttpCall {
+  method: Endpoint['method'];
+  /** With its query string. */
+  url: string;
+  body?: string;
+  headers: Record<string, string>;
+}
+
+/** Sorts an endpoint's arguments into path, query and body. */
+export function httpCall({ method, path, query, body, consumes }: Endpoint, args: unknown): HttpCall {
+  const rest = { ...(args as Record<string, unknown>) };
+  const take = (name: string): string => {
+    const value = rest[name] ?? '';
+    delete rest[name];
+    return encodeURIComponent(String(value));
+  };
+  const address = path.replace(/:(\w+)/g, (_, name: string) => take(name));
+  const search = Object.keys(query?.shape ?? {})
+    .map((name) => `${name}=${take(name)}`)
+    .filter((pair) => !pair.endsWith('='))
+    .join('&');
+  const url = search ? `${address}?${search}` : address;
+  if (consumes === 'text/csv') return { method, url, body: String(rest.csv), headers: { 'Content-Type': consumes } };
+  return body
+    ? { method, url, body: JSON.stringify(rest), headers: { 'Content-Type': 'application/json' } }
+    : { method, url, headers: {} };
 }
 
 type PathParams<P> = P extends `${string}:${infer Name}/${infer Rest}`

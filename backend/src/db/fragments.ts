@@ -1,7 +1,8 @@
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 
 // Column names come from keys that the code or a zod schema chose, never from a caller.
-const column = (key: string): string => `"${key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`)}"`;
+const snakeCase = (key: string): string => key.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
+const column = (key: string): string => `"${snakeCase(key)}"`;
 const given = (row: object): [string, unknown][] => Object.entries(row).filter(([, value]) => value !== undefined);
 
 /** `(a, b) VALUES ($1, $2)` */
@@ -12,8 +13,10 @@ export function values(row: object): Sql {
 
 /** `table (a, b) SELECT …`, for any number of rows. A key that one row lacks is NULL there. */
 export function manyValues(table: string, rows: object[]): Sql {
-  const columns = raw([...new Set(rows.flatMap(Object.keys))].map(column).join());
-  return sql`${raw(table)} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${raw(table)}, ${JSON.stringify(rows)})`;
+  const names = new Map([...new Set(rows.flatMap(Object.keys))].map((key) => [key, snakeCase(key)]));
+  const columns = raw([...names.keys()].map(column).join());
+  const json = JSON.stringify(rows.map((row) => Object.fromEntries(given(row).map(([key, value]) => [names.get(key), value]))));
+  return sql`${raw(table)} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${raw(table)}, ${json})`;
 }
 
 /** `a = $1, b = $2`, leaving out what is undefined. */

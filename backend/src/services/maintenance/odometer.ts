@@ -79,9 +79,7 @@ export const logReading: Service<typeof api.log> = (context, { id: vehicleId, km
     await recordReading(context, { id, vehicleId, km, takenAt, source: 'manual' });
   });
 
-const decide =
-  (status: 'accepted' | 'void'): Service<typeof api.accept> =>
-  async (context, { id }) => {
+const decide = (status: 'accepted' | 'void') => async (context: Context, { id }: { id: string }): Promise<OdometerReading> => {
     const { vehicleId } = await access.get(context, { id });
     await lockOdometers(context, [vehicleId]);
     await readings.update(context, id, { status });

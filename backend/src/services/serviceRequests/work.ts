@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { formatInstant } from '@corporate-car/domain/dates';
+import type { InputOf } from '@corporate-car/domain/endpoint';
 import { unique } from '@corporate-car/domain/lists';
 import { moneyFormatter } from '@corporate-car/domain/money';
-import type { serviceRequestEndpoints as api } from '@corporate-car/domain/serviceRequests';
+import type { ServiceRequestDetail, serviceRequestEndpoints as api } from '@corporate-car/domain/serviceRequests';
+import type { Context } from '../../context';
 import { setGeneratedAmount } from '../../repositories/expenses';
 import { appendStep } from '../../repositories/timeline';
 import { addExpense, expensesChanged } from '../expenses';
@@ -17,9 +19,7 @@ const PROGRESS = {
   reportProgress: { kind: 'progress', title: 'News from the workshop' },
 };
 
-const progress =
-  (action: keyof typeof PROGRESS): Service<typeof api.start> =>
-  async (context, input) => {
+const progress = (action: keyof typeof PROGRESS) => async (context: Context, input: InputOf<typeof api.start>): Promise<ServiceRequestDetail> => {
     const request = await lockAs(context, input.id, 'manager');
     requireMove(request, action, input.version);
     const known = action === 'start' ? { expectedReadyAt: null, note: null } : request;

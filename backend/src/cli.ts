@@ -1,0 +1,72 @@
+#!/usr/bin/env node
+import { resolve } from 'node:path';
+import { program } from 'commander';
+import { loadConfig } from './config/config';
+import { workOf } from './context';
+import { runCommand } from './operator/channel';
+import type { Outcome } from './operator/commands';
+import { RELEASE } from './paths';
+import { withRuntime } from './runtime';
+import { startServer, stopOnSignals } from './server';
+import { issueFirstSetupCode, linkTo } from './services/accounts/codes';
+import { restoreBackup } from './services/backups/restore';
+
+const SETTINGS = `
+Settings, from the environment or a .env file:
+  PORT               3000
+  HOST               127.0.0.1; any other needs TLS or TRUST_PROXY
+  DATA_DIR           ./data: embedded database, files, backups, signing secret
+  DATABASE_URL       PostgreSQL 15 or later, instead of the embedded database
+  PUBLIC_URL         the address that links carry
+  TLS_CERT, TLS_KEY  paths of the certificate and its key
+  TRUST_PROXY        how many proxies stand in front, or their addresses
+  RATE_LIMIT         60000 requests a minute for each member`;
+
+function print({ result, advice }: Outcome): void {
+  console.log(result);
+  if (advice) console.error(advice);
+}
+
+async function serve(): Promise<void> {
+  const server = await startServer(loadConfig());
+  stopOnSignals(server);
+  const setupCode = await issueFirstSetupCode(workOf(server.runtime));
+  console.log(
+    setupCode
+      ? `Corporate Car is running. Create your company at ${linkTo(server.url, setupCode)}`
+      : `Corporate Car is running at ${server.url}`,
+  );
+}
+
+async function restore(file: string): Promise<void> {
+  const { createdAt, safetyCopy } = await withRuntime(loadConfig(), (runtime) =>
+    restoreBackup(workOf(runtime), resolve(file)),
+  );
+  console.log(`Restored the backup of ${createdAt}.${safetyCopy ? ` What it replaced is in ${safetyCopy}` : ''}`);
+}
+
+program
+  .name('corporate-car')
+  .description('The Corporate Car server')
+  .version(RELEASE)
+  .showHelpAfterError()
+  .addHelpText('after', SETTINGS);
+program.command('serve').description('serve the API and the web app, and run the jobs').action(serve);
+program
+  .command('backup <file>')
+  .description('write the database and all files to one archive')
+  .action(async (file: string) => print(await runCommand(loadConfig(), 'backup', resolve(file))));
+program.command('restore <file>').description('replace all data with a backup; stop the server first').action(restore);
+program
+  .command('setup-code')
+  .description('print a one-time code for creating a company')
+  .action(async () => print(await runCommand(loadConfig(), 'setup-code')));
+program
+  .command('reset-code <email>')
+  .description('print a one-time code for setting a new password')
+  .action(async (email: string) => print(await runCommand(loadConfig(), 'reset-code', email)));
+
+await program.parseAsync().catch((error: Error) => {
+  console.error(error.cause instanceof Error ? `${error.message} (${error.cause.message})` : error.message);
+  process.exit(1);
+});

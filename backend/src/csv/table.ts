@@ -1,0 +1,124 @@
+import type { Column, ImportResult } from '@corporate-car/domain/imports';
+import Papa from 'papaparse';
+import { invalid, Refusal, tooLarge } from '../errors';
+import { withoutFormulaGuard } from './writer';
+
+const MAX_ROWS = 100_000;
+const MAX_COLUMNS = 500;
+const ROWS_ABOVE_HEADER = 50;
+
+export interface Row<Name extends string> {
+  line: number;
+  /** Trimmed, and empty for a column that the file lacks. */
+  cells: Record<Name, string>;
+  /** It has more cells than the header, so they may have slipped into the wrong columns. */
+  overflows: boolean;
+}
+
+export interface Table<Name extends string> extends Pick<ImportResult, 'headers' | 'missingColumns'> {
+  rows: Row<Name>[];
+}
+
+export const unreadable = (message: string): Refusal => new Refusal(400, 'unreadable_file', message);
+
+/** Letters and digits only, so that "Due date", "due_date" and "dueDate" are one word. */
+export const bareWord = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
+
+const isFilled = (cell: string): boolean => cell.trim() !== '';
+
+function columnFor(header: string, columns: readonly Column[]): string | null {
+  const word = bareWord(header);
+  return (
+    columns.find(({ name, aliases = [] }) => [name, ...aliases].some((spelling) => bareWord(spelling) === word))
+      ?.name ?? null
+  );
+}
+
+/** The row, under whichever separator, that names the most columns or, if none names two, has the most cells. */
+function findHeader(text: string, columns: readonly Column[]): { delimiter: string; index: number } {
+  let best = { delimiter: ',', index: 0, score: 0 };
+  for (const delimiter of [',', ';', '\t', '|']) {
+    const rows = Papa.parse<string[]>(text.slice(0, 100_000), {
+      delimiter,
+      newline: '\n',
+      skipEmptyLines: 'greedy',
+    }).data;
+    rows.slice(0, ROWS_ABOVE_HEADER).forEach((row, index) => {
+      const cells = row.slice(0, MAX_COLUMNS).filter(isFilled);
+      const known = cells.filter((cell) => columnFor(cell, columns)).length;
+      const score = known >= 2 ? known * MAX_COLUMNS : cells.length;
+      if (score > best.score) best = { delimiter, index, score };
+    });
+  }
+  return best;
+}
+
+function splitRows(text: string, delimiter: string): { line: number; values: string[] }[] {
+  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
+  const broken = errors.find((error) => error.type === 'Quotes')?.row;
+  const rows = [];
+  let line = 1;
+  for (const [index, values] of data.entries()) {
+    if (index === broken)
+      throw unreadable(`Line ${line} has a quotation mark that is not closed properly. Fix it, and import again.`);
+    if (values.some(isFilled)) rows.push({ line, values });
+    line += values.join('').split('\n').length;
+  }
+  if (rows.length > MAX_ROWS + ROWS_ABOVE_HEADER)
+    throw tooLarge('A file can have at most 100,000 rows. Split it, and import each part.');
+  return rows;
+}
+
+/** `mapping` is the user's word on what headers mean, by position: "1:plate,4:dueDate". */
+function nameColumns(headers: string[], columns: readonly Column[], mapping = ''): (string | null)[] {
+  const names = headers.map((header) => columnFor(header, columns));
+  const chosen = new Map(
+    mapping
+      .split(',')
+      .filter(Boolean)
+      .map((pair) => [parseInt(pair) - 1, pair.replace(/^\d+:/, '')]),
+  );
+  for (const [at, name] of chosen) {
+    if (headers[at] === undefined || !columns.some((column) => column.name === name))
+      throw invalid({ columns: `Column ${at + 1} cannot be read as ${name}.` });
+    names[at] = name;
+  }
+  // Where two columns claim one name, the user's choice comes first, then the name itself, then an alias.
+  const claim = (at: number): number =>
+    chosen.has(at) ? 2 : Number(bareWord(headers[at] ?? '') === bareWord(names[at] ?? ''));
+  return names.map((name, at) => {
+    const rivals = names.flatMap((other, its) => (name && other === name && its !== at ? claim(its) : []));
+    if (Math.max(-1, ...rivals) === claim(at))
+      throw unreadable(`Two columns both mean ${name}. Remove or rename one of them.`);
+    return rivals.some((rival) => rival > claim(at)) ? null : name;
+  });
+}
+
+export function readTable<Name extends string>(
+  csv: string,
+  columns: readonly (Column & { name: Name })[],
+  mapping?: string,
+): Table<Name> {
+  if (/[\0\uFFFD]/.test(csv))
+    throw unreadable('This file is not UTF-8 text. In your spreadsheet choose Save As, then “CSV UTF-8”.');
+  const text = csv.replace(/\r\n?/g, '\n').normalize('NFC');
+  const { delimiter, index } = findHeader(text, columns);
+  const [head, ...body] = splitRows(text, delimiter).slice(index);
+  if (!head) throw unreadable('This file is empty.');
+  const headers = head.values.slice(0, head.values.findLastIndex(isFilled) + 1).map((header) => header.trim());
+  if (headers.length > MAX_COLUMNS) throw tooLarge(`A file can have at most ${MAX_COLUMNS} columns.`);
+
+  const names = nameColumns(headers, columns, mapping);
+  const places = columns.map(({ name }) => [name, names.indexOf(name)] as const);
+  return {
+    headers: headers.map((header, at) => ({ header, column: names[at] ?? null })),
+    missingColumns: columns.filter(({ name, required }) => required && !names.includes(name)).map(({ name }) => name),
+    rows: body.map(({ line, values }) => ({
+      line,
+      cells: Object.fromEntries(
+        places.map(([name, at]) => [name, withoutFormulaGuard(values[at]?.trim() ?? '')]),
+      ) as Record<Name, string>,
+      overflows: values.slice(head.values.length).some(isFilled),
+    })),
+  };
+}

@@ -1,0 +1,38 @@
+import { Router, type Request } from 'express';
+import { workOf, type Runtime } from '../context';
+import { forbidden } from '../errors';
+import { ANYBODY, type Route } from '../routes/route';
+import { contextOf, readAccessToken } from '../services/accounts/sessions';
+import { inputReader } from './input';
+import { addressKey, createLimits } from './limits';
+
+const bearerToken = (request: Request): string => /^Bearer (.+)/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
+
+/** Every call takes this one way: rate limit, sign-in, role, input, and then its controller. */
+export function dispatch(runtime: Runtime, routes: Route[]): Router {
+  const router = Router();
+  const limits = createLimits(runtime.config);
+
+  for (const { endpoint, who, guessable, controller } of routes) {
+    const readInput = inputReader(endpoint);
+    router[endpoint.method.toLowerCase() as 'get'](endpoint.path, async (request, response) => {
+      const work = workOf(runtime);
+      const origin = runtime.config.publicUrl ?? `${request.protocol}://${request.host}`;
+      const claims = who === ANYBODY ? undefined : readAccessToken(work, bearerToken(request));
+      await limits.requests(claims?.sub ?? addressKey(request), request, response);
+
+      const context = who === ANYBODY ? undefined : await contextOf(work, claims?.sid, origin);
+      if (context && !who.includes(context.actor.role))
+        throw forbidden('Access denied: your role does not allow this.');
+
+      const input: { email?: string } = await readInput(request, response);
+      if (guessable) {
+        const account = input.email ?? context?.actor.email;
+        await limits.failuresPerAddress(addressKey(request), request, response);
+        if (account) await limits.failuresPerAccount(account, request, response);
+      }
+      await controller(context ?? Object.assign(work, { origin }), input, { request, response });
+    });
+  }
+  return router;
+}

@@ -1,0 +1,23 @@
+import { accountEndpoints as api } from '@corporate-car/domain/accounts';
+import { companyEndpoints as company } from '@corporate-car/domain/companies';
+import { acceptInvite, changePassword, resetPassword, signIn } from '../services/accounts/credentials';
+import { getProfile, updateProfile } from '../services/accounts/profile';
+import { refresh, signOut } from '../services/accounts/sessions';
+import { changeSettings, createCompany, getCompany } from '../services/companies';
+import { ADMINS, ANYBODY, EVERYONE, route } from './route';
+
+const withPassword = { ownTransactions: true, guessable: true } as const;
+
+export const accountRoutes = [
+  route(api.createCompany, ANYBODY, createCompany, withPassword),
+  route(api.signIn, ANYBODY, signIn, withPassword),
+  route(api.acceptInvite, ANYBODY, acceptInvite, withPassword),
+  route(api.resetPassword, ANYBODY, resetPassword, withPassword),
+  route(api.refresh, ANYBODY, refresh, { ownTransactions: true }),
+  route(api.signOut, ANYBODY, signOut),
+  route(api.me, EVERYONE, getProfile),
+  route(api.updateMe, EVERYONE, updateProfile),
+  route(api.changePassword, EVERYONE, changePassword, withPassword),
+  route(company.get, EVERYONE, getCompany),
+  route(company.update, ADMINS, changeSettings),
+];

@@ -1,0 +1,22 @@
+import { supportTicketEndpoints as ticket } from '@corporate-car/domain/supportTickets';
+import { threadEndpoints as thread } from '@corporate-car/domain/threads';
+import { threadStream } from '../controllers/streams';
+import * as tickets from '../services/supportTickets';
+import * as threads from '../services/threads';
+import { EVERYONE, FLEET, rawRoute, route } from './route';
+
+export const conversationRoutes = [
+  route(thread.list, FLEET, threads.listThreads),
+  route(thread.get, FLEET, threads.getThread),
+  route(thread.messages, FLEET, threads.listMessages),
+  route(thread.send, FLEET, threads.sendMessage),
+  route(thread.removeMessage, FLEET, threads.removeMessage),
+  route(thread.markRead, FLEET, threads.markThreadRead),
+  rawRoute(thread.events, FLEET, threadStream),
+
+  route(ticket.list, EVERYONE, tickets.listTickets),
+  route(ticket.get, EVERYONE, tickets.getTicket),
+  route(ticket.create, EVERYONE, tickets.createTicket),
+  route(ticket.reply, EVERYONE, tickets.replyToTicket),
+  route(ticket.close, EVERYONE, tickets.closeTicket),
+];

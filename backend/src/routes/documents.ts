@@ -1,0 +1,25 @@
+import { documentEndpoints as api } from '@corporate-car/domain/documents';
+import { importEndpoints } from '@corporate-car/domain/imports';
+import { overviewEndpoint } from '@corporate-car/domain/standings';
+import { csvDownload } from '../controllers/downloads';
+import * as documents from '../services/documents/documents';
+import { renewDocument, renewDocuments } from '../services/documents/renewals';
+import { getOverview } from '../services/documents/standings';
+import { exportDocuments } from '../services/exports';
+import { documentImporter } from '../services/imports/documents';
+import { importWith } from '../services/imports/importer';
+import { FLEET, MANAGERS, rawRoute, route } from './route';
+
+export const documentRoutes = [
+  route(api.list, FLEET, documents.listDocuments),
+  route(overviewEndpoint, FLEET, getOverview),
+  route(api.glovebox, FLEET, documents.getGlovebox),
+  rawRoute(api.export, MANAGERS, csvDownload('documents', exportDocuments)),
+  route(importEndpoints.documents, MANAGERS, importWith(documentImporter), { ownTransactions: true }),
+  route(api.renewMany, MANAGERS, renewDocuments),
+  route(api.get, FLEET, documents.getDocument),
+  route(api.create, FLEET, documents.createDocument),
+  route(api.update, FLEET, documents.updateDocument),
+  route(api.remove, FLEET, documents.removeDocument),
+  route(api.renew, FLEET, renewDocument),
+];

@@ -1,0 +1,11 @@
+import { incidentEndpoints as api } from '@corporate-car/domain/incidents';
+import * as incidents from '../services/incidents';
+import { FLEET, MANAGERS, route } from './route';
+
+export const incidentRoutes = [
+  route(api.list, FLEET, incidents.listIncidents),
+  route(api.get, FLEET, incidents.getIncident),
+  route(api.create, FLEET, incidents.reportIncident),
+  route(api.addPhoto, FLEET, incidents.addIncidentPhoto),
+  route(api.update, MANAGERS, incidents.updateIncident),
+];

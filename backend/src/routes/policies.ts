@@ -1,0 +1,15 @@
+import { policyEndpoints as api } from '@corporate-car/domain/policies';
+import * as policies from '../services/policies';
+import { FLEET, MANAGERS, route } from './route';
+
+export const policyRoutes = [
+  route(api.list, FLEET, policies.listPolicies),
+  route(api.get, FLEET, policies.getPolicy),
+  route(api.ack, FLEET, policies.acknowledgePolicy),
+  route(api.acks, MANAGERS, policies.listAcks),
+  route(api.create, MANAGERS, policies.createPolicy),
+  route(api.update, MANAGERS, policies.updatePolicy),
+  route(api.remove, MANAGERS, policies.removePolicy),
+  route(api.publish, MANAGERS, policies.publishPolicy),
+  route(api.archive, MANAGERS, policies.archivePolicy),
+];

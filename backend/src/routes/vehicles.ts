@@ -1,0 +1,18 @@
+import { importEndpoints } from '@corporate-car/domain/imports';
+import { vehicleEndpoints as api } from '@corporate-car/domain/vehicles';
+import { csvDownload } from '../controllers/downloads';
+import { exportVehicles } from '../services/exports';
+import { importWith } from '../services/imports/importer';
+import { vehicleImporter } from '../services/imports/vehicles';
+import * as vehicles from '../services/vehicles';
+import { FLEET, MANAGERS, rawRoute, route } from './route';
+
+export const vehicleRoutes = [
+  route(api.list, FLEET, vehicles.listVehicles),
+  rawRoute(api.export, MANAGERS, csvDownload('vehicles', exportVehicles)),
+  route(importEndpoints.vehicles, MANAGERS, importWith(vehicleImporter), { ownTransactions: true }),
+  route(api.get, FLEET, vehicles.getVehicle),
+  route(api.create, MANAGERS, vehicles.createVehicle),
+  route(api.update, MANAGERS, vehicles.updateVehicle),
+  route(api.remove, MANAGERS, vehicles.removeVehicle),
+];

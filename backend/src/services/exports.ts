@@ -1,0 +1,62 @@
+import type { ExpenseFilter } from '@corporate-car/domain/expenses';
+import { importHeaders } from '@corporate-car/domain/imports';
+import { plainAmount } from '@corporate-car/domain/money';
+import type { Context } from '../context';
+import { writeCsv } from '../csv/writer';
+import { everyPage } from '../db/pages';
+import { pageOfDocumentsToExport } from '../repositories/documents';
+import { pageOfExpenses } from '../repositories/expenses';
+import { pageOfVehiclesToExport } from '../repositories/vehicles';
+
+export function exportVehicles(context: Context): AsyncGenerator<string> {
+  return writeCsv(
+    importHeaders('vehicles'),
+    everyPage((page) => pageOfVehiclesToExport(context, page)),
+    ({ plate, make, model, year, vin, odometerKm, emails }) => [
+      plate,
+      make,
+      model,
+      year,
+      vin,
+      odometerKm,
+      emails.join(' '),
+    ],
+  );
+}
+
+export function exportDocuments(context: Context): AsyncGenerator<string> {
+  return writeCsv(
+    [...importHeaders('documents'), 'status'],
+    everyPage((page) => pageOfDocumentsToExport(context, page)),
+    (document) => {
+      const { ownerType, ownerName, email, type, title, number, issuedOn, validFrom, expiresOn, status } = document;
+      return [
+        ownerType === 'vehicle' ? ownerName : '',
+        email,
+        type,
+        title,
+        number,
+        issuedOn,
+        validFrom,
+        expiresOn,
+        status,
+      ];
+    },
+  );
+}
+
+export function exportExpenses(context: Context, filter: ExpenseFilter): AsyncGenerator<string> {
+  const { currency, minorDigits } = context.company;
+  return writeCsv(
+    ['date', 'plate', 'category', 'amount', 'currency', 'note'],
+    everyPage((page) => pageOfExpenses(context, { ...filter, ...page })),
+    ({ date, plate, category, amountMinor, note }) => [
+      date,
+      plate,
+      category,
+      plainAmount(amountMinor, minorDigits),
+      currency,
+      note,
+    ],
+  );
+}

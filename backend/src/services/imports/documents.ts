@@ -1,0 +1,128 @@
+import { randomUUID } from 'node:crypto';
+import { formatDay } from '@corporate-car/domain/dates';
+import {
+  DOCUMENT_NAMES,
+  DOCUMENT_TYPES,
+  documentInput,
+  documentName,
+  type Document,
+  type DocumentType,
+} from '@corporate-car/domain/documents';
+import { groupBy, unique } from '@corporate-car/domain/lists';
+import { bareWord } from '../../csv/table';
+import { invalid, validated } from '../../errors';
+import { documents, documentsOf, type DocumentRow } from '../../repositories/documents';
+import { accountsByEmail } from '../../repositories/members';
+import { everyVehicle } from '../../repositories/vehicles';
+import { draftRow } from '../documents/documents';
+import { refreshStandings } from '../documents/standings';
+import type { Importer } from './importer';
+import { driverFinder, notADriver, Plates } from './lookups';
+
+const ALSO_CALLED: Record<DocumentType, string[]> = {
+  insurance: ['insurance policy'],
+  diagnostic_card: ['inspection', 'MOT', 'TÜV'],
+  registration: ['vehicle registration'],
+  license: ['licence', 'driving license', 'driver license', 'driver’s license', 'driver’s licence'],
+  other: [],
+};
+const TYPES = new Map(
+  DOCUMENT_TYPES.flatMap((type) =>
+    [type, DOCUMENT_NAMES[type], ...ALSO_CALLED[type]].map((name) => [bareWord(name), type]),
+  ),
+);
+
+type Item = DocumentRow & Pick<Document, 'ownerId' | 'ownerName'>;
+type Paper = Pick<Document, 'id' | 'ownerId' | 'type' | 'title' | 'number' | 'validFrom' | 'expiresOn'>;
+
+const seriesOf = (paper: Paper): string => `${paper.ownerId} ${paper.type} ${documentName(paper).toLowerCase()}`;
+const identityOf = (paper: Paper): string => `${seriesOf(paper)} ${paper.expiresOn} ${paper.number.toLowerCase()}`;
+const inTimeOrder = (a: Paper, b: Paper): number =>
+  (a.expiresOn ?? '9').localeCompare(b.expiresOn ?? '9') || a.validFrom.localeCompare(b.validFrom);
+
+/** A later document of a kind renews the earlier, and a lapsed one from before those on file is kept as history. */
+function linkRenewals(items: Item[], filed: Document[], today: string): void {
+  const current = groupBy(
+    filed.filter((document) => !document.retired && !document.successorId),
+    seriesOf,
+  );
+  for (const [series, added] of groupBy(items, seriesOf)) {
+    let latest: Paper | undefined = current.get(series)?.sort(inTimeOrder).at(-1);
+    for (const item of added.sort(inTimeOrder)) {
+      if (!latest || inTimeOrder(latest, item) < 0) [item.predecessorId, latest] = [latest?.id ?? null, item];
+      else item.retired = item.expiresOn !== null && item.expiresOn < today;
+    }
+  }
+}
+
+export const documentImporter: Importer<'documents', Item> = {
+  kind: 'documents',
+  dateColumns: ['issuedOn', 'validFrom', 'expiresOn'],
+  amountColumns: [],
+  prepare: async (context, column) => {
+    const plates = new Plates((await everyVehicle(context)).filter((vehicle) => !vehicle.archived));
+    const emails = unique(column('driverEmail').map((email) => email.toLowerCase()));
+    const findDriver = await driverFinder(context, 'driverEmail', emails);
+    const ownerIds = [
+      ...unique(column('plate')).flatMap((plate) => plates.find(plate)?.id ?? []),
+      ...(await accountsByEmail(context, emails)).map((member) => member.userId),
+    ];
+    const filed = await documentsOf(context, ownerIds);
+    const seenAt = new Map(filed.map((document) => [identityOf(document), 'a document on file']));
+
+    function ownerOf(
+      type: string | null,
+      plate: string | null,
+      email: string | null,
+    ): Pick<Document, 'ownerType' | 'ownerId' | 'ownerName'> {
+      if (type !== 'license' && (plate || !email)) {
+        const vehicle = plates.require(plate);
+        return { ownerType: 'vehicle', ownerId: vehicle.id, ownerName: vehicle.plate };
+      }
+      if (!email) throw invalid({ driverEmail: 'A licence needs its holder’s e-mail address.' });
+      const driver = findDriver(email);
+      if (!driver) throw notADriver('driverEmail', email);
+      return { ownerType: 'driver', ownerId: driver.userId, ownerName: driver.displayName };
+    }
+
+    return {
+      read: ({ line, text, day }) => {
+        const type = TYPES.get(bareWord(text('type') ?? '')) ?? text('type');
+        const { ownerName, ...owner } = ownerOf(type, text('plate'), text('driverEmail'));
+        const dates = { issuedOn: day('issuedOn'), validFrom: day('validFrom'), expiresOn: day('expiresOn') };
+        const draft = validated(documentInput, {
+          ...owner,
+          ...dates,
+          type,
+          title: text('title'),
+          number: text('number'),
+        });
+        const item = { ...draftRow(randomUUID(), draft), ownerId: owner.ownerId, ownerName };
+        const twin = seenAt.get(identityOf(item));
+        if (twin)
+          throw invalid({ number: `${documentName(item)} ${item.number} of ${ownerName} is a duplicate of ${twin}.` });
+        seenAt.set(identityOf(item), `line ${line}`);
+        return item;
+      },
+      describe: (item) =>
+        [
+          item.ownerName,
+          documentName(item),
+          item.number,
+          `from ${formatDay(item.validFrom)}`,
+          item.expiresOn ? `expires ${formatDay(item.expiresOn)}` : 'no expiry',
+        ].join(' · '),
+      save: async (items) => {
+        linkRenewals(items, filed, context.today);
+        await documents.insertMany(
+          context,
+          items.map(({ ownerId, ownerName, ...row }) => row),
+        );
+        await refreshStandings(
+          context,
+          items.map((item) => item.ownerId),
+        );
+      },
+    };
+  },
+};

@@ -1,0 +1,63 @@
+import { randomUUID } from 'node:crypto';
+import { dayIn, formatDay } from '@corporate-car/domain/dates';
+import { fineInput } from '@corporate-car/domain/fines';
+import { moneyFormatter } from '@corporate-car/domain/money';
+import { invalid, validated } from '../../errors';
+import { knownReferences } from '../../repositories/fines';
+import { everyVehicle } from '../../repositories/vehicles';
+import { addFines, draftFine, type NewFine } from '../fines/fines';
+import type { Importer } from './importer';
+import { driverFinder, notADriver, Plates } from './lookups';
+
+export const fineImporter: Importer<'fines', NewFine> = {
+  kind: 'fines',
+  dateColumns: ['issuedAt', 'dueDate', 'discountUntil'],
+  amountColumns: ['amount', 'discountedAmount'],
+  prepare: async (context, column) => {
+    const plates = new Plates(await everyVehicle(context));
+    const findDriver = await driverFinder(context, 'driverEmail', column('driverEmail'));
+    const seenAt = new Map(
+      (await knownReferences(context, column('externalRef'))).map((reference) => [
+        reference.toLowerCase(),
+        'a fine on file',
+      ]),
+    );
+    const money = moneyFormatter(context.company);
+    return {
+      read: (row) => {
+        const vehicle = plates.require(row.text('plate'));
+        const email = row.text('driverEmail');
+        const driverId = email && findDriver(email)?.userId;
+        if (email && !driverId) throw notADriver('driverEmail', email);
+        const input = validated(fineInput, {
+          vehicleId: vehicle.id,
+          driverId,
+          externalRef: row.text('externalRef'),
+          violation: row.text('violation'),
+          location: row.text('location'),
+          issuedAt: row.instant('issuedAt'),
+          amountMinor: row.amount('amount'),
+          dueDate: row.day('dueDate'),
+          discountedMinor: row.amount('discountedAmount'),
+          discountUntil: row.day('discountUntil'),
+          paymentUrl: row.text('paymentUrl'),
+        });
+        const fine = draftFine(context, randomUUID(), vehicle.plate, input);
+        const twin = seenAt.get(fine.externalRef.toLowerCase());
+        if (twin) throw invalid({ externalRef: `${fine.externalRef} is a duplicate of ${twin}.` });
+        seenAt.set(fine.externalRef.toLowerCase(), `line ${row.line}`);
+        return fine;
+      },
+      describe: (fine) =>
+        [
+          fine.externalRef,
+          fine.plate,
+          fine.violation,
+          money(fine.amountMinor),
+          `issued ${formatDay(dayIn(fine.issuedAt, context.company.timeZone))}`,
+          `due ${formatDay(fine.dueDate)}`,
+        ].join(' · '),
+      save: (fines) => addFines(context, fines),
+    };
+  },
+};
