@@ -3,6 +3,7 @@ import { readFileSync } from 'node:fs';
 import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
 import { createApp } from './app';
 import { addressOf, isLoopback, type Config } from './config/config';
 import type { Runtime } from './context';
@@ -48,16 +49,24 @@ async function listen(runtime: Runtime): Promise<http.Server> {
   return listener;
 }
 
-async function drain(listener: http.Server, { bus }: Runtime): Promise<void> {
-  listener.prependListener('request', (_request, response) => response.setHeader('Connection', 'close'));
-  const sweep = setInterval(() => {
-    bus.deliverToAll({ type: 'end' });
-    listener.closeIdleConnections();
-  }, 20);
-  const deadline = setTimeout(() => listener.closeAllConnections(), SHUTDOWN_GRACE_MS);
-  await once(listener.close(), 'close');
-  clearInterval(sweep);
-  clearTimeout(deadline);
+/** Returns a function that stops listening, ends the streams, and waits for the other requests under way. */
+function drainer(listener: http.Server, { bus }: Runtime): () => Promise<void> {
+  let underWay = 0;
+  const finished = (): void => void (underWay -= 1);
+  listener.prependListener('request', (_request, response) => {
+    underWay += 1;
+    response.on('close', finished);
+    if (!listener.listening) response.setHeader('Connection', 'close');
+  });
+  return async () => {
+    const deadline = Date.now() + SHUTDOWN_GRACE_MS;
+    listener.close();
+    do {
+      bus.deliverToAll({ type: 'end' });
+      await sleep(20);
+    } while (underWay > 0 && Date.now() < deadline);
+    listener.closeAllConnections();
+  };
 }
 
 export async function startServer(settings: Config): Promise<Server> {
@@ -73,7 +82,7 @@ export async function startServer(settings: Config): Promise<Server> {
     else closers.push(await openOperatorChannel(runtime));
     if (config.runJobs) closers.push(startJobs(runtime));
     const listener = await listen(runtime);
-    closers.push(() => drain(listener, runtime));
+    closers.push(drainer(listener, runtime));
     config.port = (listener.address() as AddressInfo).port;
     return { url: addressOf(config), runtime, stop };
   } catch (error) {

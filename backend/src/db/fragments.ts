@@ -15,7 +15,9 @@ export function values(row: object): Sql {
 export function manyValues(table: string, rows: object[]): Sql {
   const names = new Map([...new Set(rows.flatMap(Object.keys))].map((key) => [key, snakeCase(key)]));
   const columns = raw([...names.keys()].map(column).join());
-  const json = JSON.stringify(rows.map((row) => Object.fromEntries(given(row).map(([key, value]) => [names.get(key), value]))));
+  const json = JSON.stringify(
+    rows.map((row) => Object.fromEntries(given(row).map(([key, value]) => [names.get(key), value]))),
+  );
   return sql`${raw(table)} (${columns}) SELECT ${columns} FROM json_populate_recordset(NULL::${raw(table)}, ${json})`;
 }
 

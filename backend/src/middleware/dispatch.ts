@@ -4,14 +4,15 @@ import { forbidden } from '../errors';
 import { ANYBODY, type Route } from '../routes/route';
 import { contextOf, readAccessToken } from '../services/accounts/sessions';
 import { inputReader } from './input';
-import { addressKey, createLimits } from './limits';
+import { addressKey, guessLimit, requestLimit } from './limits';
 
 const bearerToken = (request: Request): string => /^Bearer (.+)/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
 /** Every call takes this one way: rate limit, sign-in, role, input, and then its controller. */
 export function dispatch(runtime: Runtime, routes: Route[]): Router {
   const router = Router();
-  const limits = createLimits(runtime.config);
+  const limitRequests = requestLimit(runtime.config);
+  const limitGuesses = guessLimit();
 
   for (const { endpoint, who, guessable, controller } of routes) {
     const readInput = inputReader(endpoint);
@@ -19,19 +20,16 @@ export function dispatch(runtime: Runtime, routes: Route[]): Router {
       const work = workOf(runtime);
       const origin = runtime.config.publicUrl ?? `${request.protocol}://${request.host}`;
       const claims = who === ANYBODY ? undefined : readAccessToken(work, bearerToken(request));
-      await limits.requests(claims?.sub ?? addressKey(request), request, response);
+      await limitRequests(claims?.sub ?? addressKey(request), request, response);
 
       const context = who === ANYBODY ? undefined : await contextOf(work, claims?.sid, origin);
       if (context && !who.includes(context.actor.role))
         throw forbidden('Access denied: your role does not allow this.');
 
       const input: { email?: string } = await readInput(request, response);
-      if (guessable) {
-        const account = input.email ?? context?.actor.email;
-        await limits.failuresPerAddress(addressKey(request), request, response);
-        if (account) await limits.failuresPerAccount(account, request, response);
-      }
-      await controller(context ?? Object.assign(work, { origin }), input, { request, response });
+      const answer = (): Promise<void> =>
+        controller(context ?? Object.assign(work, { origin }), input, { request, response });
+      await (guessable ? limitGuesses(addressKey(request), input.email ?? context?.actor.email, answer) : answer());
     });
   }
   return router;

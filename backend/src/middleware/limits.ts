@@ -1,21 +1,27 @@
 import { MINUTE_MS } from '@corporate-car/domain/dates';
-import type { Request, RequestHandler, Response } from 'express';
-import { ipKeyGenerator, rateLimit, type Options } from 'express-rate-limit';
+import type { Request, Response } from 'express';
+import { ipKeyGenerator, MemoryStore, rateLimit, type Options } from 'express-rate-limit';
 import type { Config } from '../config/config';
 import { Refusal } from '../errors';
 import { run } from './run';
 
-type Limit = (key: string, request: Request, response: Response) => Promise<void>;
+const FAILURES_PER_ACCOUNT = 10;
+const FAILURES_PER_ADDRESS = 100;
 
-function limit(message: string, options: Partial<Options>): Limit {
-  const limiter: RequestHandler = rateLimit({
-    ...options,
+const tooMany = (message: string): Refusal => new Refusal(429, 'too_many_requests', message);
+
+export const addressKey = (request: Request): string => ipKeyGenerator(request.ip ?? '');
+
+export function requestLimit(config: Config): (key: string, request: Request, response: Response) => Promise<void> {
+  const limiter = rateLimit({
+    windowMs: MINUTE_MS,
+    limit: config.requestsPerMinute,
     validate: false,
     legacyHeaders: false,
     keyGenerator: (_request, response) => response.locals.limitKey as string,
-    handler: (_request, response, next, { windowMs }) => {
-      response.set('Retry-After', String(windowMs / 1000));
-      next(new Refusal(429, 'too_many_requests', message));
+    handler: (_request, response, next) => {
+      response.set('Retry-After', '60');
+      next(tooMany('Too many requests. Wait a minute, then try again.'));
     },
   });
   return (key, request, response) => {
@@ -24,23 +30,39 @@ function limit(message: string, options: Partial<Options>): Limit {
   };
 }
 
-export const addressKey = (request: Request): string => ipKeyGenerator(request.ip ?? '');
+/** Counts only the attempts that fail, since a whole office signs in from one address. */
+export function guessLimit(): (
+  address: string,
+  account: string | undefined,
+  attempt: () => Promise<void>,
+) => Promise<void> {
+  const failures = new MemoryStore();
+  failures.init({ windowMs: 15 * MINUTE_MS } as Options);
+  const count = async (key: string): Promise<number> => {
+    const { totalHits = 0, resetTime } = (await failures.get(key)) ?? {};
+    return resetTime && resetTime > new Date() ? totalHits : 0;
+  };
 
-export function createLimits(config: Config): Record<'requests' | 'failuresPerAccount' | 'failuresPerAddress', Limit> {
-  // Only wrong guesses count: an office shares one address, and an outage is nobody's guess.
-  const failures = (most: number): Limit =>
-    limit('Too many failed attempts. Wait 15 minutes, then try again.', {
-      windowMs: 15 * MINUTE_MS,
-      limit: most,
-      skipSuccessfulRequests: true,
-      requestWasSuccessful: (_request, { statusCode }) => ![400, 401, 403].includes(statusCode),
+  async function counted(address: string, account: string | undefined, attempt: () => Promise<void>): Promise<void> {
+    if ((await count(address)) >= FAILURES_PER_ADDRESS || (account && (await count(account)) >= FAILURES_PER_ACCOUNT)) {
+      throw tooMany('Too many failed attempts. Wait 15 minutes, then try again.');
+    }
+    await attempt().catch(async (error: unknown) => {
+      if (error instanceof Refusal && error.status <= 403)
+        for (const key of [address, account]) if (key) await failures.increment(key);
+      throw error;
     });
-  return {
-    requests: limit('Too many requests. Wait a minute, then try again.', {
-      windowMs: MINUTE_MS,
-      limit: config.requestsPerMinute,
-    }),
-    failuresPerAccount: failures(10),
-    failuresPerAddress: failures(300),
+  }
+
+  // One account's attempts take turns, so that a burst of guesses cannot outrun the count.
+  const turns = new Map<string, Promise<unknown>>();
+  return (address, account, attempt) => {
+    if (!account) return counted(address, account, attempt);
+    const outcome = Promise.resolve(turns.get(account)).then(() => counted(address, account, attempt));
+    const turn: Promise<unknown> = Promise.allSettled([outcome]).then(
+      () => turns.get(account) === turn && turns.delete(account),
+    );
+    turns.set(account, turn);
+    return outcome;
   };
 }

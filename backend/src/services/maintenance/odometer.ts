@@ -79,7 +79,9 @@ export const logReading: Service<typeof api.log> = (context, { id: vehicleId, km
     await recordReading(context, { id, vehicleId, km, takenAt, source: 'manual' });
   });
 
-const decide = (status: 'accepted' | 'void') => async (context: Context, { id }: { id: string }): Promise<OdometerReading> => {
+const decide =
+  (status: 'accepted' | 'void') =>
+  async (context: Context, { id }: { id: string }): Promise<OdometerReading> => {
     const { vehicleId } = await access.get(context, { id });
     await lockOdometers(context, [vehicleId]);
     await readings.update(context, id, { status });

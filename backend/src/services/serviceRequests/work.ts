@@ -19,7 +19,9 @@ const PROGRESS = {
   reportProgress: { kind: 'progress', title: 'News from the workshop' },
 };
 
-const progress = (action: keyof typeof PROGRESS) => async (context: Context, input: InputOf<typeof api.start>): Promise<ServiceRequestDetail> => {
+const progress =
+  (action: keyof typeof PROGRESS) =>
+  async (context: Context, input: InputOf<typeof api.start>): Promise<ServiceRequestDetail> => {
     const request = await lockAs(context, input.id, 'manager');
     requireMove(request, action, input.version);
     const known = action === 'start' ? { expectedReadyAt: null, note: null } : request;

@@ -1,0 +1,142 @@
+import { expect, test } from 'vitest';
+import { refused } from '../support/client';
+import { addCar, newFleet } from '../support/fleet';
+import { useServer } from '../support/server';
+
+const server = useServer();
+
+async function fleetAt(odometerKm) {
+  const fleet = await newFleet(server, {}, { odometerKm });
+  const vehicle = `/vehicles/${fleet.car.id}`;
+  return {
+    ...fleet,
+    vehicle,
+    log: (km, takenAt?) => fleet.d1.post(`${vehicle}/odometer-readings`, { km, takenAt }),
+    odometer: async () => (await fleet.manager.get(vehicle)).odometerKm,
+  };
+}
+
+test('a plan goes from ok to due soon to overdue, and then counts from the actual completion', async () => {
+  const { manager, d1, plan, log, visit } = await fleetAt(43_500);
+  const { path, id } = await plan({ everyMonths: 12, lastDoneOn: '2026-08-31', lastDoneKm: 30_000 });
+  for (const [km, state] of [
+    [43_999, 'ok'],
+    [44_000, 'due_soon'],
+    [45_000, 'due_soon'],
+    [45_001, 'overdue'],
+  ]) {
+    await log(km);
+    expect((await d1.get(path)).state).toBe(state);
+  }
+  const booked = await visit('2027-06-10T09:00', {}, { planIds: [id], odometerKm: 45_001 });
+  expect((await d1.get(path)).openRequestId).toBe(booked.id);
+  server.setTime('2027-06-10T12:00Z');
+  await manager.post(`${booked.path}/complete`, { costMinor: 100, odometerKm: 45_400 });
+  expect(await d1.get(path)).toMatchObject({ state: 'ok', dueKm: 60_400, dueOn: '2028-06-10', openRequestId: null });
+  expect(await d1.titles('maintenance')).toEqual(['Service due soon: AB 123 C', 'Service overdue: AB 123 C']);
+});
+
+test('a plan by months clamps to the month’s end and ignores kilometres, and one with no interval is refused', async () => {
+  server.setTime('2027-09-01T08:00Z');
+  const { manager, d1, plan, vehicle } = await fleetAt(10_000);
+  const { path } = await plan({ everyKm: null, everyMonths: 6, lastDoneOn: '2027-08-31' });
+  await manager.patch(vehicle, { odometerKm: 100_000 });
+  expect(await manager.get(path)).toMatchObject({ dueOn: '2028-02-29', dueKm: null, state: 'ok' });
+  await refused(plan({ everyKm: null }), 400, 'everyKm');
+  await refused(manager.patch(path, { everyMonths: null }), 400, 'everyKm');
+  for (const [day, notices] of [
+    ['01-29', 0],
+    ['01-30', 1],
+    ['02-29', 1],
+    ['03-01', 2],
+    ['03-02', 2],
+  ]) {
+    server.setTime(`2028-${day}T10:00Z`);
+    await server.runJob();
+    expect(await d1.notices('maintenance')).toHaveLength(notices);
+  }
+});
+
+test('a mistyped reading is held while its request is saved, and a late one takes its place in time', async () => {
+  server.setTime('2027-05-30T08:00Z');
+  const { manager, plan, request, log, odometer } = await fleetAt(45_000);
+  await plan();
+  server.setTime('2027-06-01T08:00Z');
+  expect((await request({ odometerKm: 452_000 })).odometerKm).toBe(452_000);
+  server.setTime('2027-06-02T08:00Z');
+  await log(45_300);
+  expect((await log(45_100, '2027-05-31T12:00')).status).toBe('accepted');
+  expect(await odometer()).toBe(45_300);
+  expect(await manager.notices('maintenance')).toEqual([]);
+  expect(await manager.list('/odometer-readings/held')).toMatchObject([{ km: 452_000, source: 'request' }]);
+  expect((await manager.get('/home')).maintenance.heldReadings).toBe(1);
+});
+
+test('accepting or voiding a reading, or correcting the vehicle’s figure, recomputes the plans', async () => {
+  const { manager, plan, log, odometer, vehicle } = await fleetAt(45_000);
+  const { path } = await plan();
+  const now = async () => [await odometer(), (await manager.get(path)).state];
+  const reading = `/odometer-readings/${(await log(61_000)).id}`;
+  await manager.post(`${reading}/accept`);
+  expect(await now()).toEqual([61_000, 'overdue']);
+  await manager.post(`${reading}/void`);
+  expect(await now()).toEqual([45_000, 'ok']);
+  await manager.patch(vehicle, { odometerKm: 59_500 });
+  expect(await now()).toEqual([59_500, 'due_soon']);
+  await manager.patch(vehicle, { odometerKm: 49_500 });
+  expect(await now()).toEqual([49_500, 'ok']);
+});
+
+test('a reading alone makes a plan overdue, with one notice', async () => {
+  const { manager, d1, plan, log } = await fleetAt(13_900);
+  const { path } = await plan({ lastDoneKm: 0 });
+  await log(15_010);
+  await log(15_020);
+  await server.runJob();
+  expect((await d1.get(path)).state).toBe('overdue');
+  for (const who of [d1, manager]) expect(await who.titles('maintenance')).toEqual(['Service overdue: AB 123 C']);
+});
+
+test('a plan is silent while its request is open, and speaks up when that is cancelled', async () => {
+  const { d1, plan, log, request } = await fleetAt(13_900);
+  const { path } = await request({ planIds: [(await plan({ lastDoneKm: 0 })).id] });
+  await log(15_010);
+  expect(await d1.notices('maintenance')).toEqual([]);
+  await d1.post(`${path}/cancel`);
+  expect(await d1.notices('maintenance')).toHaveLength(1);
+});
+
+test('a past service moves on only the plans that it names, and deleting it moves them back', async () => {
+  const { manager, plan, expense, odometer } = await fleetAt(45_000);
+  const since = { lastDoneOn: '2026-08-31', lastDoneKm: 30_000 };
+  const [oil, brakes] = [await plan(since), await plan({ ...since, name: 'Brakes' })];
+  const past = await expense({ date: '2027-05-10', odometerKm: 44_000, planIds: [oil.id] });
+  await expense({ date: '2027-01-10', odometerKm: 38_000, planIds: [oil.id] });
+  expect([(await manager.get(oil.path)).dueKm, (await manager.get(brakes.path)).dueKm, await odometer()]).toEqual([
+    59_000, 45_000, 45_000,
+  ]);
+  await manager.delete(past.path);
+  expect((await manager.get(oil.path)).dueKm).toBe(53_000);
+});
+
+test('a plan is applied to many cars, each from its own odometer, once', async () => {
+  const { manager, car } = await fleetAt(45_000);
+  const apply = {
+    name: 'Oil',
+    everyKm: 10_000,
+    vehicleIds: [car.id, (await addCar(manager, 'V 2', { odometerKm: 100 })).id],
+  };
+  expect(await manager.post('/maintenance-plans/apply', apply)).toEqual({ created: 2, skipped: 0 });
+  expect(await manager.post('/maintenance-plans/apply', apply)).toEqual({ created: 0, skipped: 2 });
+  expect((await manager.list('/maintenance-plans')).map((plan) => plan.dueKm).sort()).toEqual([10_100, 55_000]);
+});
+
+test('readings give a forecast, and Home asks for one after 30 days', async () => {
+  const { d1, car, plan, log } = await fleetAt(45_000);
+  const { path, forecastOn } = await plan();
+  expect([forecastOn, (await d1.get('/home')).maintenance.readingWantedFor]).toEqual([null, []]);
+  server.setTime('2027-07-01T08:00Z');
+  expect((await d1.get('/home')).maintenance.readingWantedFor).toEqual([car.id]);
+  await log(48_000);
+  expect(await d1.get(path)).toMatchObject({ forecastOn: '2027-10-29', state: 'ok' });
+});

@@ -1,0 +1,84 @@
+import { expect, test } from 'vitest';
+import { refused } from '../support/client';
+import { addCar, join, newCompany, newFleet } from '../support/fleet';
+import { useServer } from '../support/server';
+
+const server = useServer();
+const plates = async (who, query = '') => (await who.list(`/vehicles?${query}`)).map((vehicle) => vehicle.plate);
+
+test('a plate is tidied, unique among active vehicles, and has no hyphen', async () => {
+  const admin = await newCompany(server);
+  expect((await addCar(admin, '  tü  x 42 ')).plate).toBe('TÜ X 42');
+  await refused(addCar(admin, 'TÜ X 42'), 409, 'plate');
+  await refused(addCar(admin, 'AB-123'), 400, 'plate');
+  await refused(addCar(admin, 'А 123 ВС', { vin: 'WVWZZZ1JZXW00000O' }), 400, 'vin');
+  expect((await addCar(await newCompany(server), 'TÜ X 42')).plate).toBe('TÜ X 42');
+});
+
+test('search takes an exact plate first, then any part of a plate, make or name in any case', async () => {
+  const admin = await newCompany(server);
+  await Promise.all([
+    addCar(admin, 'B AB 123'),
+    addCar(admin, 'BA B 123', { make: 'Škoda' }),
+    join(admin, 'driver', 'Özlem Test'),
+  ]);
+  expect(await plates(admin, 'q=b-ab-123')).toEqual(['B AB 123']);
+  expect(await plates(admin, 'q=ab12')).toEqual(['B AB 123', 'BA B 123']);
+  expect(await plates(admin, 'q=škod')).toEqual(['BA B 123']);
+  expect(await plates(admin, `q=${encodeURIComponent("%' | \\")}`)).toEqual([]);
+  expect(await admin.list('/members?q=öZL')).toMatchObject([{ displayName: 'Özlem Test' }]);
+});
+
+test('paging returns each row once, in order', async () => {
+  const admin = await newCompany(server);
+  const added = Array.from({ length: 7 }, (_, index) => `CAR ${index}`);
+  for (const plate of added.toReversed()) await addCar(admin, plate);
+  expect((await admin.list('/vehicles', 2)).map((vehicle) => vehicle.plate)).toEqual(added);
+  await refused(admin.get('/vehicles?cursor=nonsense'), 400, 'cursor');
+});
+
+test('deleting is blocked by open work, archives a vehicle with history, and removes one without', async () => {
+  const { manager, d1, car, request, incident, document, fine } = await newFleet(server);
+  const path = `/vehicles/${car.id}`;
+  await document();
+  const open = await request();
+  await refused(manager.delete(path), 409);
+  await d1.post(`${open.path}/cancel`);
+  const report = await incident();
+  await refused(manager.delete(path), 409);
+  await manager.patch(report.path, { status: 'resolved', resolution: 'Repaired' });
+  await manager.delete(path);
+
+  expect(await manager.get(path)).toMatchObject({ archived: true, driverIds: [] });
+  await server.runJob();
+  expect(await manager.notices('document')).toEqual([]);
+  expect((await fine()).plate).toBe('AB 123 C');
+  await refused(request({}, manager), 409);
+
+  const successor = await addCar(manager, 'AB 123 C');
+  await refused(manager.patch(path, { archived: false }), 409, 'plate');
+  await manager.delete(`/vehicles/${successor.id}`);
+  await refused(manager.get(`/vehicles/${successor.id}`), 404);
+});
+
+test('a former driver keeps their own fines, incidents and read-only requests, and loses the rest', async () => {
+  const { manager, d1, d2, car, request, fine, incident, document, expense } = await newFleet(server);
+  const kept = [await request(), await fine(), await incident()];
+  const lost = [await request({}, d2), await document(), await expense()];
+  const stream = await d1.listen();
+  await manager.patch(`/vehicles/${car.id}`, { driverIds: [d2.id] });
+  for (const { path, id } of kept) expect((await d1.get(path)).id).toBe(id);
+  for (const { path } of lost) await refused(d1.get(path), 403);
+  await refused(d1.post(`${kept[0].path}/cancel`), 403);
+  await refused(d1.post(`${kept[0].path}/comments`, { text: 'Hello' }), 403);
+  await expect.poll(() => stream.of('resync')).toHaveLength(1);
+});
+
+test('a stale edit is refused, and a refused edit changes nothing', async () => {
+  const { manager, car } = await newFleet(server);
+  const path = `/vehicles/${car.id}`;
+  await manager.patch(path, { model: 'Superb', version: car.version });
+  await refused(manager.patch(path, { model: 'Fabia', version: car.version }), 409);
+  await refused(manager.patch(path, { model: 'Fabia', driverIds: [(await newCompany(server)).id] }), 400, 'driverIds');
+  expect((await manager.get(path)).model).toBe('Superb');
+});

@@ -1,0 +1,6 @@
+import { buildAll } from './lib/build.js';
+
+await buildAll();
+// In this process, so that a signal sent to it reaches the server.
+process.argv.splice(2, 0, 'serve');
+await import(new URL('../dist/server/cli.js', import.meta.url).href);
