@@ -63,7 +63,7 @@ export const notificationEndpoints = {
   events: endpoint({
     method: 'GET',
     path: '/events',
-    summary: 'Your live events: `change`, `notification`, `resync` and `ping`',
+    summary: 'Your live events: `change`, `notification`, `resync`, `ping` and `end`',
     produces: 'text/event-stream',
   }),
 };

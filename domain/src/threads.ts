@@ -82,7 +82,7 @@ export const threadEndpoints = {
   events: endpoint({
     method: 'GET',
     path: '/threads/:id/events',
-    summary: 'A thread’s live events: `message` with each new message, `change`, `resync` and `ping`',
+    summary: 'A thread’s live events: `message` with each new message, `change`, `resync`, `ping` and `end`',
     produces: 'text/event-stream',
   }),
 };

@@ -17,7 +17,12 @@ async function stream(response: Response, follow: (sink: Sink) => Promise<Unfoll
     if (response.writableLength > MAX_UNSENT_BYTES) response.destroy();
   };
   const ping = (): void => send('ping', {});
-  const unfollow = await follow({ send, end: () => void response.end() });
+  function end(): void {
+    // Some readers cannot tell a stream that has ended from a quiet one.
+    send('end', {});
+    response.end();
+  }
+  const unfollow = await follow({ send, end });
   if (response.closed) return unfollow();
 
   ping();

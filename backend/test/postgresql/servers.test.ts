@@ -109,13 +109,15 @@ test('a backup moves a company from the embedded database to PostgreSQL, and bac
   const [embedded, postgres] = [await ownServer({ DATA_DIR: scratchFolder(), PORT: '0' }), await ownServer()];
   const { admin } = await newBusyFleet(embedded);
   const file = join(scratchFolder(), 'move.tar.gz');
+  // Sign-ins move too: each server has its own signing secret, so the app refreshes once.
+  const adminOn = async (server) => new Client(server, await new Client(server).post('/auth/refresh', admin.session));
   for (const [index, [from, to]] of [
     [embedded, postgres],
     [postgres, embedded],
   ].entries()) {
-    await addCar(new Client(from, admin.session), `MOVE ${index}`);
+    await addCar(await adminOn(from), `MOVE ${index}`);
     await writeBackup(from.work, file);
     await restoreInto(to, file);
-    expect(await readAll(new Client(to, admin.session))).toEqual(await readAll(new Client(from, admin.session)));
+    expect(await readAll(await adminOn(to))).toEqual(await readAll(await adminOn(from)));
   }
 });

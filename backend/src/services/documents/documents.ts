@@ -2,8 +2,9 @@ import { documentProblems, type Document, type documentEndpoints as api } from '
 import { isManager } from '@corporate-car/domain/members';
 import { isReplaced } from '@corporate-car/domain/validity';
 import type { Context } from '../../context';
-import { forbidden, invalid, requireValid, requireVersion } from '../../errors';
+import { forbidden, found, invalid, requireValid, requireVersion } from '../../errors';
 import { documents, documentsOf, findDocument, pageOfDocuments, type DocumentRow } from '../../repositories/documents';
+import { findMember } from '../../repositories/members';
 import { whoWasTold } from '../../repositories/notifications';
 import { openInspectionFor } from '../../repositories/serviceRequests';
 import { attach, detach, replaceAttachments } from '../media/attachments';
@@ -80,6 +81,7 @@ export const getGlovebox: Service<typeof api.glovebox> = async (context) => ({
 export const createDocument: Service<typeof api.create> = (context, input) =>
   once(context, { kind: 'document', clientId: input.clientId, find: findDocument }, async (id) => {
     requireWriter(context, input);
+    if (input.ownerType === 'driver') found(await findMember(context, input.ownerId), 'member');
     await (input.ownerType === 'vehicle'
       ? requireVehicles(context, [input.ownerId])
       : requireAssignable(context, 'ownerId', [input.ownerId]));
