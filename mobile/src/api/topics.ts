@@ -1,0 +1,43 @@
+import { TOPICS, type Topic } from '@corporate-car/domain/events';
+
+export type Tag = Topic | { type: Topic; id: string };
+
+/** By a path's first part. Any other part is its own topic: `service-requests` is `serviceRequests`. */
+const READS: Record<string, Topic[]> = {
+  home: TOPICS.filter((topic) => !['expenses', 'workshops', 'supportTickets', 'deletionRequests'].includes(topic)),
+  agenda: ['serviceRequests', 'workshops'],
+  glovebox: ['documents'],
+  reminders: ['documents', 'serviceRequests', 'me', 'company'],
+  'calendar-feed': ['me'],
+  'odometer-readings': ['odometer'],
+  jobs: ['notifications', 'documents'],
+};
+
+/** What else a write may change. The event stream says so too, but it may be down. */
+const KNOCKS_ON: Partial<Record<Topic, Topic[]>> = {
+  serviceRequests: ['expenses', 'maintenancePlans'],
+  odometer: ['vehicles', 'maintenancePlans'],
+  expenses: ['maintenancePlans'],
+  vehicles: ['documents', 'maintenancePlans', 'odometer'],
+  fines: ['expenses'],
+  company: ['documents'],
+};
+
+function subjectOf(url: string): { topics: Topic[]; id?: string } {
+  if (/^\/vehicles\/[^/?]+\/odometer-readings/.test(url)) return { topics: ['odometer'] };
+  const [, part = '', id] = /^\/([\w-]+)(?:\/([0-9a-f-]{36}))?/.exec(url) ?? [];
+  return { id, topics: READS[part] ?? TOPICS.filter((topic) => topic.toLowerCase() === part.replace('-', '')) };
+}
+
+/** One record and the lists, or everything on the topic. */
+export const tagsForChange = (type: Topic, id?: string): Tag[] => (id ? [{ type, id }, { type, id: 'LIST' }] : [type]);
+
+export function tagsOfRead(url: string): Tag[] {
+  const { topics, id = 'LIST' } = subjectOf(url);
+  return topics.map((type) => ({ type, id }));
+}
+
+export function tagsOfWrite(url: string): Tag[] {
+  const { topics, id } = subjectOf(url);
+  return topics.flatMap((topic) => [...tagsForChange(topic, id), ...(KNOCKS_ON[topic] ?? [])]);
+}
