@@ -5,7 +5,11 @@ import brand from './src/theme/brand.json';
 const id = process.env.APP_ID ?? 'com.example.corporatecar';
 const cameraPermission = 'Photograph damage, receipts and documents.';
 
-const crashlytics: ExpoConfig['plugins'] = ['@react-native-firebase/app', '@react-native-firebase/crashlytics', ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }]];
+const crashlytics: ExpoConfig['plugins'] = [
+  '@react-native-firebase/app',
+  '@react-native-firebase/crashlytics',
+  ['expo-build-properties', { ios: { useFrameworks: 'dynamic' } }],
+];
 
 const config: ExpoConfig = {
   name: 'Corporate Car',
@@ -29,15 +33,31 @@ const config: ExpoConfig = {
     googleServicesFile: firebase.android,
     adaptiveIcon: { foregroundImage: './assets/mark.png', backgroundColor: brand.fill },
     blockedPermissions: [
-      ...['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map((name) => `android.permission.${name}`),
+      ...['SYSTEM_ALERT_WINDOW', 'READ_EXTERNAL_STORAGE', 'WRITE_EXTERNAL_STORAGE'].map(
+        (name) => `android.permission.${name}`,
+      ),
       'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
     ['expo-splash-screen', { image: './assets/mark.png', imageWidth: 240, backgroundColor: brand.fill }],
-    ['expo-camera', { cameraPermission, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false }],
-    ['expo-image-picker', { cameraPermission, photosPermission: 'Attach photos that you choose.', microphonePermission: false }],
-    ['expo-location', { locationWhenInUsePermission: 'Add your position to a report.', locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false, motionUsagePermission: false }],
+    [
+      'expo-camera',
+      { cameraPermission, microphonePermission: false, recordAudioAndroid: false, barcodeScannerEnabled: false },
+    ],
+    [
+      'expo-image-picker',
+      { cameraPermission, photosPermission: 'Attach photos that you choose.', microphonePermission: false },
+    ],
+    [
+      'expo-location',
+      {
+        locationWhenInUsePermission: 'Add your position to a report.',
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
     ['expo-secure-store', { faceIDPermission: false }],
     ['expo-notifications', { icon: './assets/notification.png', color: brand.fill }],
     'expo-background-task',

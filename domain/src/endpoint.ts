@@ -44,21 +44,22 @@ export interface HttpCall {
 
 /** Sorts an endpoint's arguments into path, query and body. */
 export function httpCall({ method, path, query, body, consumes }: Endpoint, args: unknown): HttpCall {
-  const rest = { ...(args as Record<string, unknown>) };
-  const take = (name: string): string => {
-    const value = rest[name] ?? '';
-    delete rest[name];
-    return encodeURIComponent(String(value));
-  };
-  const address = path.replace(/:(\w+)/g, (_, name: string) => take(name));
+  const given = (args ?? {}) as Record<string, unknown>;
+  const encoded = (name: string): string => encodeURIComponent(String(given[name] ?? ''));
+  const address = path.replace(/:(\w+)/g, (_, name: string) => encoded(name));
   const search = Object.keys(query?.shape ?? {})
-    .map((name) => `${name}=${take(name)}`)
+    .map((name) => `${name}=${encoded(name)}`)
     .filter((pair) => !pair.endsWith('='))
     .join('&');
   const url = search ? `${address}?${search}` : address;
-  if (consumes === 'text/csv') return { method, url, body: String(rest.csv), headers: { 'Content-Type': consumes } };
+  if (consumes === 'text/csv') return { method, url, body: String(given.csv), headers: { 'Content-Type': consumes } };
   return body
-    ? { method, url, body: JSON.stringify(rest), headers: { 'Content-Type': 'application/json' } }
+    ? {
+        method,
+        url,
+        body: JSON.stringify(Object.fromEntries(Object.keys(body.shape).map((name) => [name, given[name]]))),
+        headers: { 'Content-Type': 'application/json' },
+      }
     : { method, url, headers: {} };
 }
 

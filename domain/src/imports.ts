@@ -4,7 +4,7 @@ import * as field from './fields';
 
 export const MAX_CSV_BYTES = 5 * 1024 * 1024;
 
-export interface Column {
+export interface ImportColumn {
   name: string;
   required?: true;
   /** Other headers that mean the same. Case, spaces and punctuation never matter. */
@@ -47,7 +47,7 @@ export const IMPORT_COLUMNS = {
     { name: 'paymentUrl' },
     driverEmail,
   ],
-} as const satisfies Record<string, readonly Column[]>;
+} as const satisfies Record<string, readonly ImportColumn[]>;
 
 export type ImportKind = keyof typeof IMPORT_COLUMNS;
 export type ColumnName<K extends ImportKind> = (typeof IMPORT_COLUMNS)[K][number]['name'];

@@ -1,7 +1,7 @@
-import type { Column, ImportResult } from '@corporate-car/domain/imports';
+import { withoutFormulaGuard } from '@corporate-car/domain/csv';
+import type { ImportColumn, ImportResult } from '@corporate-car/domain/imports';
 import Papa from 'papaparse';
 import { invalid, Refusal, tooLarge } from '../errors';
-import { withoutFormulaGuard } from './writer';
 
 const MAX_ROWS = 100_000;
 const MAX_COLUMNS = 500;
@@ -26,7 +26,7 @@ export const bareWord = (text: string): string => text.toLowerCase().replace(/[^
 
 const isFilled = (cell: string): boolean => cell.trim() !== '';
 
-function columnFor(header: string, columns: readonly Column[]): string | null {
+function columnFor(header: string, columns: readonly ImportColumn[]): string | null {
   const word = bareWord(header);
   return (
     columns.find(({ name, aliases = [] }) => [name, ...aliases].some((spelling) => bareWord(spelling) === word))
@@ -35,7 +35,7 @@ function columnFor(header: string, columns: readonly Column[]): string | null {
 }
 
 /** The row, under whichever separator, that names the most columns or, if none names two, has the most cells. */
-function findHeader(text: string, columns: readonly Column[]): { delimiter: string; index: number } {
+function findHeader(text: string, columns: readonly ImportColumn[]): { delimiter: string; index: number } {
   let best = { delimiter: ',', index: 0, score: 0 };
   for (const delimiter of [',', ';', '\t', '|']) {
     const rows = Papa.parse<string[]>(text.slice(0, 100_000), {
@@ -70,7 +70,7 @@ function splitRows(text: string, delimiter: string): { line: number; values: str
 }
 
 /** `mapping` is the user's word on what headers mean, by position: "1:plate,4:dueDate". */
-function nameColumns(headers: string[], columns: readonly Column[], mapping = ''): (string | null)[] {
+function nameColumns(headers: string[], columns: readonly ImportColumn[], mapping = ''): (string | null)[] {
   const names = headers.map((header) => columnFor(header, columns));
   const chosen = new Map(
     mapping
@@ -96,7 +96,7 @@ function nameColumns(headers: string[], columns: readonly Column[], mapping = ''
 
 export function readTable<Name extends string>(
   csv: string,
-  columns: readonly (Column & { name: Name })[],
+  columns: readonly (ImportColumn & { name: Name })[],
   mapping?: string,
 ): Table<Name> {
   if (/[\0\uFFFD]/.test(csv))

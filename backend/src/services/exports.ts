@@ -1,12 +1,24 @@
+import { csvHeader, csvRows, type Cell } from '@corporate-car/domain/csv';
 import type { ExpenseFilter } from '@corporate-car/domain/expenses';
 import { importHeaders } from '@corporate-car/domain/imports';
 import { plainAmount } from '@corporate-car/domain/money';
 import type { Context } from '../context';
-import { writeCsv } from '../csv/writer';
 import { everyPage } from '../db/pages';
 import { pageOfDocumentsToExport } from '../repositories/documents';
 import { pageOfExpenses } from '../repositories/expenses';
 import { pageOfVehiclesToExport } from '../repositories/vehicles';
+
+async function* writeCsv<T>(
+  headers: string[],
+  pages: AsyncIterable<T[]>,
+  cellsOf: (item: T) => Cell[],
+): AsyncGenerator<string> {
+  let lead = csvHeader(headers);
+  for await (const items of pages) {
+    yield lead + csvRows(items.map(cellsOf));
+    lead = '';
+  }
+}
 
 export function exportVehicles(context: Context): AsyncGenerator<string> {
   return writeCsv(

@@ -26,7 +26,8 @@ export const api = createApi({
     read: build.query<unknown, string>({ query: (url) => url, providesTags: (_data, _error, url) => tagsOfRead(url) }),
     pages: build.infiniteQuery<Page<unknown>, string, string>({
       infiniteQueryOptions: { initialPageParam: '', getNextPageParam: (page) => page.nextCursor },
-      query: ({ queryArg: url, pageParam: cursor }) => (cursor ? `${url}${url.includes('?') ? '&' : '?'}cursor=${cursor}` : url),
+      query: ({ queryArg: url, pageParam: cursor }) =>
+        cursor ? `${url}${url.includes('?') ? '&' : '?'}cursor=${cursor}` : url,
       providesTags: (_data, _error, url) => tagsOfRead(url),
     }),
   }),

@@ -1,4 +1,11 @@
-import { httpCall, MAX_PAGE_SIZE, type ArgsOf, type Endpoint, type Page, type ResultOf } from '@corporate-car/domain/endpoint';
+import {
+  httpCall,
+  MAX_PAGE_SIZE,
+  type ArgsOf,
+  type Endpoint,
+  type Page,
+  type ResultOf,
+} from '@corporate-car/domain/endpoint';
 import { store } from '../store/store';
 import { api } from './api';
 import { asFailure } from './failure';
@@ -23,12 +30,15 @@ export async function write<E extends Endpoint>(endpoint: E, args: ArgsOf<E>): P
 
 export async function readEveryPage<E extends Endpoint>(endpoint: E, args: ArgsOf<E>): Promise<ItemOf<E>[]> {
   const items: ItemOf<E>[] = [];
-  for (let cursor: string | null = ''; cursor !== null; ) {
-    const page = (await call(endpoint, { ...args, limit: MAX_PAGE_SIZE, cursor })) as Page<ItemOf<E>>;
+  for (let cursor: string | null = ''; cursor !== null;) {
+    const page = (await call(endpoint, { ...(args as object), limit: MAX_PAGE_SIZE, cursor } as ArgsOf<E>)) as Page<
+      ItemOf<E>
+    >;
     items.push(...page.items);
     cursor = page.nextCursor;
   }
   return items;
 }
 
-export const readFile = <E extends Endpoint>(endpoint: E, args: ArgsOf<E>): Promise<Uint8Array<ArrayBuffer>> => download(httpCall(endpoint, args).url);
+export const readFile = <E extends Endpoint>(endpoint: E, args: ArgsOf<E>): Promise<Uint8Array<ArrayBuffer>> =>
+  download(httpCall(endpoint, args).url);

@@ -31,11 +31,16 @@ export const connect = (line: Line | undefined): void => void (current = line);
 async function exchange<T>(server: string, request: AxiosRequestConfig): Promise<T> {
   const response = await client.request({ ...request, baseURL: server }).catch(() => undefined);
   // A hotel's Wi-Fi page or a proxy's error page is not the server.
-  const reached = response && !(String(response.headers['content-type']).includes('html') && (response.status < 400 || response.status >= 500));
+  const reached =
+    response &&
+    !(String(response.headers['content-type']).includes('html') && (response.status < 400 || response.status >= 500));
   current?.onReach(Boolean(reached));
   if (!reached) throw OFFLINE;
   if (response.status < 300) return response.data as T;
-  const problem = problemSchema.safeParse(response.data).data ?? { code: 'refused', message: `The server refused this (${response.status}).` };
+  const problem = problemSchema.safeParse(response.data).data ?? {
+    code: 'refused',
+    message: `The server refused this (${response.status}).`,
+  };
   throw { ...problem, status: response.status } satisfies Failure;
 }
 
@@ -45,7 +50,8 @@ function requestFor(endpoint: Endpoint, args: unknown): AxiosRequestConfig {
 }
 
 /** For the endpoints that need no sign-in. */
-export const callServer = <E extends Endpoint>(server: string, endpoint: E, args: ArgsOf<E>): Promise<ResultOf<E>> => exchange(server, requestFor(endpoint, args));
+export const callServer = <E extends Endpoint>(server: string, endpoint: E, args: ArgsOf<E>): Promise<ResultOf<E>> =>
+  exchange(server, requestFor(endpoint, args));
 
 export async function keepTokens({ accessToken, refreshToken, user }: SignIn): Promise<Tokens> {
   const tokens = { accessToken, refreshToken, userId: user.id };
@@ -78,7 +84,11 @@ function renew(line: Line, stale: Tokens | undefined): Promise<Tokens> {
 
 export async function authorized<T>(request: AxiosRequestConfig, line = current): Promise<T> {
   if (!line) throw SIGNED_OUT;
-  const send = (tokens?: Tokens): Promise<T> => exchange(line.server, { ...request, headers: { ...request.headers, Authorization: `Bearer ${tokens?.accessToken}` } });
+  const send = (tokens?: Tokens): Promise<T> =>
+    exchange(line.server, {
+      ...request,
+      headers: { ...request.headers, Authorization: `Bearer ${tokens?.accessToken}` },
+    });
   const tokens = (line.tokens ??= await storedTokens(line));
   const answer = await send(tokens).catch(async (error: unknown) => {
     if (asFailure(error).status !== 401) throw error;
@@ -89,15 +99,22 @@ export async function authorized<T>(request: AxiosRequestConfig, line = current)
   return answer;
 }
 
-export const call = <E extends Endpoint>(endpoint: E, args: ArgsOf<E>): Promise<ResultOf<E>> => authorized(requestFor(endpoint, args));
+export const call = <E extends Endpoint>(endpoint: E, args: ArgsOf<E>): Promise<ResultOf<E>> =>
+  authorized(requestFor(endpoint, args));
 
 export async function upload(uri: string): Promise<string> {
   const [line, data] = [current, new FormData()];
   data.append('file', await asFormPart(uri));
-  return (await authorized<{ path: string }>({ ...SLOW, method: 'POST', url: '/media', data, headers: { 'Content-Type': 'multipart/form-data' } }, line)).path;
+  return (
+    await authorized<{ path: string }>(
+      { ...SLOW, method: 'POST', url: '/media', data, headers: { 'Content-Type': 'multipart/form-data' } },
+      line,
+    )
+  ).path;
 }
 
-export const download = async (url: string): Promise<Uint8Array<ArrayBuffer>> => new Uint8Array(await authorized<ArrayBuffer>({ ...SLOW, url, responseType: 'arraybuffer' }));
+export const download = async (url: string): Promise<Uint8Array<ArrayBuffer>> =>
+  new Uint8Array(await authorized<ArrayBuffer>({ ...SLOW, url, responseType: 'arraybuffer' }));
 
 /** Where to open a stream, with a token that has just been accepted. */
 export async function streamTarget(path: string): Promise<{ url: string; headers: Record<string, string> }> {

@@ -21,7 +21,8 @@ export interface Pages<Item, First = unknown> extends Reading<Item[]> {
 
 export type ItemOf<E extends Endpoint> = ResultOf<E> extends Page<infer Item> ? Item : never;
 
-const urlOf = (endpoint: Endpoint, args: unknown): string | undefined => (args === null ? undefined : httpCall(endpoint, args).url);
+const urlOf = (endpoint: Endpoint, args: unknown): string | undefined =>
+  args === null ? undefined : httpCall(endpoint, args).url;
 const OPTIONS = { refetchOnMountOrArgChange: 30 };
 
 function outcome<T>(known: unknown, error: unknown): Pick<Reading<T>, 'data' | 'failure'> {
@@ -38,9 +39,15 @@ export function useRead<E extends Endpoint>(endpoint: E, args: ArgsOf<E> | null)
 
 export function usePages<E extends Endpoint>(endpoint: E, args: ArgsOf<E> | null): Pages<ItemOf<E>, ResultOf<E>> {
   const url = urlOf(endpoint, args);
-  const { currentData, error, refetch, hasNextPage, isFetching, fetchNextPage } = api.usePagesInfiniteQuery(url ?? skipToken, OPTIONS);
+  const { currentData, error, refetch, hasNextPage, isFetching, fetchNextPage } = api.usePagesInfiniteQuery(
+    url ?? skipToken,
+    OPTIONS,
+  );
   const firstPage = url ? (currentData?.pages[0] ?? (recallAnswer(url) as Page<unknown> | undefined)) : undefined;
-  const items = useMemo(() => currentData?.pages.flatMap((page) => page.items) ?? firstPage?.items, [currentData, firstPage]);
+  const items = useMemo(
+    () => currentData?.pages.flatMap((page) => page.items) ?? firstPage?.items,
+    [currentData, firstPage],
+  );
   return {
     ...outcome(items, error),
     firstPage: firstPage as ResultOf<E> | undefined,

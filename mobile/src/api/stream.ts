@@ -12,7 +12,10 @@ const LONGEST_WAIT_MS = 15_000;
  * Keeps an event stream open while the app is in use. Whatever was sent between two connections is lost, so each new
  * one starts with `resync`. Returns a function that closes it.
  */
-export function openStream(path: string, onEvent: (name: 'change' | 'notification' | 'resync' | 'message', data?: unknown) => void): () => void {
+export function openStream(
+  path: string,
+  onEvent: (name: 'change' | 'notification' | 'resync' | 'message', data?: unknown) => void,
+): () => void {
   let source: EventSource<(typeof EVENTS)[number]> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
   let attempt = 0;
@@ -43,7 +46,12 @@ export function openStream(path: string, onEvent: (name: 'change' | 'notificatio
     if (!target) return retry();
 
     const recycleAt = Date.now() + RECYCLE_MS;
-    source = new EventSource(target.url, { headers: target.headers, pollingInterval: 0, timeoutBeforeConnection: 0, lineEndingCharacter: '\n' });
+    source = new EventSource(target.url, {
+      headers: target.headers,
+      pollingInterval: 0,
+      timeoutBeforeConnection: 0,
+      lineEndingCharacter: '\n',
+    });
     source.addEventListener('error', retry);
     source.addEventListener('open', () => {
       failures = 0;

@@ -30,7 +30,13 @@ function subjectOf(url: string): { topics: Topic[]; id?: string } {
 }
 
 /** One record and the lists, or everything on the topic. */
-export const tagsForChange = (type: Topic, id?: string): Tag[] => (id ? [{ type, id }, { type, id: 'LIST' }] : [type]);
+export const tagsForChange = (type: Topic, id?: string): Tag[] =>
+  id
+    ? [
+        { type, id },
+        { type, id: 'LIST' },
+      ]
+    : [type];
 
 export function tagsOfRead(url: string): Tag[] {
   const { topics, id = 'LIST' } = subjectOf(url);

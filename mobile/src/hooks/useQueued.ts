@@ -2,5 +2,7 @@ import type { QueuedKind, QueueItem } from '../offline/queue';
 import { useSession } from '../store/store';
 
 export function useQueued<Kind extends QueuedKind>(kind: Kind): Extract<QueueItem, { kind: Kind }>[] {
-  return useSession((session) => session.queue).filter((item): item is Extract<QueueItem, { kind: Kind }> => item.kind === kind);
+  return useSession((session) => session.queue).filter(
+    (item): item is Extract<QueueItem, { kind: Kind }> => item.kind === kind,
+  );
 }

@@ -6,7 +6,9 @@ export function useResolved<T>(key: unknown, load: () => Promise<T | undefined>)
   const start = useEffectEvent(load);
   useEffect(() => {
     let wanted = true;
-    void start().catch(() => null).then((value = null) => wanted && setOutcome({ key, value }));
+    void start()
+      .catch(() => null)
+      .then((value = null) => wanted && setOutcome({ key, value }));
     return () => void (wanted = false);
   }, [key]);
   return outcome && outcome.key === key ? outcome.value : undefined;

@@ -9,7 +9,12 @@ const underWay = new Map<string, Promise<void>>();
 async function fetchInto(folder: Folder, name: string, url: string): Promise<string | undefined> {
   const key = `${folder}/${name}`;
   if (!(await fileUri(folder, name)) && !underWay.has(key)) {
-    underWay.set(key, download(url).then((bytes) => writeFile(folder, name, bytes)).finally(() => underWay.delete(key)));
+    underWay.set(
+      key,
+      download(url)
+        .then((bytes) => writeFile(folder, name, bytes))
+        .finally(() => underWay.delete(key)),
+    );
   }
   await underWay.get(key);
   return fileUri(folder, name);
@@ -18,7 +23,9 @@ async function fetchInto(folder: Folder, name: string, url: string): Promise<str
 /** An address on this device for a file, whether it was just picked or is on the server. */
 export async function localCopyOf(file: string, size: 'full' | 'thumb'): Promise<string | undefined> {
   if (!isUploaded(file)) return file;
-  return (await fileUri('scans', nameOf(file))) ?? fetchInto('viewed', `${size}-${nameOf(file)}`, `${file}?size=${size}`);
+  return (
+    (await fileUri('scans', nameOf(file))) ?? fetchInto('viewed', `${size}-${nameOf(file)}`, `${file}?size=${size}`)
+  );
 }
 
 /** Makes these the only scans on the device. One that fails now is tried again at the next sync. */

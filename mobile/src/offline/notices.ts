@@ -1,5 +1,10 @@
 import { groupBy } from '@corporate-car/domain/lists';
-import { notificationEndpoints, shouldAnnounce, type Notification, type NotifPrefs } from '@corporate-car/domain/notifications';
+import {
+  notificationEndpoints,
+  shouldAnnounce,
+  type Notification,
+  type NotifPrefs,
+} from '@corporate-car/domain/notifications';
 import type { ReminderMoment } from '@corporate-car/domain/reminders';
 import { call } from '../api/http';
 import { scheduleOnDevice } from '../services/deviceNotifications';
@@ -28,17 +33,28 @@ export async function scheduleReminders(moments: ReminderMoment[]): Promise<void
 export async function takeNewNotices(prefs: NotifPrefs): Promise<Push[]> {
   const { items } = await call(notificationEndpoints.list, { limit: 30 });
   const seen = await readValue<string[]>(SEEN);
-  await writeValue(SEEN, items.map(({ id }) => id));
+  await writeValue(
+    SEEN,
+    items.map(({ id }) => id),
+  );
   if (!seen) return [];
 
   const shown = new Set((await shownByDevice()).flatMap(({ keys }) => keys));
   const oldestSeen = items.map(({ id }) => seen.includes(id)).lastIndexOf(true);
-  const fresh = items.slice(0, oldestSeen < 0 ? undefined : oldestSeen).filter((notice) => !seen.includes(notice.id) && !notice.read && !shown.has(notice.key ?? '') && shouldAnnounce(notice, prefs));
+  const fresh = items
+    .slice(0, oldestSeen < 0 ? undefined : oldestSeen)
+    .filter(
+      (notice) =>
+        !seen.includes(notice.id) && !notice.read && !shown.has(notice.key ?? '') && shouldAnnounce(notice, prefs),
+    );
   return [...groupBy(fresh.reverse(), (notice) => notice.groupKey ?? notice.id).values()].map(([first, second]) =>
-    second ? { title: groupTitle(first), body: `${first.title}, and more.`, refPath: '/notifications', urgent: false } : first,
+    second
+      ? { title: groupTitle(first), body: `${first.title}, and more.`, refPath: '/notifications', urgent: false }
+      : first,
   );
 }
 
-export const groupTitle = ({ category }: Notification): string => (category === 'document' ? 'Documents need renewing' : 'Maintenance is due');
+export const groupTitle = ({ category }: Notification): string =>
+  category === 'document' ? 'Documents need renewing' : 'Maintenance is due';
 
 export const forgetNotices = (): Promise<void> => removeValuesUnder(PREFIX);

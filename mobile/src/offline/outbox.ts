@@ -27,7 +27,10 @@ export function openOutbox(owner: string): void {
     },
     exclusively: (work) => acrossWindows(prefix, work),
     send: (endpoint, args) => write(endpoint, args as never),
-    upload: async (file) => upload((await fileUri('queue', file)) ?? (await Promise.reject(refusal('The photo is no longer on this device.')))),
+    upload: async (file) =>
+      upload(
+        (await fileUri('queue', file)) ?? (await Promise.reject(refusal('The photo is no longer on this device.'))),
+      ),
     onChange: (items) => store.dispatch(queueChanged(items)),
     onAttempt: (item) => waiting.get(item.clientId)?.(item),
     retryDelay: (failures) => Math.min(30_000, 500 * 2 ** failures),
@@ -49,7 +52,12 @@ export async function queuedPhotos({ photos }: QueueItem): Promise<string[]> {
 }
 
 /** Resolves once the item and its photos are safely on the device. */
-export async function enqueue<Kind extends QueuedKind>(kind: Kind, args: QueuedArgs<Kind>, photoUris: string[] = [], clientId = randomUUID()): Promise<void> {
+export async function enqueue<Kind extends QueuedKind>(
+  kind: Kind,
+  args: QueuedArgs<Kind>,
+  photoUris: string[] = [],
+  clientId = randomUUID(),
+): Promise<void> {
   const target = queue;
   if (!target) throw SIGNED_OUT;
   const photos = [];
@@ -62,7 +70,11 @@ export async function enqueue<Kind extends QueuedKind>(kind: Kind, args: QueuedA
 }
 
 /** For a form: gives the record's id if it arrives at once, or nothing if it waits. A refusal goes back to the form. */
-export async function sendOrQueue<Kind extends QueuedKind>(kind: Kind, args: QueuedArgs<Kind>, photoUris: string[]): Promise<string | undefined> {
+export async function sendOrQueue<Kind extends QueuedKind>(
+  kind: Kind,
+  args: QueuedArgs<Kind>,
+  photoUris: string[],
+): Promise<string | undefined> {
   const clientId = randomUUID();
   const attempt = new Promise<QueueItem | undefined>((resolve) => waiting.set(clientId, resolve));
   await enqueue(kind, args, photoUris, clientId);

@@ -37,7 +37,10 @@ export interface QueuePorts {
   remove: (item: QueueItem) => Promise<void>;
   /** Keeps other windows from sending meanwhile. */
   exclusively: <T>(work: () => Promise<T>) => Promise<T>;
-  send: (endpoint: NonNullable<(typeof QUEUED)[QueuedKind]['send' | 'addPhoto']>, args: object) => Promise<{ id: string }>;
+  send: (
+    endpoint: NonNullable<(typeof QUEUED)[QueuedKind]['send' | 'addPhoto']>,
+    args: object,
+  ) => Promise<{ id: string }>;
   upload: (file: string) => Promise<string>;
   onChange: (items: QueueItem[]) => void;
   /** After each try at a record: it has its `recordId`, its `failure`, or neither and will be tried again. */
@@ -46,7 +49,8 @@ export interface QueuePorts {
 }
 
 /** Items in one lane arrive in order. A lane that is stuck holds up no other. */
-const laneOf = ({ kind, args, recordId }: QueueItem): string => recordId ?? ('id' in args ? `${kind}:${args.id}` : kind);
+const laneOf = ({ kind, args, recordId }: QueueItem): string =>
+  recordId ?? ('id' in args ? `${kind}:${args.id}` : kind);
 
 export class SendQueue {
   private items = new Map<string, QueueItem>();
@@ -61,7 +65,13 @@ export class SendQueue {
 
   /** Resolves once the item is safely on the device. */
   async add(draft: Pick<QueueItem, 'clientId' | 'kind' | 'args' | 'photos'>): Promise<void> {
-    await this.withStorage(() => this.store({ ...draft, format: 1, order: Math.max(Date.now(), (this.inOrder().at(-1)?.order ?? 0) + 1) } as QueueItem));
+    await this.withStorage(() =>
+      this.store({
+        ...draft,
+        format: 1,
+        order: Math.max(Date.now(), (this.inOrder().at(-1)?.order ?? 0) + 1),
+      } as QueueItem),
+    );
     void this.flush();
   }
 
@@ -102,7 +112,10 @@ export class SendQueue {
     this.items.set(item.clientId, item);
   }
 
-  private async update(before: QueueItem, changes: Partial<Pick<QueueItem, 'photos' | 'recordId' | 'failure'>>): Promise<QueueItem> {
+  private async update(
+    before: QueueItem,
+    changes: Partial<Pick<QueueItem, 'photos' | 'recordId' | 'failure'>>,
+  ): Promise<QueueItem> {
     const current = this.items.get(before.clientId);
     const item = { ...(current ?? before), ...changes };
     if (item.recordId && item.photos.length === 0) await this.discard(item);
@@ -123,7 +136,9 @@ export class SendQueue {
 
   /** Records first, then photos. Returns whether anything is left to try again. */
   private async sendWhatCanGo(): Promise<boolean> {
-    await this.withStorage(async () => void (this.items = new Map((await this.ports.load()).map((item) => [item.clientId, item]))));
+    await this.withStorage(
+      async () => void (this.items = new Map((await this.ports.load()).map((item) => [item.clientId, item]))),
+    );
     const stuck = new Set<string>();
     while (!this.stopped) {
       const ready = this.inOrder().filter((item) => !item.failure && !stuck.has(laneOf(item)));
@@ -142,18 +157,27 @@ export class SendQueue {
 
   private async advance(item: QueueItem): Promise<QueueItem> {
     const { send, addPhoto } = QUEUED[item.kind];
-    const { args, clientId, recordId, photos: [photo, ...rest] } = item;
-    if (!photo || (addPhoto && !recordId)) return this.update(item, { recordId: (await this.ports.send(send, { ...args, clientId })).id });
+    const {
+      args,
+      clientId,
+      recordId,
+      photos: [photo, ...rest],
+    } = item;
+    if (!photo || (addPhoto && !recordId))
+      return this.update(item, { recordId: (await this.ports.send(send, { ...args, clientId })).id });
 
     // The path is stored before it is used, so that a lost reply cannot attach the photo twice.
     const path = photo.path ?? (await this.ports.upload(photo.file));
     await this.update(item, { photos: [{ ...photo, path }, ...rest] });
     try {
-      const { id } = await (addPhoto ? this.ports.send(addPhoto, { id: recordId, path }) : this.ports.send(send, { ...args, clientId, photoPath: path }));
+      const { id } = await (addPhoto
+        ? this.ports.send(addPhoto, { id: recordId, path })
+        : this.ports.send(send, { ...args, clientId, photoPath: path }));
       return await this.update(item, { recordId: id, photos: rest });
     } catch (error) {
       // The server sweeps an upload that stays unattached for a day.
-      if (photo.path && asFailure(error).code === 'unknown_upload') return this.update(item, { photos: [{ file: photo.file }, ...rest] });
+      if (photo.path && asFailure(error).code === 'unknown_upload')
+        return this.update(item, { photos: [{ file: photo.file }, ...rest] });
       throw error;
     }
   }

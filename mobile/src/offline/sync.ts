@@ -28,14 +28,21 @@ function followServer(): () => void {
 
   function catchUp(): void {
     timer = stale.length > 0 ? setTimeout(catchUp, REST_MS) : undefined;
-    if (stale.includes('notifications')) void pushChannel.check(store.getState().session.account?.user.notifPrefs ?? {});
+    if (stale.includes('notifications'))
+      void pushChannel.check(store.getState().session.account?.user.notifPrefs ?? {});
     if (stale.length > 0) refetch(stale.splice(0));
   }
 
   const close = openStream('/events', (name, data) => {
     const event = (name === 'resync' ? { type: name } : data) as LiveEvent;
     if (event.type === 'resync') flushOutbox();
-    stale.push(...(event.type === 'resync' ? TOPICS : event.type === 'change' ? tagsForChange(event.topic, event.id) : tagsForChange('notifications')));
+    stale.push(
+      ...(event.type === 'resync'
+        ? TOPICS
+        : event.type === 'change'
+          ? tagsForChange(event.topic, event.id)
+          : tagsForChange('notifications')),
+    );
     timer ??= setTimeout(catchUp, GATHER_MS);
   });
   return () => {
@@ -56,6 +63,8 @@ export function useSync(inFleet: boolean): void {
   useEffect(followServer, []);
   useEachAnswer(accountEndpoints.me, (user) => updateAccount({ user }));
   useEachAnswer(companyEndpoints.get, (company) => updateAccount({ company }));
-  useEachAnswer(inFleet && documentEndpoints.glovebox, ({ items }) => keepScans(items.flatMap(({ scanPath }) => scanPath ?? [])));
+  useEachAnswer(inFleet && documentEndpoints.glovebox, ({ items }) =>
+    keepScans(items.flatMap(({ scanPath }) => scanPath ?? [])),
+  );
   useEachAnswer(inFleet && reminderEndpoints.coming, ({ items }) => scheduleReminders(items));
 }

@@ -19,7 +19,13 @@ async function fetchNotices(): Promise<void> {
   if (user.role !== 'support') await scheduleReminders((await call(reminderEndpoints.coming, undefined)).items);
 }
 
-TaskManager.defineTask(TASK, () => fetchNotices().then(() => Success, () => Failed));
+TaskManager.defineTask(TASK, () =>
+  fetchNotices().then(
+    () => Success,
+    () => Failed,
+  ),
+);
 
 /** The system decides when it runs, and never more often than this. */
-export const startBackgroundFetch = (): Promise<void> => BackgroundTask.registerTaskAsync(TASK, { minimumInterval: 15 });
+export const startBackgroundFetch = (): Promise<void> =>
+  BackgroundTask.registerTaskAsync(TASK, { minimumInterval: 15 });

@@ -7,7 +7,10 @@ const reporter = 'getCrashlytics' in crashlytics ? crashlytics.getCrashlytics() 
 /** An error's message may quote what a user typed, so only its kind and its stack frames leave the device. */
 function withoutContent(error: unknown): Error {
   const { name, message, stack = '' } = error instanceof Error ? error : new Error();
-  const frames = stack.replace(message, '').split('\n').filter((line) => /^\s+at /.test(line));
+  const frames = stack
+    .replace(message, '')
+    .split('\n')
+    .filter((line) => /^\s+at /.test(line));
   return Object.assign(new Error(name), { stack: [name, ...frames].join('\n') });
 }
 

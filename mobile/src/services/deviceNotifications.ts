@@ -4,15 +4,30 @@ import * as Notifications from 'expo-notifications';
 export type Banner = Pick<ReminderMoment, 'title' | 'body' | 'refPath'>;
 
 const channelId = 'alerts';
-const contentOf = ({ title, body, refPath }: Banner): Notifications.NotificationContentInput => ({ title, body, data: { refPath }, sound: true });
+const contentOf = ({ title, body, refPath }: Banner): Notifications.NotificationContentInput => ({
+  title,
+  body,
+  data: { refPath },
+  sound: true,
+});
 
-Notifications.setNotificationHandler({ handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }) });
+Notifications.setNotificationHandler({
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: true,
+    shouldSetBadge: false,
+  }),
+});
 
 export const mayNotify = async (): Promise<boolean> => (await Notifications.getPermissionsAsync()).granted;
 
 /** For local notifications only. No push token is ever requested. */
 export async function askToNotify(_when: 'at start' | 'on request'): Promise<boolean> {
-  await Notifications.setNotificationChannelAsync(channelId, { name: 'Reminders and alerts', importance: Notifications.AndroidImportance.HIGH });
+  await Notifications.setNotificationChannelAsync(channelId, {
+    name: 'Reminders and alerts',
+    importance: Notifications.AndroidImportance.HIGH,
+  });
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
@@ -24,7 +39,10 @@ export function scheduleOnDevice(moments: ReminderMoment[]): Promise<boolean> {
     await Notifications.cancelAllScheduledNotificationsAsync();
     if (!(await mayNotify())) return false;
     for (const moment of moments) {
-      await Notifications.scheduleNotificationAsync({ content: contentOf(moment), trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(moment.at), channelId } });
+      await Notifications.scheduleNotificationAsync({
+        content: contentOf(moment),
+        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(moment.at), channelId },
+      });
     }
     return true;
   });
@@ -33,7 +51,8 @@ export function scheduleOnDevice(moments: ReminderMoment[]): Promise<boolean> {
 }
 
 export async function showOnDevice(banner: Banner): Promise<void> {
-  if (await mayNotify()) await Notifications.scheduleNotificationAsync({ content: contentOf(banner), trigger: { channelId } });
+  if (await mayNotify())
+    await Notifications.scheduleNotificationAsync({ content: contentOf(banner), trigger: { channelId } });
 }
 
 export async function clearDeviceNotifications(): Promise<void> {

@@ -12,6 +12,7 @@ export async function saveCsv(name: string, content: string | Uint8Array<ArrayBu
   await shareAsync(file.uri, { mimeType: 'text/csv', UTI: 'public.comma-separated-values-text' });
 }
 
-export const openPdf = (uri: string): Promise<void> => shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
+export const openPdf = (uri: string): Promise<void> =>
+  shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 
 export const shareText: ((message: string) => Promise<unknown>) | undefined = (message) => Share.share({ message });

@@ -2,7 +2,10 @@
 export const OWN_SERVER: string | undefined = __DEV__ ? undefined : location.origin;
 
 export async function saveCsv(name: string, content: string | Uint8Array<ArrayBuffer>): Promise<void> {
-  Object.assign(document.createElement('a'), { download: name, href: URL.createObjectURL(new Blob([content], { type: 'text/csv' })) }).click();
+  Object.assign(document.createElement('a'), {
+    download: name,
+    href: URL.createObjectURL(new Blob([content], { type: 'text/csv' })),
+  }).click();
 }
 
 export const openPdf = async (uri: string): Promise<void> => void window.open(uri);

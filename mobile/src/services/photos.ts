@@ -13,7 +13,12 @@ export async function compressPhoto(source: string): Promise<string> {
   // Measured after decoding, since a picker's own figures may ignore how the camera was held.
   const upright = await ImageManipulator.manipulate(source).renderAsync().catch(unreadable);
   const longSide = upright.width >= upright.height ? 'width' : 'height';
-  const image = upright[longSide] > MAX_PHOTO_SIDE ? await ImageManipulator.manipulate(source).resize({ [longSide]: MAX_PHOTO_SIDE }).renderAsync() : upright;
+  const image =
+    upright[longSide] > MAX_PHOTO_SIDE
+      ? await ImageManipulator.manipulate(source)
+          .resize({ [longSide]: MAX_PHOTO_SIDE })
+          .renderAsync()
+      : upright;
   for (const compress of [0.8, 0.5]) {
     const { uri } = await image.saveAsync({ format: SaveFormat.JPEG, compress });
     if ((await readBytes(uri)).length <= MAX_PHOTO_BYTES) return uri;
@@ -23,7 +28,11 @@ export async function compressPhoto(source: string): Promise<string> {
 
 /** The system's picker needs no permission. Its files still need `compressPhoto`. */
 export async function pickPhotos(most: number): Promise<string[]> {
-  const { assets } = await launchImageLibraryAsync({ mediaTypes: 'images', allowsMultipleSelection: most > 1, selectionLimit: most });
+  const { assets } = await launchImageLibraryAsync({
+    mediaTypes: 'images',
+    allowsMultipleSelection: most > 1,
+    selectionLimit: most,
+  });
   return (assets ?? []).map(({ uri }) => uri);
 }
 

@@ -30,7 +30,8 @@ class LocalPushChannel implements PushChannel {
 
   /** A check that fails loses nothing: the next one finds the same notices. */
   check(prefs: NotifPrefs): Promise<void> {
-    const deliver = (pushes: Push[]): void => pushes.forEach((push) => this.listeners.forEach((listener) => listener(push)));
+    const deliver = (pushes: Push[]): void =>
+      pushes.forEach((push) => this.listeners.forEach((listener) => listener(push)));
     return (this.checking = this.checking.then(() => takeNewNotices(prefs)).then(deliver, () => {}));
   }
 }

@@ -28,4 +28,5 @@ export async function removeFiles(folder: Folder, which: (name: string) => boole
 }
 
 /** React Native's FormData takes a file by its address. */
-export const asFormPart = async (uri: string): Promise<Blob> => ({ uri, name: 'file', type: 'application/octet-stream' }) as unknown as Blob;
+export const asFormPart = async (uri: string): Promise<Blob> =>
+  ({ uri, name: 'file', type: 'application/octet-stream' }) as unknown as Blob;

@@ -6,7 +6,8 @@ import type { Folder } from './files';
 const addresses = new Map<string, string>();
 
 export const asFormPart = async (uri: string): Promise<Blob> => (await fetch(uri)).blob();
-export const readBytes = async (uri: string): Promise<Uint8Array<ArrayBuffer>> => new Uint8Array(await (await fetch(uri)).arrayBuffer());
+export const readBytes = async (uri: string): Promise<Uint8Array<ArrayBuffer>> =>
+  new Uint8Array(await (await fetch(uri)).arrayBuffer());
 
 export async function writeFile(folder: Folder, name: string, bytes: Uint8Array<ArrayBuffer>): Promise<void> {
   const blob = new Blob([bytes], { type: isPdf(name) ? 'application/pdf' : 'image/jpeg' });

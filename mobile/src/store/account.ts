@@ -20,7 +20,12 @@ export const currentAccount = (): Account | null | undefined => store.getState()
 async function open(account: Account): Promise<void> {
   const { server, user } = account;
   const owner = `${server}:${user.id}`;
-  connect({ server, userId: user.id, onReach: (reachable) => store.dispatch(reachChanged(reachable)), onSignedOut: () => void signOut().catch(reportError) });
+  connect({
+    server,
+    userId: user.id,
+    onReach: (reachable) => store.dispatch(reachChanged(reachable)),
+    onSignedOut: () => void signOut().catch(reportError),
+  });
   await openCache(owner);
   store.dispatch(api.util.resetApiState());
   store.dispatch(accountChanged(account));

@@ -26,10 +26,15 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     accountChanged: (session, { payload }: PayloadAction<Account>) => void (session.account = payload),
-    signedOut: (_session, { payload }: PayloadAction<string | undefined>) => ({ ...initialState, account: null, lastServer: payload }),
+    signedOut: (_session, { payload }: PayloadAction<string | undefined>) => ({
+      ...initialState,
+      account: null,
+      lastServer: payload,
+    }),
     reachChanged: (session, { payload }: PayloadAction<boolean>) => void (session.offline = !payload),
     queueChanged: (session, { payload }: PayloadAction<QueueItem[]>) => void (session.queue = payload),
-    bannerDismissed: (session, { payload }: PayloadAction<Record<string, string>>) => void Object.assign(session.dismissed, payload),
+    bannerDismissed: (session, { payload }: PayloadAction<Record<string, string>>) =>
+      void Object.assign(session.dismissed, payload),
   },
 });
 

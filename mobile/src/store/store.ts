@@ -10,4 +10,5 @@ export const store = configureStore({
 
 type State = ReturnType<typeof store.getState>;
 
-export const useSession = <T>(pick: (session: State['session']) => T): T => useSelector((state: State) => pick(state.session));
+export const useSession = <T>(pick: (session: State['session']) => T): T =>
+  useSelector((state: State) => pick(state.session));

@@ -4,7 +4,11 @@ import { TEXT_SCALE } from './textScale';
 
 export type { Gradient, Tone } from './palette';
 
-const type = (size: number, line: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({ fontSize: size * TEXT_SCALE, lineHeight: line * TEXT_SCALE, fontWeight });
+const type = (size: number, line: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({
+  fontSize: size * TEXT_SCALE,
+  lineHeight: line * TEXT_SCALE,
+  fontWeight,
+});
 
 export const TYPE = {
   display: type(28, 34, '800'),

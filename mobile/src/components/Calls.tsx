@@ -1,0 +1,24 @@
+import { openURL } from 'expo-linking';
+import type { ReactNode } from 'react';
+import { useAccount } from '../hooks/useAccount';
+import { useHome } from '../hooks/useHome';
+import { Button, SmallButton } from './Button';
+
+const dial = (phone: string): Promise<unknown> => openURL(`tel:${phone.replace('(0)', '').replace(/[^\d+]/g, '')}`);
+
+export const Call = ({ who, phone }: { who: string; phone: string | null }): ReactNode =>
+  phone && <SmallButton label={`Call ${who} · ${phone}`} icon="call-outline" onPress={() => dial(phone)} />;
+
+export function CallManagers(): ReactNode {
+  const managers = useHome().data?.managers ?? [];
+  return managers.map(({ displayName, phone }, index) => (
+    <Call key={index} who={managers.length > 1 ? `manager ${displayName}` : 'manager'} phone={phone} />
+  ));
+}
+
+export function CallEmergency(): ReactNode {
+  const { emergencyNumber } = useAccount().company;
+  return (
+    <Button label={`Call ${emergencyNumber}`} icon="call-outline" danger small onPress={() => dial(emergencyNumber)} />
+  );
+}

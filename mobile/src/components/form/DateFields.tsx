@@ -1,0 +1,55 @@
+import type { ReactNode } from 'react';
+import { useAccount } from '../../hooks/useAccount';
+import { IconButton } from '../Button';
+import { Grid } from '../Layout';
+import { DateInput } from './DateInput';
+import { Field, useField, Well } from './Field';
+import type { FieldProps } from './useForm';
+
+export function DateField({ clearable, ...props }: FieldProps & { clearable?: boolean }): ReactNode {
+  const { value, change, frame } = useField<string | null>(props);
+  return (
+    <Field {...frame}>
+      <Well icon="calendar-outline" invalid={frame.error}>
+        <DateInput mode="date" label={frame.label} value={value} onChange={change} />
+        {clearable && value && (
+          <IconButton label="Clear date" icon="close-circle-outline" onPress={() => change(null)} />
+        )}
+      </Well>
+    </Field>
+  );
+}
+
+/** Holds a wall time in the company's zone, which the server turns into an instant. */
+export function WallTimeField(props: FieldProps): ReactNode {
+  const { value, change, frame } = useField<string | null>(props);
+  const { zoneNote } = useAccount();
+  const [day, time] = value?.split('T') ?? [];
+  const set = (...parts: (string | null | undefined)[]): void => change(parts.some(Boolean) ? parts.join('T') : null);
+  return (
+    <Field
+      {...frame}
+      label={frame.label + zoneNote}
+      error={frame.error && (day && time ? frame.error : 'Choose a date and a time.')}
+    >
+      <Grid least={150}>
+        <Well invalid={frame.error}>
+          <DateInput
+            mode="date"
+            label={`${frame.label}: date`}
+            value={day || null}
+            onChange={(chosen) => set(chosen, time)}
+          />
+        </Well>
+        <Well invalid={frame.error}>
+          <DateInput
+            mode="time"
+            label={`${frame.label}: time`}
+            value={time || null}
+            onChange={(chosen) => set(day, chosen)}
+          />
+        </Well>
+      </Grid>
+    </Field>
+  );
+}

@@ -1,0 +1,114 @@
+import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
+import { useController, type UseControllerProps } from 'react-hook-form';
+import { StyleSheet, TextInput, View } from 'react-native';
+import { RADIUS, TYPE, useTheme } from '../../theme';
+import { Icon, type IconName } from '../Icon';
+import { Column, Row } from '../Layout';
+import { Hint, Text } from '../Text';
+import type { FieldProps } from './useForm';
+
+export interface FieldState<Value> {
+  value: Value;
+  change: (value: Value) => void;
+  focusRef: Ref<TextInput>;
+  frame: { label: string; hint?: string; error?: string };
+}
+
+/** An error shows until the user changes the value that it was about. */
+export function useField<Value>(
+  { control, name, label, hint }: FieldProps,
+  rules?: UseControllerProps['rules'],
+): FieldState<Value> {
+  const {
+    field,
+    fieldState: { error },
+  } = useController({ control, name, rules });
+  const [answered, setAnswered] = useState<unknown>();
+  function change(value: Value): void {
+    setAnswered(error);
+    field.onChange(value);
+  }
+  return {
+    value: field.value as Value,
+    change,
+    focusRef: field.ref,
+    frame: { label, hint, error: error === answered ? undefined : error?.message },
+  };
+}
+
+export const FieldError = ({ message }: { message?: string }): ReactNode =>
+  message ? (
+    <Text type="small" tone="bad" role="alert">
+      {message}
+    </Text>
+  ) : null;
+
+export function Field({
+  label,
+  hint,
+  error,
+  children,
+}: FieldState<unknown>['frame'] & { children: ReactNode }): ReactNode {
+  return (
+    <Column gap={6}>
+      <Text type="label" muted>
+        {label}
+      </Text>
+      {children}
+      {error ? <FieldError message={error} /> : <Hint>{hint}</Hint>}
+    </Column>
+  );
+}
+
+/** The box of an input, with its icon at the left. */
+export function Well({
+  icon,
+  invalid,
+  children,
+}: {
+  icon?: IconName;
+  invalid?: unknown;
+  children: ReactNode;
+}): ReactNode {
+  const theme = useTheme();
+  return (
+    <Row
+      gap={0}
+      style={[
+        styles.well,
+        { backgroundColor: theme.card, borderColor: invalid ? theme.tones.bad.ink : theme.fieldLine },
+      ]}
+    >
+      {icon && (
+        <View style={[styles.icon, { backgroundColor: theme.tones.neutral.wash }]}>
+          <Icon name={icon} color={theme.brand} />
+        </View>
+      )}
+      {children}
+    </Row>
+  );
+}
+
+export function Input({ style, ...rest }: ComponentProps<typeof TextInput> & { ref?: Ref<TextInput> }): ReactNode {
+  const theme = useTheme();
+  return (
+    <TextInput
+      placeholderTextColor={theme.muted}
+      {...rest}
+      style={[TYPE.input, styles.input, { color: theme.ink }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  well: { minHeight: 52, borderWidth: 1, borderRadius: RADIUS.control },
+  icon: {
+    width: 48,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderTopLeftRadius: RADIUS.control - 1,
+    borderBottomLeftRadius: RADIUS.control - 1,
+  },
+  input: { flex: 1, minWidth: 0, paddingHorizontal: 12, paddingVertical: 14, borderRadius: RADIUS.control - 1 },
+});

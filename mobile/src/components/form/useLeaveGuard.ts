@@ -1,0 +1,19 @@
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useEffectEvent } from 'react';
+import { confirmed } from '../Dialog';
+
+/** Asks before leaving a screen on which something typed would be lost. */
+export function useLeaveGuard(hasUnsaved: () => boolean): void {
+  const navigation = useContext(NavigationContext);
+  const mustAsk = useEffectEvent(hasUnsaved);
+  useEffect(
+    () =>
+      navigation?.addListener('beforeRemove', async (event) => {
+        if (!mustAsk()) return;
+        event.preventDefault();
+        if (await confirmed({ title: 'Discard what you typed?', text: 'It has not been saved.', yes: 'Discard' }))
+          navigation.dispatch(event.data.action);
+      }),
+    [navigation],
+  );
+}

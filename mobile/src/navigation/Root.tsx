@@ -1,0 +1,83 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { AccountContext, useAccountView } from '../hooks/useAccount';
+import { useSync } from '../offline/sync';
+import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
+import { pushChannel } from '../services/pushChannel';
+import { restoreAccount } from '../store/account';
+import type { Account } from '../store/session';
+import { useSession } from '../store/store';
+import { useTheme, useWide } from '../theme';
+import { linking, navigator } from './go';
+import { STACK_SCREENS, TAB_SCREENS } from './screens';
+import { SideMenu } from './SideMenu';
+import { TabBar } from './TabBar';
+import { usePushes } from './usePushes';
+
+const [Stack, Tab] = [createStackNavigator(), createBottomTabNavigator()];
+
+function Tabs(): ReactNode {
+  const wide = useWide();
+  return (
+    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => !wide && <TabBar {...props} />}>
+      {Object.entries(TAB_SCREENS).map(([name, screen]) => (
+        <Tab.Screen key={name} name={name} component={screen} />
+      ))}
+    </Tab.Navigator>
+  );
+}
+
+const screens = (
+  <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
+    <Stack.Screen name="Tabs" component={Tabs} />
+    {Object.entries(STACK_SCREENS).map(([name, screen]) => (
+      <Stack.Screen key={name} name={name} component={screen} />
+    ))}
+  </Stack.Navigator>
+);
+
+function SignedIn({ account }: { account: Account }): ReactNode {
+  const [theme, wide] = [useTheme(), useWide()];
+  const [trail, setTrail] = useState<string[]>([]);
+  const followTrail = (): void =>
+    setTrail(
+      navigator
+        .getRootState()
+        ?.routes.map((route) =>
+          route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route.name,
+        ) ?? [],
+    );
+  useSync(account.user.role !== 'support');
+  usePushes(pushChannel, trail.length > 0);
+
+  return (
+    <AccountContext value={useAccountView(account)}>
+      <NavigationContainer
+        ref={navigator}
+        linking={linking}
+        onReady={followTrail}
+        onStateChange={followTrail}
+        theme={{ ...DefaultTheme, dark: theme.dark, colors: { ...DefaultTheme.colors, background: theme.page } }}
+        documentTitle={{ formatter: (options) => [options?.title, 'Corporate Car'].filter(Boolean).join(' · ') }}
+      >
+        <View style={{ flex: 1, flexDirection: 'row' }}>
+          {wide && <SideMenu trail={trail} />}
+          <View style={{ flex: 1 }}>{screens}</View>
+        </View>
+      </NavigationContainer>
+    </AccountContext>
+  );
+}
+
+export function Root(): ReactNode {
+  const account = useSession((session) => session.account);
+  useEffect(() => void restoreAccount(), []);
+  return (
+    <View style={{ flex: 1, backgroundColor: useTheme().page }}>
+      {account ? <SignedIn key={account.user.id} account={account} /> : account === null && <WelcomeScreen />}
+    </View>
+  );
+}

@@ -1,0 +1,61 @@
+import { agendaEndpoint, mondayOf } from '@corporate-car/domain/agenda';
+import { addDays, formatDay } from '@corporate-car/domain/dates';
+import * as field from '@corporate-car/domain/fields';
+import { serviceRequestEndpoints } from '@corporate-car/domain/serviceRequests';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { usePages, useRead } from '../../api/reading';
+import { IconButton } from '../../components/Button';
+import { Card, Heading } from '../../components/Card';
+import { Row } from '../../components/Layout';
+import { Text } from '../../components/Text';
+import { useAccount } from '../../hooks/useAccount';
+import { go, useParams } from '../../navigation/go';
+import { useWide } from '../../theme';
+import { RequestTable } from '../requests/RequestTable';
+import { WeekByWorkshop, WORKSHOP_COLUMN } from './WeekByWorkshop';
+import { WeekStrip } from './WeekStrip';
+
+export function AgendaScreen(): ReactNode {
+  const [{ today, zoneNote }, wide] = [useAccount(), useWide()];
+  const [params, setParams] = useParams('Agenda');
+  const day = field.date.safeParse(params.day).data ?? today;
+  const monday = mondayOf(day);
+  const agenda = useRead(agendaEndpoint, { from: monday }).data;
+  const show = (chosen: string): void => setParams({ day: chosen });
+
+  return (
+    <RequestTable
+      title="Agenda"
+      pages={usePages(serviceRequestEndpoints.list, { from: day, to: day })}
+      actions={[
+        { label: 'Today', icon: 'today-outline', onPress: () => show(today) },
+        { label: 'List', icon: 'list-outline', onPress: () => go('Requests') },
+      ]}
+      empty={{
+        icon: 'calendar-outline',
+        title: 'No visits on this day',
+        hint: 'Book one from a request that needs a slot.',
+      }}
+      header={
+        <>
+          <Card style={{ paddingHorizontal: 8, paddingTop: 4 }}>
+            <Row spread>
+              <IconButton label="Previous week" icon="chevron-back" onPress={() => show(addDays(day, -7))} />
+              <Text
+                type="name"
+                center
+              >{`${formatDay(monday, 'd MMM')} – ${formatDay(addDays(monday, 6))}${zoneNote}`}</Text>
+              <IconButton label="Next week" icon="chevron-forward" onPress={() => show(addDays(day, 7))} />
+            </Row>
+            <View style={wide && { marginLeft: WORKSHOP_COLUMN }}>
+              <WeekStrip day={day} cells={agenda?.cells ?? []} onChoose={show} />
+            </View>
+            {wide && agenda && <WeekByWorkshop monday={monday} agenda={agenda} onMore={show} />}
+          </Card>
+          <Heading icon="today" title={formatDay(day, 'EEEE d MMMM')} />
+        </>
+      }
+    />
+  );
+}

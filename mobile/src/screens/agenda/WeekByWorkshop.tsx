@@ -1,0 +1,58 @@
+import { agendaEndpoint, weekFrom } from '@corporate-car/domain/agenda';
+import type { ResultOf } from '@corporate-car/domain/endpoint';
+import { sentenceCase } from '@corporate-car/domain/words';
+import type { ReactNode } from 'react';
+import { Button } from '../../components/Button';
+import { Column, Row } from '../../components/Layout';
+import { toneOf } from '../../components/Tag';
+import { Text } from '../../components/Text';
+import { Touchable } from '../../components/Touchable';
+import { useAccount } from '../../hooks/useAccount';
+import { go } from '../../navigation/go';
+import { RADIUS, useTheme } from '../../theme';
+
+export const WORKSHOP_COLUMN = 130;
+
+interface Props {
+  monday: string;
+  agenda: ResultOf<typeof agendaEndpoint>;
+  onMore: (day: string) => void;
+}
+
+export function WeekByWorkshop({ monday, agenda: { workshops, cells }, onMore }: Props): ReactNode {
+  const [theme, { timeOf }] = [useTheme(), useAccount()];
+  const elsewhere = cells.some((cell) => !cell.workshopId) ? [{ id: null, name: 'Elsewhere' }] : [];
+  return [...workshops, ...elsewhere].map((workshop) => (
+    <Row
+      key={workshop.id}
+      gap={0}
+      top
+      style={{ minHeight: 52, paddingTop: 10, borderTopWidth: 1, borderColor: theme.line }}
+    >
+      <Text type="label" style={{ width: WORKSHOP_COLUMN, paddingLeft: 8 }}>
+        {workshop.name}
+      </Text>
+      {weekFrom(monday).map((day) => {
+        const { visits = [], count = 0 } =
+          cells.find((cell) => cell.day === day && cell.workshopId === workshop.id) ?? {};
+        return (
+          <Column key={day} gap={4} grow style={{ paddingHorizontal: 2 }}>
+            {visits.map(({ id, slotAt, plate, status }) => (
+              <Touchable
+                key={id}
+                onPress={() => go('Request', { id })}
+                style={{ padding: 6, borderRadius: RADIUS.tag, backgroundColor: theme.tones[toneOf(status)].wash }}
+              >
+                <Text type="label">{plate}</Text>
+                <Text type="tag" tone={toneOf(status)}>{`${timeOf(slotAt)} ${sentenceCase(status)}`}</Text>
+              </Touchable>
+            ))}
+            {count > visits.length && (
+              <Button label={`${count - visits.length} more`} look="plain" small onPress={() => onMore(day)} />
+            )}
+          </Column>
+        );
+      })}
+    </Row>
+  ));
+}

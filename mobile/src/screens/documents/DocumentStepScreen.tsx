@@ -1,0 +1,76 @@
+import { documentEndpoints, type Document } from '@corporate-car/domain/documents';
+import { describeGap, gapAfter, nextTerm } from '@corporate-car/domain/validity';
+import type { ReactNode } from 'react';
+import { useRead } from '../../api/reading';
+import { Banner } from '../../components/Banner';
+import { Section } from '../../components/Card';
+import { finish, FormScreen } from '../../components/form/FormScreen';
+import { orBlank, useForm, valuesOf } from '../../components/form/useForm';
+import { PendingScreen } from '../../components/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { useParams } from '../../navigation/go';
+import { DocumentCard } from './DocumentCard';
+import { TermFields, TypeFields } from './TermFields';
+
+function EditDocument({ document }: { document: Document }): ReactNode {
+  const form = useForm({
+    record: document,
+    file: 'scanPath',
+    defaults: {
+      ...valuesOf(document, 'title', 'number', 'issuedOn', 'expiresOn', 'scanPath'),
+      type: document.type,
+      validFrom: document.validFrom === document.issuedOn ? null : document.validFrom,
+    },
+    save: (_values, { send, changes }) =>
+      send(documentEndpoints.update, { ...changes, id: document.id }).then(() => finish('Document saved')),
+  });
+  return (
+    <FormScreen title="Edit document" form={form}>
+      <Section
+        icon="document-text"
+        title={document.ownerName}
+        subtitle="Editing fixes a mistake. For a new term, use Renew."
+      >
+        {useAccount().manager && (
+          <TypeFields field={form.field} ownerType={document.ownerType} type={form.values.type} />
+        )}
+      </Section>
+      <TermFields field={form.field} type={form.values.type} />
+    </FormScreen>
+  );
+}
+
+function RenewDocument({ document }: { document: Document }): ReactNode {
+  const form = useForm({
+    file: 'scanPath',
+    defaults: {
+      ...valuesOf(nextTerm(document, useAccount().today), 'issuedOn', 'validFrom', 'expiresOn'),
+      number: document.number,
+      scanPath: orBlank<string>(),
+    },
+    save: (values, { send }) =>
+      send(documentEndpoints.renew, { ...values, id: document.id }).then(() => finish('Renewed')),
+  });
+  const gap = gapAfter({ ...document, successorFrom: form.values.validFrom ?? form.values.issuedOn });
+  return (
+    <FormScreen title="Renew" form={form} action="Renew">
+      <DocumentCard document={document} whole />
+      <TermFields field={form.field} type={document.type} />
+      {gap && (
+        <Banner
+          tone="caution"
+          icon="remove-circle"
+          title={describeGap(gap)}
+          text="The new one does not start on the day after the old one ends."
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function DocumentStepScreen(): ReactNode {
+  const [{ id, step }] = useParams('DocumentStep');
+  const reading = useRead(documentEndpoints.get, { id });
+  const StepForm = step === 'renew' ? RenewDocument : EditDocument;
+  return reading.data ? <StepForm document={reading.data} /> : <PendingScreen title="Document" reading={reading} />;
+}

@@ -1,0 +1,142 @@
+import { formatDay } from '@corporate-car/domain/dates';
+import {
+  DOCUMENT_NAMES,
+  documentEndpoints,
+  USUAL_TYPES,
+  type Document,
+  type DocumentType,
+} from '@corporate-car/domain/documents';
+import { gapAfter, nextTerm } from '@corporate-car/domain/validity';
+import { plateWithoutSpaces } from '@corporate-car/domain/vehicles';
+import { counted } from '@corporate-car/domain/words';
+import { useState, type ReactNode } from 'react';
+import { readEveryPage } from '../../api/calls';
+import { OFFLINE } from '../../api/failure';
+import type { Pages } from '../../api/reading';
+import { Banner } from '../../components/Banner';
+import { Section } from '../../components/Card';
+import { choicesOf, Filters } from '../../components/Chips';
+import { useField } from '../../components/form/Field';
+import { finish, FormScreen } from '../../components/form/FormScreen';
+import { Picker, type Option, type Picked } from '../../components/form/Picker';
+import { orBlank, useForm, valuesOf, type FieldProps } from '../../components/form/useForm';
+import { Screen } from '../../components/Screen';
+import { EmptyState, Pending } from '../../components/States';
+import { useAccount } from '../../hooks/useAccount';
+import { useResolved } from '../../hooks/useResolved';
+import { TermFields } from './TermFields';
+
+function DocumentsField({ candidates, ...props }: FieldProps & { candidates: Document[] }): ReactNode {
+  const field = useField<Picked>(props);
+  const matching = (search: string): Document[] =>
+    candidates.filter(({ ownerName, number }) =>
+      plateWithoutSpaces(ownerName + number).includes(plateWithoutSpaces(search)),
+    );
+  const useOptions = (search: string): Pages<Option> => ({
+    data: matching(search).map(({ id, ownerName, number, expiresOn }) => ({
+      id,
+      label: ownerName,
+      detail: `${number}${expiresOn ? ` · until ${formatDay(expiresOn)}` : ''}`,
+    })),
+    failure: undefined,
+    firstPage: undefined,
+    hasMore: false,
+    reload: async () => {},
+    loadMore: () => {},
+  });
+  return (
+    <Picker
+      field={field}
+      icon="car-outline"
+      summary={`${[field.value].flat().length} of ${candidates.length}`}
+      useOptions={useOptions}
+      everyId={async (search) => matching(search).map(({ id }) => id)}
+    />
+  );
+}
+
+function RenewMany({
+  candidates,
+  first,
+  filter,
+}: {
+  candidates: Document[];
+  first: Document;
+  filter: ReactNode;
+}): ReactNode {
+  const form = useForm({
+    file: 'scanPath',
+    defaults: {
+      ...valuesOf(nextTerm(first, useAccount().today), 'issuedOn', 'validFrom', 'expiresOn'),
+      documentIds: candidates
+        .filter(({ expiresOn, title }) => expiresOn === first.expiresOn && title === first.title)
+        .map(({ id }) => id),
+      number: orBlank<string>(),
+      scanPath: orBlank<string>(),
+    },
+    save: async (values, { send }) =>
+      finish(`${counted((await send(documentEndpoints.renewMany, values)).renewed, 'document')} renewed`),
+  });
+  const { documentIds, validFrom, issuedOn } = form.values;
+  const chosen = new Set(documentIds);
+  const gaps = candidates.filter(
+    (document) => chosen.has(document.id) && gapAfter({ ...document, successorFrom: validFrom ?? issuedOn }),
+  ).length;
+  return (
+    <FormScreen title="Renew many" form={form} action={`Renew ${counted(chosen.size, 'document')}`}>
+      {filter}
+      <Section icon="copy" title="What to renew">
+        <DocumentsField
+          {...form.field('documentIds', 'Vehicles')}
+          candidates={candidates}
+          hint="Those that run out first are ticked to begin with."
+        />
+      </Section>
+      <TermFields field={form.field} type={first.type} numberHint="Left blank, each keeps its own." />
+      {gaps > 0 && (
+        <Banner
+          tone="caution"
+          icon="remove-circle"
+          title={`${counted(gaps, 'vehicle')} would have a gap in cover`}
+          text="Their documents end before the new ones start."
+        />
+      )}
+    </FormScreen>
+  );
+}
+
+export function RenewManyScreen(): ReactNode {
+  const [asked, ask] = useState({ type: 'insurance' as DocumentType });
+  const candidates = useResolved(asked, () =>
+    readEveryPage(documentEndpoints.list, { ...asked, ownerType: 'vehicle', renewable: true }),
+  );
+  const filter = (
+    <Filters
+      label="Type"
+      choices={choicesOf(USUAL_TYPES.vehicle, DOCUMENT_NAMES)}
+      value={asked.type}
+      onChange={(type) => ask({ type })}
+    />
+  );
+  if (candidates?.[0]) return <RenewMany candidates={candidates} first={candidates[0]} filter={filter} />;
+  return (
+    <Screen title="Renew many">
+      {filter}
+      {candidates ? (
+        <EmptyState
+          icon="document-text-outline"
+          title="Nothing to renew"
+          hint="No vehicle has a document of this type."
+        />
+      ) : (
+        <Pending
+          reading={{
+            data: undefined,
+            failure: candidates === null ? OFFLINE : undefined,
+            reload: async () => ask({ ...asked }),
+          }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,162 @@
+import { csvHeader } from '@corporate-car/domain/csv';
+import {
+  IMPORT_COLUMNS,
+  importEndpoints,
+  importHeaders,
+  type ImportColumn,
+  type ImportKind,
+  type ImportResult,
+} from '@corporate-car/domain/imports';
+import { counted } from '@corporate-car/domain/words';
+import { useState, type ReactNode } from 'react';
+import { write } from '../../api/calls';
+import { asFailure, isFinal, type Failure } from '../../api/failure';
+import { Banner } from '../../components/Banner';
+import { Button, SmallButton } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { Filters } from '../../components/Chips';
+import { Field } from '../../components/form/Field';
+import { Row } from '../../components/Layout';
+import { Screen } from '../../components/Screen';
+import { Hint } from '../../components/Text';
+import { goBack, useParams } from '../../navigation/go';
+import { pickCsv } from '../../services/csvFiles';
+import { saveCsv } from '../../services/outside';
+import { ImportReport } from './ImportReport';
+
+interface Attempt {
+  name: string;
+  csv: string;
+  dateOrder?: 'dmy' | 'mdy';
+  /** The user's word on what a column means, by its position from 1. */
+  mapping: Record<number, string | undefined>;
+  result?: ImportResult;
+  failure?: Failure;
+  done?: boolean;
+}
+
+function ColumnMapping({
+  kind,
+  attempt: { result, mapping },
+  onChange,
+}: {
+  kind: ImportKind;
+  attempt: Attempt;
+  onChange: (mapping: Attempt['mapping']) => void;
+}): ReactNode {
+  const headers = (result?.headers ?? []).map((header, index) => ({ ...header, position: index + 1 }));
+  const unknown = headers.filter(({ header, column, position }) => header && (!column || mapping[position]));
+  const free = importHeaders(kind).filter((name) => !headers.some(({ column }) => column === name));
+  if (unknown.length === 0) return null;
+  return (
+    <Section icon="git-merge" title="Unknown columns" subtitle="Say what each one means, or leave it out.">
+      {unknown.map(({ header, column, position }) => (
+        <Field key={position} label={header}>
+          <Filters
+            label={header}
+            choices={[
+              { value: undefined, label: 'Leave out' },
+              ...(column ? [column, ...free] : free).map((name) => ({ value: name, label: name })),
+            ]}
+            value={mapping[position]}
+            onChange={(name) => onChange({ ...mapping, [position]: name })}
+          />
+        </Field>
+      ))}
+    </Section>
+  );
+}
+
+export function ImportScreen(): ReactNode {
+  const [{ kind }] = useParams('Import');
+  const [attempt, setAttempt] = useState<Attempt>();
+  const columns: readonly ImportColumn[] = IMPORT_COLUMNS[kind];
+  const names = (required?: true): string =>
+    columns
+      .filter((column) => column.required === required)
+      .map(({ name }) => name)
+      .join(', ');
+
+  async function send({ name, csv, dateOrder, mapping }: Attempt, dryRun = true): Promise<void> {
+    const mapped = Object.entries(mapping)
+      .flatMap(([position, column]) => (column ? `${position}:${column}` : []))
+      .join();
+    const outcome = await write(importEndpoints[kind], { csv, dateOrder, dryRun, columns: mapped }).then(
+      (result) => ({ result, done: !dryRun }),
+      (error: unknown) => ({ failure: asFailure(error) }),
+    );
+    setAttempt({ name, csv, dateOrder, mapping, ...outcome });
+  }
+
+  async function choose(): Promise<void> {
+    const file = await pickCsv();
+    if (file) await send({ ...file, mapping: {} });
+  }
+
+  const { result, failure, done = false } = attempt ?? {};
+  const orderInDoubt = failure?.code === 'date_order_needed';
+  return (
+    <Screen title={`Import ${kind}`}>
+      <Section
+        icon="cloud-upload"
+        title={attempt?.name ?? 'CSV file'}
+        subtitle="You see a preview before anything is saved."
+      >
+        {!attempt && (
+          <Hint>{`Columns needed: ${names(true)}.\nAlso read: ${names()}.${kind === 'documents' ? '\nEach row needs a plate or, for a licence, a driverEmail.' : ''}`}</Hint>
+        )}
+        <Row wrap>
+          <SmallButton
+            label="Choose file"
+            icon="folder-open-outline"
+            look={attempt ? 'outline' : 'filled'}
+            onPress={choose}
+          />
+          <SmallButton
+            label="Download template"
+            onPress={() => saveCsv(`${kind}-template.csv`, csvHeader(importHeaders(kind)))}
+          />
+        </Row>
+      </Section>
+      {attempt && !done && (
+        <>
+          {failure && !orderInDoubt && (
+            <Banner tone="bad" icon="alert-circle" title={failure.message}>
+              {!isFinal(failure) && <SmallButton label="Retry" onPress={() => send(attempt)} />}
+            </Banner>
+          )}
+          {(orderInDoubt || attempt.dateOrder) && (
+            <Section icon="calendar" title="Which comes first in its dates?" subtitle={failure?.fields?.dateOrder}>
+              <Filters
+                label="Date order"
+                choices={[
+                  { value: 'dmy', label: 'Day first' },
+                  { value: 'mdy', label: 'Month first' },
+                ]}
+                value={attempt.dateOrder}
+                onChange={(dateOrder) => send({ ...attempt, dateOrder })}
+              />
+            </Section>
+          )}
+          {result && result.missingColumns.length > 0 && (
+            <Banner tone="caution" icon="alert-circle" title={`No column for ${result.missingColumns.join(', ')}`} />
+          )}
+          <ColumnMapping kind={kind} attempt={attempt} onChange={(mapping) => send({ ...attempt, mapping })} />
+        </>
+      )}
+      {result && done && (
+        <Banner tone="good" icon="checkmark-circle" title={`${counted(result.imported, 'row')} imported`} />
+      )}
+      {result && <ImportReport result={result} done={done} />}
+      {attempt &&
+        result &&
+        !done &&
+        (result.imported > 0 ? (
+          <Button label={`Import ${counted(result.imported, 'row')}`} onPress={() => send(attempt, false)} />
+        ) : (
+          <Hint>There is no row to import.</Hint>
+        ))}
+      {done && <Button label="Done" onPress={goBack} />}
+    </Screen>
+  );
+}

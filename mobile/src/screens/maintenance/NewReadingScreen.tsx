@@ -1,0 +1,32 @@
+import { odometerEndpoints } from '@corporate-car/domain/odometer';
+import { kilometres } from '@corporate-car/domain/words';
+import type { ReactNode } from 'react';
+import { Section } from '../../components/Card';
+import { finish, FormScreen } from '../../components/form/FormScreen';
+import { NumberField } from '../../components/form/TextFields';
+import { orBlank, useForm } from '../../components/form/useForm';
+import { useVehicle } from '../../hooks/useVehicle';
+import { useParams } from '../../navigation/go';
+
+export function NewReadingScreen(): ReactNode {
+  const [{ vehicleId }] = useParams('NewReading');
+  const vehicle = useVehicle(vehicleId).data;
+  const form = useForm({
+    defaults: { km: orBlank<number>() },
+    save: async ({ km }, { send }) => {
+      const { status } = await send(odometerEndpoints.log, { id: vehicleId, km });
+      finish(status === 'held' ? 'Saved. It looks unusual, so a manager will check it.' : 'Reading saved');
+    },
+  });
+  return (
+    <FormScreen title="Log odometer" form={form}>
+      <Section
+        icon="speedometer"
+        title={vehicle?.plate ?? 'Odometer'}
+        subtitle={vehicle && `Last reading: ${kilometres(vehicle.odometerKm)}`}
+      >
+        <NumberField {...form.field('km', 'Odometer (km)')} />
+      </Section>
+    </FormScreen>
+  );
+}

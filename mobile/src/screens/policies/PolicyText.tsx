@@ -1,0 +1,42 @@
+import { isSafeLink } from '@corporate-car/domain/policies';
+import type { ReactNode } from 'react';
+import Markdown, { type RenderRules } from 'react-native-markdown-display';
+import { Text } from '../../components/Text';
+import { TYPE, useTheme } from '../../theme';
+
+// An image would tell its host who is reading, so only its description is shown.
+const rules: RenderRules = {
+  image: (node) => (
+    <Text key={node.key} muted>
+      {node.attributes.alt}
+    </Text>
+  ),
+};
+
+export function PolicyText({ text }: { text: string }): ReactNode {
+  const theme = useTheme();
+  const inset = { backgroundColor: theme.inset, borderColor: theme.line };
+  const heading = { ...TYPE.strong, marginTop: 10, marginBottom: 4 };
+  const style = {
+    body: { ...TYPE.body, color: theme.ink },
+    heading1: { ...heading, ...TYPE.title },
+    heading2: { ...heading, ...TYPE.heading },
+    heading3: heading,
+    heading4: heading,
+    heading5: heading,
+    heading6: heading,
+    link: { color: theme.brand },
+    hr: { backgroundColor: theme.line },
+    blockquote: inset,
+    code_inline: { ...inset, padding: 0 },
+    code_block: inset,
+    fence: inset,
+    table: inset,
+    tr: inset,
+  };
+  return (
+    <Markdown rules={rules} style={style} onLinkPress={isSafeLink}>
+      {text}
+    </Markdown>
+  );
+}

@@ -1,0 +1,89 @@
+import { documentEndpoints } from '@corporate-car/domain/documents';
+import {
+  partsIn,
+  requestAllows,
+  serviceRequestEndpoints,
+  type RequestAction,
+  type ServiceRequestDetail,
+} from '@corporate-car/domain/serviceRequests';
+import type { ReactNode } from 'react';
+import { write } from '../../api/calls';
+import { useRead } from '../../api/reading';
+import { Button, SmallButton, type Action } from '../../components/Button';
+import { Row } from '../../components/Layout';
+import { RemoveButton } from '../../components/RemoveButton';
+import { useAccount } from '../../hooks/useAccount';
+import { go } from '../../navigation/go';
+import type { ParamsOf } from '../../navigation/routes';
+
+/** What this member can do next. The first is the main action, unless it only corrects or undoes something. */
+export function RequestActions({ request }: { request: ServiceRequestDetail }): ReactNode {
+  const { user, today, dayOf } = useAccount();
+  const { id, version, status, slotAt, askedDate, documentId } = request;
+  const { manager, author, answerer } = partsIn(request, user);
+  const card = useRead(
+    documentEndpoints.get,
+    manager && documentId && status === 'done' ? { id: documentId } : null,
+  ).data;
+  const may = (action: RequestAction): boolean => requestAllows(status, action);
+  const step = (label: string, to: ParamsOf<'RequestStep'>['step']): Action => ({
+    label,
+    onPress: () => go('RequestStep', { id, step: to }),
+  });
+  const move = manager && may('schedule') && step(slotAt ? 'Move visit' : 'Book visit', 'book');
+  const moveFirst = !slotAt || askedDate !== null || dayOf(slotAt) > today;
+
+  const [main, ...steps] = [
+    answerer &&
+      may('answer') &&
+      !request.confirmedAt && {
+        label: askedDate ? 'Keep this time after all' : 'Confirm',
+        onPress: () => write(serviceRequestEndpoints.confirm, { id, version }),
+      },
+    moveFirst && move,
+    manager && may('start') && step('Start work', 'progress'),
+    manager && may('complete') && step('Mark done', 'complete'),
+    !moveFirst && move,
+    card &&
+      !card.successorId && {
+        label: 'Renew diagnostic card',
+        onPress: () => go('DocumentStep', { id: card.id, step: 'renew' }),
+      },
+  ].filter((action) => !!action);
+  const others = [
+    ...steps,
+    manager &&
+      askedDate !== null &&
+      slotAt !== null && {
+        label: 'Keep the slot',
+        onPress: () => write(serviceRequestEndpoints.schedule, { id, version, slotAt }),
+      },
+    answerer && may('answer') && step('Ask for another time', 'ask-to-move'),
+    manager && may('reportProgress') && step('Update progress', 'progress'),
+    manager && may('correctCost') && step('Correct cost', 'correct-cost'),
+    (manager ? may('editAsManager') : author && may('editAsDriver')) && step('Edit', 'edit'),
+  ].filter((action) => !!action);
+
+  return (
+    <>
+      {main && <Button {...main} />}
+      {others.length > 0 && (
+        <Row wrap>
+          {others.map((action) => (
+            <SmallButton key={action.label} {...action} />
+          ))}
+          {(manager ? may('cancelAsManager') : author && may('cancelAsDriver')) && (
+            <SmallButton {...step('Cancel request', 'cancel')} danger />
+          )}
+          {author && may('remove') && (
+            <RemoveButton
+              label="Delete request"
+              warning="It goes for good, with its photos."
+              remove={() => write(serviceRequestEndpoints.remove, { id })}
+            />
+          )}
+        </Row>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,114 @@
+import { formatDay } from '@corporate-car/domain/dates';
+import { partsIn, serviceRequestEndpoints, type ServiceRequest } from '@corporate-car/domain/serviceRequests';
+import { kilometres } from '@corporate-car/domain/words';
+import { useState, type ReactNode } from 'react';
+import { useRead } from '../../api/reading';
+import { Banner } from '../../components/Banner';
+import { Call } from '../../components/Calls';
+import { Card, Section } from '../../components/Card';
+import { Composer } from '../../components/Composer';
+import { Facts } from '../../components/Facts';
+import { Field } from '../../components/form/Field';
+import { Split } from '../../components/Layout';
+import { Attachment, Attachments } from '../../components/media/Attachments';
+import { Queued } from '../../components/Queued';
+import { DetailLine } from '../../components/RecordCard';
+import { PendingScreen, Screen } from '../../components/Screen';
+import { Text } from '../../components/Text';
+import { Timeline } from '../../components/Timeline';
+import { useAccount, type AccountView } from '../../hooks/useAccount';
+import { useQueued } from '../../hooks/useQueued';
+import { useSeen } from '../../hooks/useSeen';
+import { useParams } from '../../navigation/go';
+import { discardQueued, enqueue } from '../../offline/outbox';
+import { RequestActions } from './RequestActions';
+import { Tracker } from './Tracker';
+import { VisitCard } from './VisitCard';
+import { describeDuration, describeStep } from './words';
+
+function whatHappensNext(
+  { status, slotAt, workshop, askedDate, slotPassed }: ServiceRequest,
+  { when, zoneNote }: AccountView,
+): string {
+  if (status === 'cancelled') return 'This request was cancelled.';
+  if (status === 'done') return 'The work is done, and the car is ready.';
+  if (status === 'in_progress') return 'The workshop has the car.';
+  if (!slotAt) return 'Next, a manager books a visit.';
+  if (askedDate) return 'Next, a manager looks for another time. Until then the slot stands.';
+  return slotPassed
+    ? 'The slot has passed. Next, a manager starts, moves or cancels the visit.'
+    : `Next, the car goes to ${workshop ?? 'the workshop'} on ${when(slotAt)}${zoneNote}.`;
+}
+
+function Comments({ id }: { id: string }): ReactNode {
+  const draft = useState<string>();
+  const queued = useQueued('comment').filter(({ args }) => args.id === id);
+  return (
+    <>
+      {queued.map((item) => (
+        <Queued
+          key={item.clientId}
+          item={item}
+          onEdit={() => discardQueued(item).then(() => draft[1](item.args.text))}
+        />
+      ))}
+      <Composer
+        label="Write a comment"
+        maxLength={2000}
+        draft={draft}
+        send={(text) => enqueue('comment', { id, text })}
+      />
+    </>
+  );
+}
+
+export function RequestScreen(): ReactNode {
+  const [{ id }] = useParams('Request');
+  const account = useAccount();
+  const reading = useRead(serviceRequestEndpoints.get, { id });
+  useSeen(`/service-requests/${id}`);
+  const request = reading.data;
+  if (!request) return <PendingScreen title="Request" reading={reading} />;
+
+  const timeline = (
+    <Timeline entries={request.timeline} describe={(entry) => describeStep(entry, account)}>
+      {partsIn(request, account.user).participant && <Comments id={id} />}
+    </Timeline>
+  );
+  return (
+    <Screen title={`Request #${request.number}`} width="page" reload={reading.reload}>
+      <Split side={timeline}>
+        <VisitCard request={request} whole />
+        {request.warnings.map((warning) => (
+          <Banner key={warning} tone="caution" icon="document-text" title={warning} />
+        ))}
+        <Card style={{ gap: 14 }}>
+          <Tracker status={request.status} />
+          <Text>{whatHappensNext(request, account)}</Text>
+          <DetailLine line={['chatbox-ellipses-outline', request.note]} />
+          <RequestActions request={request} />
+        </Card>
+        {request.workshop && (request.workshopAddress || request.workshopPhone) ? (
+          <Section icon="storefront" title={request.workshop} subtitle={request.workshopAddress}>
+            <Call who="workshop" phone={request.workshopPhone} />
+          </Section>
+        ) : null}
+        <Section icon="information-circle" title="Details">
+          <Facts
+            facts={{
+              Odometer: kilometres(request.odometerKm),
+              'Preferred date': formatDay(request.preferredDate),
+              Duration: request.durationMin !== null && describeDuration(request.durationMin),
+            }}
+          />
+          <Attachments files={request.photoPaths} />
+          {request.invoicePath && (
+            <Field label="Invoice">
+              <Attachment file={request.invoicePath} label="Invoice" />
+            </Field>
+          )}
+        </Section>
+      </Split>
+    </Screen>
+  );
+}

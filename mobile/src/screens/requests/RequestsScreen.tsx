@@ -1,0 +1,61 @@
+import { REQUEST_STATUSES, serviceRequestEndpoints, WORK_QUEUES } from '@corporate-car/domain/serviceRequests';
+import { useState, type ReactNode } from 'react';
+import { usePages } from '../../api/reading';
+import { choicesOf, Filters, type Choice } from '../../components/Chips';
+import { Queued } from '../../components/Queued';
+import { SearchField } from '../../components/SearchField';
+import { useAccount } from '../../hooks/useAccount';
+import { useHome } from '../../hooks/useHome';
+import { useQueued } from '../../hooks/useQueued';
+import { go, useParams } from '../../navigation/go';
+import { RequestTable } from './RequestTable';
+import { QUEUE_NAMES } from './words';
+
+export function RequestsScreen(): ReactNode {
+  const [{ show }, setParams] = useParams('Requests');
+  const { manager } = useAccount();
+  const counts = useHome().data?.serviceRequests.counts;
+  const [q, setQ] = useState('');
+  // A search looks through finished requests too.
+  const pages = usePages(serviceRequestEndpoints.list, {
+    queue: WORK_QUEUES.find((each) => each === show),
+    status: REQUEST_STATUSES.find((each) => each === show),
+    open: (!show && !q) || undefined,
+    q,
+  });
+  const choices: Choice<typeof show>[] = [
+    { value: undefined, label: 'Open' },
+    ...(manager
+      ? WORK_QUEUES.map((value) => ({ value, label: `${QUEUE_NAMES[value]} ${counts?.[value] ?? ''}`.trim() }))
+      : []),
+    ...choicesOf(manager ? (['scheduled', 'done', 'cancelled'] as const) : REQUEST_STATUSES),
+    { value: 'all', label: 'All' },
+  ];
+  return (
+    <RequestTable
+      title="Service"
+      pages={pages}
+      filtered={q || show}
+      add={{ label: 'Request service', onPress: () => go('NewRequest') }}
+      actions={[manager && { label: 'Agenda', icon: 'calendar-outline', onPress: () => go('Agenda') }]}
+      empty={{
+        icon: 'construct-outline',
+        title: 'No open requests',
+        hint: 'Request service when a car needs maintenance or repair.',
+      }}
+      header={
+        <>
+          {manager && <SearchField label="Search by number, plate or driver" onSearch={setQ} />}
+          <Filters
+            choices={choices}
+            value={show ?? (q ? 'all' : undefined)}
+            onChange={(chosen) => setParams({ show: chosen })}
+          />
+          {useQueued('request').map((item) => (
+            <Queued key={item.clientId} item={item} />
+          ))}
+        </>
+      }
+    />
+  );
+}

@@ -1,0 +1,22 @@
+import { supportTicketEndpoints } from '@corporate-car/domain/supportTickets';
+import type { ReactNode } from 'react';
+import { Section } from '../../components/Card';
+import { FormScreen } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextFields';
+import { orBlank, useForm } from '../../components/form/useForm';
+import { goOnTo } from '../../navigation/go';
+
+export function NewTicketScreen(): ReactNode {
+  const form = useForm({
+    defaults: { subject: orBlank<string>(), text: orBlank<string>() },
+    save: async (values, { send }) => goOnTo('Ticket', { id: (await send(supportTicketEndpoints.create, values)).id }),
+  });
+  return (
+    <FormScreen title="Ask support" form={form} action="Send">
+      <Section icon="help-buoy" title="Your question">
+        <TextField {...form.field('subject', 'Subject')} />
+        <TextField {...form.field('text', 'Text')} kind="long" />
+      </Section>
+    </FormScreen>
+  );
+}

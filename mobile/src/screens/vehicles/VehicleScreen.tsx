@@ -1,0 +1,90 @@
+import { serviceRequestEndpoints } from '@corporate-car/domain/serviceRequests';
+import { overviewEndpoint } from '@corporate-car/domain/standings';
+import { vehicleEndpoints } from '@corporate-car/domain/vehicles';
+import type { ReactNode } from 'react';
+import { write } from '../../api/calls';
+import { useRead } from '../../api/reading';
+import { Button, SmallButton } from '../../components/Button';
+import { Facts } from '../../components/Facts';
+import { editAction } from '../../components/form/AddOrEdit';
+import { Split } from '../../components/Layout';
+import { RecordCard } from '../../components/RecordCard';
+import { RemoveButton } from '../../components/RemoveButton';
+import { PendingScreen, Screen } from '../../components/Screen';
+import { useAccount } from '../../hooks/useAccount';
+import { useVehicle } from '../../hooks/useVehicle';
+import { go, useParams } from '../../navigation/go';
+import { CoverTag } from '../documents/OwnerGroup';
+import { VisitCard } from '../requests/VisitCard';
+import { VehicleCard } from './VehicleCard';
+
+export function VehicleScreen(): ReactNode {
+  const [{ id }] = useParams('Vehicle');
+  const { manager } = useAccount();
+  const reading = useVehicle(id);
+  const requests = useRead(serviceRequestEndpoints.list, { vehicleId: id, open: true }).data?.items ?? [];
+  const [standing] = useRead(overviewEndpoint, { ownerId: id }).data?.items ?? [];
+  const vehicle = reading.data;
+  if (!vehicle) return <PendingScreen title="Vehicle" reading={reading} />;
+
+  const links = (
+    <>
+      <RecordCard
+        icon="document-text"
+        gradient="teal"
+        title="Documents"
+        tag={standing && <CoverTag standing={standing} />}
+        onPress={() => go('OwnerDocuments', { ownerType: 'vehicle', ownerId: id })}
+      />
+      <RecordCard icon="build" title="Maintenance plans" onPress={() => go('Plans', { vehicleId: id })} />
+      <RecordCard
+        icon="speedometer"
+        gradient="sky"
+        title="Odometer readings"
+        onPress={() => go('Readings', { vehicleId: id })}
+      />
+      <RecordCard icon="bar-chart" title="History and expenses" onPress={() => go('History', { vehicleId: id })} />
+      {manager &&
+        (vehicle.archived ? (
+          <SmallButton
+            label="Restore vehicle"
+            onPress={() => write(vehicleEndpoints.update, { id, archived: false })}
+          />
+        ) : (
+          <RemoveButton
+            label="Delete vehicle"
+            warning="A vehicle with any history is archived instead, and keeps its records."
+            remove={() => write(vehicleEndpoints.remove, { id })}
+          />
+        ))}
+    </>
+  );
+  return (
+    <Screen
+      title={vehicle.plate}
+      width="page"
+      reload={reading.reload}
+      actions={[manager && editAction(() => go('VehicleForm', { id }))]}
+    >
+      <Split side={links}>
+        <VehicleCard vehicle={vehicle}>{vehicle.vin && <Facts facts={{ VIN: vehicle.vin }} />}</VehicleCard>
+        {requests.map((request) => (
+          <VisitCard key={request.id} request={request} />
+        ))}
+        {!vehicle.archived && (
+          <Button
+            label="Request service"
+            icon="construct-outline"
+            onPress={() => go('NewRequest', { vehicleId: id })}
+          />
+        )}
+        {manager && (
+          <SmallButton
+            label="Log a past service"
+            onPress={() => go('ExpenseForm', { vehicleId: id, category: 'service' })}
+          />
+        )}
+      </Split>
+    </Screen>
+  );
+}

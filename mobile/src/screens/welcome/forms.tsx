@@ -1,0 +1,96 @@
+import { accountEndpoints } from '@corporate-car/domain/accounts';
+import type { Endpoint } from '@corporate-car/domain/endpoint';
+import { getLocales } from 'expo-localization';
+import type { ReactNode } from 'react';
+import { Section } from '../../components/Card';
+import { Submit } from '../../components/form/FormScreen';
+import { TextField } from '../../components/form/TextFields';
+import { orBlank, useForm, type Unchecked } from '../../components/form/useForm';
+import { deviceZone } from '../../hooks/useAccount';
+
+interface Props {
+  code: string | null;
+  enter: <E extends Endpoint>(endpoint: E, args: Unchecked<E>) => Promise<void>;
+}
+
+const blank = orBlank<string>();
+const PASSWORD_RULE = 'At least 10 characters.';
+
+export function SignInForm({ enter }: Props): ReactNode {
+  const form = useForm({
+    defaults: { email: blank, password: blank },
+    save: (values) => enter(accountEndpoints.signIn, values),
+  });
+  return (
+    <Section icon="log-in" title="Sign in">
+      <TextField {...form.field('email', 'E-mail')} kind="email" />
+      <TextField {...form.field('password', 'Password')} kind="password" />
+      <Submit form={form} action="Sign in" />
+    </Section>
+  );
+}
+
+export function InviteForm({ code, enter }: Props): ReactNode {
+  const form = useForm({
+    defaults: { code, displayName: blank, password: blank },
+    save: (values) => enter(accountEndpoints.acceptInvite, values),
+  });
+  return (
+    <Section icon="mail-open" title="Join your company">
+      <TextField {...form.field('code', 'Invite code')} kind="code" />
+      <TextField {...form.field('displayName', 'Your name')} kind="name" />
+      <TextField {...form.field('password', 'Password')} kind="newPassword" hint={PASSWORD_RULE} />
+      <Submit form={form} action="Join" />
+    </Section>
+  );
+}
+
+export function ResetForm({ code, enter }: Props): ReactNode {
+  const form = useForm({
+    defaults: { code, password: blank },
+    save: (values) => enter(accountEndpoints.resetPassword, values),
+  });
+  return (
+    <Section icon="key" title="Set a new password" subtitle="Ask your manager for a reset code.">
+      <TextField {...form.field('code', 'Reset code')} kind="code" />
+      <TextField {...form.field('password', 'New password')} kind="newPassword" hint={PASSWORD_RULE} />
+      <Submit form={form} action="Set password" />
+    </Section>
+  );
+}
+
+export function CreateCompanyForm({ code, enter }: Props): ReactNode {
+  const form = useForm({
+    defaults: {
+      name: blank,
+      currency: getLocales()[0]?.currencyCode ?? 'EUR',
+      timeZone: deviceZone(),
+      displayName: blank,
+      email: blank,
+      password: blank,
+      setupCode: code,
+    },
+    save: (values) => enter(accountEndpoints.createCompany, values),
+  });
+  return (
+    <Section icon="business" title="Create company" subtitle="You become its admin.">
+      <TextField {...form.field('name', 'Company name')} icon="business-outline" />
+      <TextField
+        {...form.field('currency', 'Currency')}
+        kind="code"
+        icon="cash-outline"
+        hint="Its ISO code, such as EUR."
+      />
+      <TextField {...form.field('timeZone', 'Time zone')} kind="url" icon="globe-outline" />
+      <TextField {...form.field('displayName', 'Your name')} kind="name" />
+      <TextField {...form.field('email', 'E-mail')} kind="email" />
+      <TextField {...form.field('password', 'Password')} kind="newPassword" hint={PASSWORD_RULE} />
+      <TextField
+        {...form.field('setupCode', 'Setup code')}
+        kind="code"
+        hint="It is in the address that the server prints when it starts."
+      />
+      <Submit form={form} action="Create company" />
+    </Section>
+  );
+}

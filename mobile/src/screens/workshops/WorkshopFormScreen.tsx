@@ -1,0 +1,117 @@
+import { sentenceCase } from '@corporate-car/domain/words';
+import { USUAL_HOURS, workshopEndpoints, type Workshop } from '@corporate-car/domain/workshops';
+import type { ReactNode } from 'react';
+import { write } from '../../api/calls';
+import { Button } from '../../components/Button';
+import { Section } from '../../components/Card';
+import { Chip } from '../../components/Chips';
+import { AddOrEdit } from '../../components/form/AddOrEdit';
+import { toggled } from '../../components/form/ChoiceFields';
+import { DateInput } from '../../components/form/DateInput';
+import { Field, useField, Well } from '../../components/form/Field';
+import { finish, FormScreen } from '../../components/form/FormScreen';
+import { NumberField, TextField } from '../../components/form/TextFields';
+import { useForm, valuesOf, type FieldProps } from '../../components/form/useForm';
+import { Column, Grid, Row } from '../../components/Layout';
+import { RemoveButton } from '../../components/RemoveButton';
+import { toShifts, toSpans, WEEKDAYS, type Shift } from './hours';
+
+function HoursField(props: FieldProps): ReactNode {
+  const { value: shifts, change, frame } = useField<Shift[]>(props);
+  const edit = (at: number, changes: Partial<Shift>): void =>
+    change(shifts.map((shift, index) => (index === at ? { ...shift, ...changes } : shift)));
+  return (
+    <Field {...frame}>
+      {shifts.map(({ weekdays, ...times }, at) => (
+        <Column key={at} gap={6}>
+          <Row wrap style={{ rowGap: 0 }}>
+            {WEEKDAYS.map((name, index) => (
+              <Chip
+                key={name}
+                role="checkbox"
+                label={name}
+                on={weekdays.includes(index + 1)}
+                onPress={() => edit(at, { weekdays: toggled(weekdays, index + 1) })}
+              />
+            ))}
+          </Row>
+          <Grid least={130}>
+            {(['opens', 'closes'] as const).map((end) => (
+              <Field key={end} label={sentenceCase(end)}>
+                <Well>
+                  <DateInput
+                    mode="time"
+                    label={sentenceCase(end)}
+                    value={times[end] || null}
+                    onChange={(time) => edit(at, { [end]: time ?? '' })}
+                  />
+                </Well>
+              </Field>
+            ))}
+          </Grid>
+        </Column>
+      ))}
+      <Button
+        label="Add other hours"
+        icon="add"
+        look="plain"
+        small
+        onPress={() => change([...shifts, { weekdays: [], opens: '09:00', closes: '13:00' }])}
+      />
+    </Field>
+  );
+}
+
+function WorkshopForm({ workshop }: { workshop?: Workshop }): ReactNode {
+  const form = useForm({
+    record: workshop,
+    defaults: {
+      ...valuesOf(workshop, 'name', 'address', 'phone', 'capacity'),
+      openingHours: toShifts(workshop?.openingHours ?? USUAL_HOURS),
+    },
+    save: async (values, { send, changes }) => {
+      const openingHours = toSpans(values.openingHours);
+      await (workshop
+        ? send(workshopEndpoints.update, { ...changes, openingHours, id: workshop.id })
+        : send(workshopEndpoints.create, { ...values, openingHours }));
+      finish('Workshop saved');
+    },
+  });
+  return (
+    <FormScreen
+      title={workshop ? 'Edit workshop' : 'Add workshop'}
+      form={form}
+      after={
+        workshop && (
+          <RemoveButton
+            label="Delete workshop"
+            warning="Past visits keep its name."
+            remove={() => write(workshopEndpoints.remove, workshop)}
+          />
+        )
+      }
+    >
+      <Section icon="storefront" title="Workshop">
+        <TextField {...form.field('name', 'Name')} icon="storefront-outline" />
+        <TextField {...form.field('address', 'Address (optional)')} icon="location-outline" />
+        <TextField {...form.field('phone', 'Phone (optional)')} kind="phone" />
+      </Section>
+      <Section icon="time" title="Booking">
+        <NumberField
+          {...form.field('capacity', 'Cars at once (optional)')}
+          icon="car-outline"
+          hint="How many of your cars it takes at the same time."
+        />
+        <HoursField {...form.field('openingHours', 'Opening hours')} />
+      </Section>
+    </FormScreen>
+  );
+}
+
+export const WorkshopFormScreen = (): ReactNode => (
+  <AddOrEdit
+    title="Workshop"
+    endpoint={workshopEndpoints.get}
+    form={(workshop) => <WorkshopForm workshop={workshop} />}
+  />
+);
