@@ -11,11 +11,11 @@ import { api } from './api';
 import { asFailure } from './failure';
 import { call, download } from './http';
 import type { ItemOf } from './reading';
-import { tagsOfWrite, type Tag } from './topics';
+import { tagsOfWrite, type CacheTag } from './topics';
 
 export { callServer, upload } from './http';
 
-export const refetch = (tags: Tag[]): void => void store.dispatch(api.util.invalidateTags(tags));
+export const refetch = (tags: CacheTag[]): void => void store.dispatch(api.util.invalidateTags(tags));
 
 /** Sends a change, and fetches again what it touches. After a clash it does so too, to show the other person's change. */
 export async function write<E extends Endpoint>(endpoint: E, args: ArgsOf<E>): Promise<ResultOf<E>> {

@@ -1,6 +1,6 @@
 import { TOPICS, type Topic } from '@corporate-car/domain/events';
 
-export type Tag = Topic | { type: Topic; id: string };
+export type CacheTag = Topic | { type: Topic; id: string };
 
 /** By a path's first part. Any other part is its own topic: `service-requests` is `serviceRequests`. */
 const READS: Record<string, Topic[]> = {
@@ -30,7 +30,7 @@ function subjectOf(url: string): { topics: Topic[]; id?: string } {
 }
 
 /** One record and the lists, or everything on the topic. */
-export const tagsForChange = (type: Topic, id?: string): Tag[] =>
+export const tagsForChange = (type: Topic, id?: string): CacheTag[] =>
   id
     ? [
         { type, id },
@@ -38,12 +38,12 @@ export const tagsForChange = (type: Topic, id?: string): Tag[] =>
       ]
     : [type];
 
-export function tagsOfRead(url: string): Tag[] {
+export function tagsOfRead(url: string): CacheTag[] {
   const { topics, id = 'LIST' } = subjectOf(url);
   return topics.map((type) => ({ type, id }));
 }
 
-export function tagsOfWrite(url: string): Tag[] {
+export function tagsOfWrite(url: string): CacheTag[] {
   const { topics, id } = subjectOf(url);
   return topics.flatMap((topic) => [...tagsForChange(topic, id), ...(KNOCKS_ON[topic] ?? [])]);
 }

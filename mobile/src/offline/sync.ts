@@ -9,7 +9,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { api } from '../api/api';
 import { refetch } from '../api/calls';
 import { openStream } from '../api/stream';
-import { tagsForChange, type Tag } from '../api/topics';
+import { tagsForChange, type CacheTag } from '../api/topics';
 import { reportError } from '../services/crashReports';
 import { pushChannel } from '../services/pushChannel';
 import { updateAccount } from '../store/account';
@@ -23,7 +23,7 @@ const GATHER_MS = 60;
 const REST_MS = 400;
 
 function followServer(): () => void {
-  const stale: Tag[] = [];
+  const stale: CacheTag[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
 
   function catchUp(): void {

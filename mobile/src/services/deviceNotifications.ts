@@ -1,10 +1,10 @@
 import type { ReminderMoment } from '@corporate-car/domain/reminders';
 import * as Notifications from 'expo-notifications';
 
-export type Banner = Pick<ReminderMoment, 'title' | 'body' | 'refPath'>;
+export type DeviceNotice = Pick<ReminderMoment, 'title' | 'body' | 'refPath'>;
 
 const channelId = 'alerts';
-const contentOf = ({ title, body, refPath }: Banner): Notifications.NotificationContentInput => ({
+const contentOf = ({ title, body, refPath }: DeviceNotice): Notifications.NotificationContentInput => ({
   title,
   body,
   data: { refPath },
@@ -50,7 +50,7 @@ export function scheduleOnDevice(moments: ReminderMoment[]): Promise<boolean> {
   return replaced;
 }
 
-export async function showOnDevice(banner: Banner): Promise<void> {
+export async function showOnDevice(banner: DeviceNotice): Promise<void> {
   if (await mayNotify())
     await Notifications.scheduleNotificationAsync({ content: contentOf(banner), trigger: { channelId } });
 }

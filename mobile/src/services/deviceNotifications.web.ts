@@ -1,4 +1,4 @@
-import type { Banner } from './deviceNotifications';
+import type { DeviceNotice } from './deviceNotifications';
 
 let onTap: ((refPath: string) => void) | undefined;
 
@@ -14,7 +14,7 @@ export async function askToNotify(when: 'at start' | 'on request'): Promise<bool
 export const scheduleOnDevice = async (): Promise<boolean> => false;
 export const clearDeviceNotifications = async (): Promise<void> => {};
 
-export async function showOnDevice({ title, body, refPath }: Banner): Promise<void> {
+export async function showOnDevice({ title, body, refPath }: DeviceNotice): Promise<void> {
   if (!(await mayNotify())) return;
   new Notification(title, { body, tag: refPath }).onclick = () => {
     window.focus();

@@ -1,4 +1,4 @@
-import { agendaEndpoint, weekFrom } from '@corporate-car/domain/agenda';
+import { type agendaEndpoint, weekFrom } from '@corporate-car/domain/agenda';
 import type { ResultOf } from '@corporate-car/domain/endpoint';
 import { sentenceCase } from '@corporate-car/domain/words';
 import type { ReactNode } from 'react';

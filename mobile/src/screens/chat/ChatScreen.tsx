@@ -1,9 +1,9 @@
 import { threadEndpoints } from '@corporate-car/domain/threads';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api/reading';
-import type { Tag } from '../../api/topics';
 import { ALL, choicesOf, Filters } from '../../components/Chips';
 import { TableScreen } from '../../components/TableScreen';
+import { Tag } from '../../components/Tag';
 import { useAccount } from '../../hooks/useAccount';
 import { go, useParams } from '../../navigation/go';
 import { Conversation } from './Conversation';

@@ -3,7 +3,6 @@ import { documentEndpoints, documentName, type DocumentDetail } from '@corporate
 import type { ReactNode } from 'react';
 import { write } from '../../api/calls';
 import { useRead } from '../../api/reading';
-import type { Tag } from '../../api/topics';
 import { Button, SmallButton } from '../../components/Button';
 import { Heading, Section } from '../../components/Card';
 import { Facts } from '../../components/Facts';
@@ -12,6 +11,7 @@ import { Column, Row } from '../../components/Layout';
 import { Attachment } from '../../components/media/Attachments';
 import { RemoveButton } from '../../components/RemoveButton';
 import { PendingScreen, Screen } from '../../components/Screen';
+import { Tag } from '../../components/Tag';
 import { Hint, Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { useSeen } from '../../hooks/useSeen';

@@ -53,7 +53,7 @@ export function NewDocumentScreen(): ReactNode {
         <Section icon="document-text" title="Document">
           <Filters
             label="Belongs to"
-            choices={choicesOf(['vehicle', 'driver'])}
+            choices={choicesOf<OwnerType>(['vehicle', 'driver'])}
             value={ownerType}
             onChange={(chosen) => form.set({ ownerType: chosen, ownerId: null, type: usualFor(chosen) })}
           />

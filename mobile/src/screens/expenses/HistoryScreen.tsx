@@ -4,7 +4,6 @@ import { EXPENSE_CATEGORIES, expenseEndpoints, type Expense, type ExpenseFilter 
 import { sentenceCase } from '@corporate-car/domain/words';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../api/reading';
-import type { Tag } from '../../api/topics';
 import { Bar } from '../../components/Bar';
 import { Card } from '../../components/Card';
 import { choicesOf, Filters } from '../../components/Chips';
@@ -14,6 +13,7 @@ import { Field, Well } from '../../components/form/Field';
 import { VehiclePicker } from '../../components/form/RecordFields';
 import { Column, Grid, Row, Split } from '../../components/Layout';
 import { TableScreen } from '../../components/TableScreen';
+import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { go, useParams } from '../../navigation/go';

@@ -51,12 +51,13 @@ function ReadingCard({ reading }: { reading: OdometerReading }): ReactNode {
 /** One vehicle's log or, without a vehicle, the fleet's held readings. */
 export function ReadingsScreen(): ReactNode {
   const [{ vehicleId }] = useParams('Readings');
-  const pages = usePages(vehicleId ? odometerEndpoints.list : odometerEndpoints.listHeld, { id: vehicleId ?? '' });
+  const log = usePages(odometerEndpoints.list, vehicleId ? { id: vehicleId } : null);
+  const held = usePages(odometerEndpoints.listHeld, vehicleId ? null : {});
   return (
     <ListScreen
       title={vehicleId ? 'Odometer readings' : 'Held readings'}
       width="form"
-      pages={pages}
+      pages={vehicleId ? log : held}
       render={(reading) => <ReadingCard reading={reading} />}
       add={vehicleId ? { label: 'Log odometer', onPress: () => go('NewReading', { vehicleId }) } : undefined}
       empty={{

@@ -3,10 +3,10 @@ import { notificationEndpoints, type Notification } from '@corporate-car/domain/
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { write } from '../../api/calls';
 import { usePages } from '../../api/reading';
-import type { Tag } from '../../api/topics';
 import { toggled } from '../../components/form/ChoiceFields';
 import { ListScreen } from '../../components/ListScreen';
 import { RecordCard } from '../../components/RecordCard';
+import { Tag } from '../../components/Tag';
 import { useAccount } from '../../hooks/useAccount';
 import { go, openPath } from '../../navigation/go';
 import { groupTitle } from '../../offline/notices';

@@ -3,10 +3,9 @@ import { POLICY_STATUSES, policyEndpoints, type Policy } from '@corporate-car/do
 import { sentenceCase } from '@corporate-car/domain/words';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../api/reading';
-import type { Tag } from '../../api/topics';
 import { ALL, choicesOf, Filters } from '../../components/Chips';
 import { TableScreen } from '../../components/TableScreen';
-import { StatusTag } from '../../components/Tag';
+import { StatusTag, Tag } from '../../components/Tag';
 import { useAccount } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 
