@@ -21,7 +21,7 @@ export default defineConfig({
           testTimeout: 60_000,
         },
       },
-      api('embedded', ['backend/test/{api,embedded}/*.test.ts']),
+      api('embedded', ['backend/test/{api,embedded}/*.test.ts', 'mobile/test/node/*.test.ts']),
       api('postgresql', ['backend/test/{api,postgresql}/*.test.ts']),
       { test: { ...api('embedded', ['backend/test/tls/*.test.ts']).test, name: 'tls' } },
     ],

@@ -58,6 +58,9 @@ CREATE TABLE service_requests (
 CREATE INDEX service_requests_by_vehicle ON service_requests (vehicle_id, number);
 CREATE INDEX service_requests_by_driver ON service_requests (driver_id, number);
 CREATE INDEX service_requests_by_status ON service_requests (company_id, status, number);
+CREATE INDEX service_requests_open ON service_requests
+  (company_id, array_position(ARRAY['new', 'scheduled', 'in_progress'], status), number)
+  WHERE status IN ('new', 'scheduled', 'in_progress');
 CREATE INDEX service_requests_by_slot ON service_requests (company_id, slot_at, number) WHERE slot_at IS NOT NULL;
 CREATE INDEX service_requests_booked ON service_requests (company_id, slot_at, number)
   INCLUDE (status, confirmed_at, asked_date) WHERE status IN ('scheduled', 'in_progress');

@@ -135,7 +135,7 @@ export const serviceRequestEndpoints = {
     query: pageQuery.extend({
       status: z.enum(REQUEST_STATUSES).optional(),
       queue: z.enum(WORK_QUEUES).optional(),
-      open: field.queryFlag.optional(),
+      open: field.queryFlag.optional().describe('Neither done nor cancelled, with the work under way first'),
       type: requestType.optional(),
       vehicleId: field.id.optional(),
       driverId: field.id.optional(),

@@ -52,9 +52,13 @@ export function describeGap({ from, to }: Gap): string {
 export function nextTerm(
   { validFrom, expiresOn }: Pick<Term, 'validFrom' | 'expiresOn'>,
   today: string,
-): Pick<Document, 'issuedOn' | 'validFrom' | 'expiresOn'> {
-  if (expiresOn === null) return { issuedOn: today, validFrom: today, expiresOn: null };
+): { issuedOn: string; validFrom: string | null; expiresOn: string | null } {
+  if (expiresOn === null) return { issuedOn: today, validFrom: null, expiresOn: null };
   const start = expiresOn < today ? today : addDays(expiresOn, 1);
   const months = Math.max(1, Math.round(daysBetween(validFrom, expiresOn) / (365.25 / 12)));
-  return { issuedOn: today, validFrom: start, expiresOn: addDays(addMonths(start, months), -1) };
+  return {
+    issuedOn: today,
+    validFrom: start === today ? null : start,
+    expiresOn: addDays(addMonths(start, months), -1),
+  };
 }

@@ -20,7 +20,7 @@ test('a renewal is offered as long again: from the day after, or from today once
   });
   expect(nextTerm(year, '2027-07-05')).toEqual({
     issuedOn: '2027-07-05',
-    validFrom: '2027-07-05',
+    validFrom: null,
     expiresOn: '2028-07-04',
   });
 });

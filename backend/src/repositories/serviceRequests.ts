@@ -25,6 +25,8 @@ export const serviceRequests = writesTo<never, RequestChanges>('service_requests
 
 const SLOT_PASSES_AFTER_MS = 2 * HOUR_MS;
 
+const STAGE = "array_position(ARRAY['new', 'scheduled', 'in_progress'], r.status)";
+
 export const isOpen = sql`r.status IN ('new', 'scheduled', 'in_progress')`;
 export const isBooked = sql`r.status IN ('scheduled', 'in_progress')`;
 export const plate = sql`(SELECT plate FROM vehicles WHERE id = r.vehicle_id) AS plate`;
@@ -91,7 +93,9 @@ export async function pageOfRequests(
     q && (await searchFor(context, q)),
   ];
   const bySlot = from || to || (queue && queue !== 'needs_slot');
-  const order: Order = bySlot ? { 'r.slot_at': 'timestamptz', 'r.number': 'bigint' } : { 'r.number': 'bigint' };
+  const order: Order = bySlot
+    ? { 'r.slot_at': 'timestamptz', 'r.number': 'bigint' }
+    : { ...(query.open && { [STAGE]: 'bigint' }), 'r.number': 'bigint' };
   return selectPage(
     context.db,
     { columns: columns(context), from: sql`service_requests r`, where, order, descending: !bySlot },

@@ -17,6 +17,9 @@ export const choicesOf = <Value extends string>(
   names?: Record<Value, string>,
 ): Choice<Value>[] => values.map((value) => ({ value, label: names?.[value] ?? sentenceCase(value) }));
 
+export const withCount = (label: string, count: number | undefined): string =>
+  count ? `${label} · ${count.toLocaleString()}` : label;
+
 export const ALL: Choice<undefined> = { value: undefined, label: 'All' };
 
 interface ChipProps {
@@ -34,7 +37,7 @@ export function Chip({ label, on, onPress, role = 'radio' }: ChipProps): ReactNo
       aria-checked={on}
       aria-label={label}
       onPress={onPress}
-      style={{ justifyContent: 'center', maxWidth: '100%', borderRadius: RADIUS.pill }}
+      style={{ justifyContent: 'center', maxWidth: '100%', paddingVertical: 3, borderRadius: RADIUS.pill }}
     >
       <Row
         gap={4}

@@ -1,7 +1,8 @@
 import type { Dispatch, ReactNode, SetStateAction } from 'react';
-import { useLeaveGuard } from './form/useLeaveGuard';
+import { useTextScale } from '../theme';
 import { IconButton } from './Button';
 import { Input, Well } from './form/Field';
+import { useLeaveGuard } from './form/useLeaveGuard';
 
 interface Props {
   label: string;
@@ -30,7 +31,7 @@ export function Composer({ label, maxLength, draft: [text = '', setText], send, 
       {children}
       <Input
         aria-label={label}
-        placeholder={label}
+        placeholder={useTextScale() > 1.2 ? 'Write' : label}
         value={text}
         onChangeText={setText}
         maxLength={maxLength}

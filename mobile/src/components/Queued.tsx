@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { go } from '../navigation/go';
 import { discardQueued, retryQueued } from '../offline/outbox';
 import type { QueueItem } from '../offline/queue';
+import { useSession } from '../store/store';
 import { SmallButton } from './Button';
 import { CallEmergency, CallManagers } from './Calls';
 import { Card } from './Card';
@@ -24,6 +25,12 @@ function describe(item: QueueItem): { name: string; text?: string; edit: () => v
     case 'incident':
       return { name: INCIDENT_NAMES[item.args.kind], text: item.args.description, edit: () => go('Report', { draft }) };
   }
+}
+
+/** For a record that has arrived while its photos have not. */
+export function PhotosToFollow({ recordId }: { recordId: string }): ReactNode {
+  const item = useSession((session) => session.queue.find((each) => each.recordId === recordId));
+  return item && <Queued item={item} />;
 }
 
 /** Something that is still on this device only, with what can be done about it. */

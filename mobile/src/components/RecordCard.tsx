@@ -9,13 +9,16 @@ import { Touchable } from './Touchable';
 /** One without text is left out. */
 export type Line = [icon: IconName, text: string | null | undefined | false, tone?: Tone];
 
-export function DetailLine({ line: [icon, text, tone] }: { line: Line }): ReactNode {
+export function DetailLine({ line: [icon, text, tone], most }: { line: Line; most?: number }): ReactNode {
   const theme = useTheme();
+  const lineHeight = 18 * useTextScale();
   if (!text) return null;
   return (
-    <Row gap={6}>
-      <Icon name={icon} size={15} color={tone && theme.tones[tone].ink} />
-      <Text type="small" muted tone={tone} numberOfLines={3}>
+    <Row gap={6} top>
+      <Row style={{ height: lineHeight }}>
+        <Icon name={icon} size={15} color={tone && theme.tones[tone].ink} />
+      </Row>
+      <Text type="small" muted tone={tone} numberOfLines={most}>
         {text}
       </Text>
     </Row>
@@ -36,18 +39,20 @@ interface Props {
 
 export function RecordCard({ icon, gradient, title, tag, lines = [], stripe, onPress, children }: Props): ReactNode {
   const roomy = useTextScale() < 1.5;
+  // Text is cut short only on a card that leads to the whole of it.
+  const mostLines = onPress && (roomy ? 3 : 5);
   const summary = (
     <Row gap={12}>
       {roomy && <IconSquare name={icon} size={48} gradient={gradient} tone={stripe} />}
       <Column gap={3} grow>
         <Row wrap spread gap={4}>
-          <Text type="name" numberOfLines={3}>
+          <Text type="name" numberOfLines={mostLines}>
             {title}
           </Text>
           {tag}
         </Row>
         {lines.map((line, index) => (
-          <DetailLine key={index} line={line} />
+          <DetailLine key={index} line={line} most={mostLines} />
         ))}
       </Column>
       {onPress && <Icon name="chevron-forward" size={18} />}

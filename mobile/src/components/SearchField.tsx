@@ -1,4 +1,5 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import { useTextScale } from '../theme';
 import { IconButton } from './Button';
 import { Input, Well } from './form/Field';
 
@@ -16,7 +17,7 @@ export function SearchField({ label, onSearch }: { label: string; onSearch: (tex
     <Well icon="search-outline">
       <Input
         aria-label={label}
-        placeholder={label}
+        placeholder={useTextScale() > 1.2 ? 'Search' : label}
         value={text}
         onChangeText={setText}
         maxLength={100}

@@ -23,7 +23,7 @@ interface Props<Item> extends ListProps<Item> {
   gradient?: Gradient;
   open: (item: Item) => void;
   /** For a record that has a card of its own. */
-  card?: (item: Item) => ReactNode;
+  card?: (item: Item, index: number) => ReactNode;
 }
 
 /** A table on a wide window, and cards on a phone. */

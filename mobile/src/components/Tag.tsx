@@ -89,7 +89,7 @@ export function Count({ count }: { count: number | undefined }): ReactNode {
         backgroundColor: theme.tones.bad.ink,
       }}
     >
-      <Text type="tag" color={theme.onBrand} numberOfLines={1}>
+      <Text type="count" color={theme.onBrand} numberOfLines={1} allowFontScaling={false}>
         {count > 99 ? '99+' : count}
       </Text>
     </Row>

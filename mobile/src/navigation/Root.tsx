@@ -12,6 +12,7 @@ import type { Account } from '../store/session';
 import { useSession } from '../store/store';
 import { useTheme, useWide } from '../theme';
 import { linking, navigator } from './go';
+import type { RouteName } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { SideMenu } from './SideMenu';
 import { TabBar } from './TabBar';
@@ -64,7 +65,7 @@ function SignedIn({ account }: { account: Account }): ReactNode {
         documentTitle={{ formatter: (options) => [options?.title, 'Corporate Car'].filter(Boolean).join(' · ') }}
       >
         <View style={{ flex: 1, flexDirection: 'row' }}>
-          {wide && <SideMenu trail={trail} />}
+          {wide && <SideMenu trail={trail as RouteName[]} />}
           <View style={{ flex: 1 }}>{screens}</View>
         </View>
       </NavigationContainer>

@@ -11,6 +11,7 @@ import { useAccount } from '../hooks/useAccount';
 import { RADIUS, useTextScale, useTheme } from '../theme';
 import { go, navigator } from './go';
 import { outlined, useModules, type Module } from './modules';
+import { STACK_ROUTES, TAB_ROUTES, type RouteName } from './routes';
 
 /** A module starts a fresh trail over the tabs. */
 function open({ name, isTab }: Module): void {
@@ -21,9 +22,15 @@ function open({ name, isTab }: Module): void {
     );
 }
 
-export function SideMenu({ trail }: { trail: string[] }): ReactNode {
+const subjectOf = (name: RouteName): string | undefined =>
+  ({ ...TAB_ROUTES, ...STACK_ROUTES })[name].path.split('/')[0];
+
+/** Marks the module that the last screen of the trail belongs to. */
+export function SideMenu({ trail }: { trail: RouteName[] }): ReactNode {
   const [theme, modules, { company }] = [useTheme(), useModules(), useAccount()];
-  const current = trail.filter((name) => modules.some((module) => module.name === name)).at(-1);
+  const current = trail
+    .flatMap((name) => modules.find((module) => subjectOf(module.name) === subjectOf(name))?.name ?? [])
+    .at(-1);
   return (
     <SafeAreaView
       role="navigation"

@@ -16,3 +16,6 @@ export const openPdf = (uri: string): Promise<void> =>
   shareAsync(uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
 
 export const shareText: ((message: string) => Promise<unknown>) | undefined = (message) => Share.share({ message });
+
+/** A phone gives an app no say in being closed. */
+export const askBeforeClosing = (_when: () => boolean) => (): void => {};

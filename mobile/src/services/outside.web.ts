@@ -12,3 +12,9 @@ export const openPdf = async (uri: string): Promise<void> => void window.open(ur
 
 /** Most desk browsers have no share sheet, and copying does the job there. */
 export const shareText: ((message: string) => Promise<unknown>) | undefined = undefined;
+
+export function askBeforeClosing(when: () => boolean): () => void {
+  const ask = (event: Event): void => void (when() && event.preventDefault());
+  window.addEventListener('beforeunload', ask);
+  return () => window.removeEventListener('beforeunload', ask);
+}

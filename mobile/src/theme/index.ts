@@ -21,6 +21,8 @@ export const TYPE = {
   label: type(14, 20, '600'),
   small: type(13, 18, '500'),
   tag: type(12, 16, '700'),
+  /** A count on an icon keeps its size, or it would hide the icon. */
+  count: { fontSize: 12, lineHeight: 16, fontWeight: '700' },
   overline: { ...type(12, 16, '700'), textTransform: 'uppercase', letterSpacing: 0.5 },
 } satisfies Record<string, TextStyle>;
 

@@ -1,11 +1,13 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useEffectEvent } from 'react';
+import { askBeforeClosing } from '../../services/outside';
 import { confirmed } from '../Dialog';
 
 /** Asks before leaving a screen on which something typed would be lost. */
 export function useLeaveGuard(hasUnsaved: () => boolean): void {
   const navigation = useContext(NavigationContext);
   const mustAsk = useEffectEvent(hasUnsaved);
+  useEffect(() => askBeforeClosing(() => mustAsk()), []);
   useEffect(
     () =>
       navigation?.addListener('beforeRemove', async (event) => {

@@ -5,7 +5,7 @@ import { describeExpiry, describeGap } from '@corporate-car/domain/validity';
 import { sentenceCase } from '@corporate-car/domain/words';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../api/reading';
-import { ALL, Filters } from '../../components/Chips';
+import { ALL, Filters, withCount } from '../../components/Chips';
 import { Column } from '../../components/Layout';
 import { RecordCard, type Line } from '../../components/RecordCard';
 import { SearchField } from '../../components/SearchField';
@@ -64,7 +64,7 @@ export function FleetOverview(): ReactNode {
   const { counts, expiriesByMonth } = usePages(overviewEndpoint, {}).firstPage ?? {};
   const concerns = CONCERNS.map((value) => ({
     value,
-    label: `${value === 'gap' ? 'Gaps' : sentenceCase(value)} ${counts?.[value] ?? ''}`.trim(),
+    label: withCount(value === 'gap' ? 'Gaps' : sentenceCase(value), counts?.[value]),
   }));
   return (
     <TableScreen

@@ -16,6 +16,7 @@ import { Submit } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { useForm } from '../../components/form/useForm';
 import { Attachments } from '../../components/media/Attachments';
+import { PhotosToFollow } from '../../components/Queued';
 import { RecordCard } from '../../components/RecordCard';
 import { PendingScreen, Screen } from '../../components/Screen';
 import { StatusTag } from '../../components/Tag';
@@ -78,6 +79,7 @@ export function IncidentScreen(): ReactNode {
         />
         <Attachments files={incident.photoPaths} />
       </RecordCard>
+      <PhotosToFollow recordId={id} />
       {next && (manager ? <Call who="driver" phone={incident.driverPhone} /> : <CallManagers />)}
       {next && manager && <StatusForm incident={incident} next={next} />}
       <Timeline entries={incident.timeline} />

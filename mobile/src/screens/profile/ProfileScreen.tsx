@@ -49,7 +49,7 @@ export function ProfileScreen(): ReactNode {
 
   return (
     <Screen title="Profile">
-      <Section icon="person" title={user.email} subtitle={`${sentenceCase(user.role)} at ${company.name}`}>
+      <Section icon="person" title={`${sentenceCase(user.role)} at ${company.name}`} subtitle={user.email}>
         <TextField {...form.field('displayName', 'Name')} kind="name" />
         <TextField {...form.field('phone', 'Phone')} kind="phone" hint="So that you can be called after an accident." />
         <Submit form={form} />

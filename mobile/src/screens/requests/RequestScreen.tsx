@@ -11,7 +11,7 @@ import { Facts } from '../../components/Facts';
 import { Field } from '../../components/form/Field';
 import { Split } from '../../components/Layout';
 import { Attachment, Attachments } from '../../components/media/Attachments';
-import { Queued } from '../../components/Queued';
+import { PhotosToFollow, Queued } from '../../components/Queued';
 import { DetailLine } from '../../components/RecordCard';
 import { PendingScreen, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
@@ -19,7 +19,7 @@ import { Timeline } from '../../components/Timeline';
 import { useAccount, type AccountView } from '../../hooks/useAccount';
 import { useQueued } from '../../hooks/useQueued';
 import { useSeen } from '../../hooks/useSeen';
-import { useParams } from '../../navigation/go';
+import { go, useParams } from '../../navigation/go';
 import { discardQueued, enqueue } from '../../offline/outbox';
 import { RequestActions } from './RequestActions';
 import { Tracker } from './Tracker';
@@ -93,7 +93,12 @@ export function RequestScreen(): ReactNode {
             <Call who="workshop" phone={request.workshopPhone} />
           </Section>
         ) : null}
-        <Section icon="information-circle" title="Details">
+        <PhotosToFollow recordId={id} />
+        <Section
+          icon="information-circle"
+          title="Details"
+          action={account.manager && { label: 'Open vehicle', onPress: () => go('Vehicle', { id: request.vehicleId }) }}
+        >
           <Facts
             facts={{
               Odometer: kilometres(request.odometerKm),

@@ -1,22 +1,41 @@
 import { formatDay } from '@corporate-car/domain/dates';
-import type { ServiceRequest } from '@corporate-car/domain/serviceRequests';
+import type { RequestStatus, ServiceRequest } from '@corporate-car/domain/serviceRequests';
 import type { ReactNode } from 'react';
+import { Column } from '../../components/Layout';
 import type { ListProps } from '../../components/ListScreen';
 import { TableScreen } from '../../components/TableScreen';
 import { StatusTag } from '../../components/Tag';
+import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 import { VisitCard } from './VisitCard';
 import { outlookOf, shownStatus } from './words';
 
-export function RequestTable(props: ListProps<ServiceRequest>): ReactNode {
+const STAGE_NAMES: Partial<Record<RequestStatus, string>> = {
+  in_progress: 'In the workshop',
+  scheduled: 'Booked',
+  new: 'Waiting for a slot',
+};
+
+/** `byStage` is for the open requests, which come with the work under way first. */
+export function RequestTable({ byStage, ...props }: ListProps<ServiceRequest> & { byStage?: boolean }): ReactNode {
   const account = useAccount();
+  const card = (request: ServiceRequest, index: number): ReactNode => (
+    <Column gap={8}>
+      {byStage && props.pages.data?.[index - 1]?.status !== request.status && (
+        <Text type="overline" muted>
+          {STAGE_NAMES[request.status]}
+        </Text>
+      )}
+      <VisitCard request={request} />
+    </Column>
+  );
   return (
     <TableScreen
       {...props}
       icon="construct"
       open={({ id }) => go('Request', { id })}
-      card={(request) => <VisitCard request={request} />}
+      card={card}
       columns={[
         { label: 'Request', text: ({ number, description }) => `#${number} ${description}`, flex: 2.2 },
         { label: 'Vehicle', text: ({ plate, driverName }) => `${plate}\n${driverName}`, flex: 1.3 },

@@ -1,7 +1,7 @@
 import { REQUEST_STATUSES, serviceRequestEndpoints, WORK_QUEUES } from '@corporate-car/domain/serviceRequests';
 import { useState, type ReactNode } from 'react';
 import { usePages } from '../../api/reading';
-import { choicesOf, Filters, type Choice } from '../../components/Chips';
+import { choicesOf, Filters, withCount, type Choice } from '../../components/Chips';
 import { Queued } from '../../components/Queued';
 import { SearchField } from '../../components/SearchField';
 import { useAccount } from '../../hooks/useAccount';
@@ -25,9 +25,7 @@ export function RequestsScreen(): ReactNode {
   });
   const choices: Choice<typeof show>[] = [
     { value: undefined, label: 'Open' },
-    ...(manager
-      ? WORK_QUEUES.map((value) => ({ value, label: `${QUEUE_NAMES[value]} ${counts?.[value] ?? ''}`.trim() }))
-      : []),
+    ...(manager ? WORK_QUEUES.map((value) => ({ value, label: withCount(QUEUE_NAMES[value], counts?.[value]) })) : []),
     ...choicesOf(manager ? (['scheduled', 'done', 'cancelled'] as const) : REQUEST_STATUSES),
     { value: 'all', label: 'All' },
   ];
@@ -36,6 +34,7 @@ export function RequestsScreen(): ReactNode {
       title="Service"
       pages={pages}
       filtered={q || show}
+      byStage={!q && !show}
       add={{ label: 'Request service', onPress: () => go('NewRequest') }}
       actions={[manager && { label: 'Agenda', icon: 'calendar-outline', onPress: () => go('Agenda') }]}
       empty={{
