@@ -31,14 +31,10 @@ test('a request starts with the car and its odometer, and takes its date from th
   const { admin, driver } = await newFleet();
   const app = await launch(driver);
   const chosen = new Date(`${day(5)}T23:30`);
-  if (Platform.OS === 'android') {
-    jest
-      .spyOn(require('@react-native-community/datetimepicker').DateTimePickerAndroid, 'open')
-      .mockImplementation(({ onValueChange }) => onValueChange({}, chosen));
-  }
   await app.tap('Request service');
   await app.tap('Preferred date');
-  if (Platform.OS === 'ios') {
+  if (Platform.OS === 'android') device.dateDialog.onValueChange({}, chosen);
+  else {
     app.fireEvent(app.screen.getByTestId('picker'), 'valueChange', {}, chosen);
     await app.tap('Done');
   }

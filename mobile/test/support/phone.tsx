@@ -102,7 +102,7 @@ afterEach(async () => {
 
 /** Starts the whole app, already signed in if a member is given. */
 export async function launch(member?) {
-  if (member) await require('../../src/store/account').startSession(SERVER_URL, member.session);
+  if (member) await require('../../src/store/account').startSession(SERVER_URL, member.session).then(kill);
   const library = require('@testing-library/react-native/pure');
   library.configure({ asyncUtilTimeout: 30_000 });
   const screen = library.render(require('react').createElement(require('../../App').default));
