@@ -11,10 +11,16 @@ CREATE TABLE workshops (
 );
 CREATE UNIQUE INDEX workshops_name ON workshops (company_id, lower(name));
 
-CREATE TABLE service_request_numbers (
-  company_id uuid PRIMARY KEY REFERENCES companies,
-  last_number integer NOT NULL
-);
+-- Each company numbers its requests from a sequence of its own, so that no request waits for another's commit.
+CREATE FUNCTION request_numbers(company uuid) RETURNS text LANGUAGE sql IMMUTABLE
+  RETURN 'request_numbers_' || replace(company::text, '-', '');
+
+CREATE FUNCTION start_request_numbers() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  EXECUTE 'CREATE SEQUENCE ' || request_numbers(NEW.id);
+  RETURN NULL;
+END $$;
+CREATE TRIGGER start_request_numbers AFTER INSERT ON companies FOR EACH ROW EXECUTE FUNCTION start_request_numbers();
 
 CREATE TABLE service_requests (
   id uuid PRIMARY KEY,

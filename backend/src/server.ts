@@ -4,7 +4,7 @@ import http from 'node:http';
 import https from 'node:https';
 import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { createApp } from './app';
+import { createApp, messageClassesOf } from './app';
 import { addressOf, isLoopback, type Config } from './config/config';
 import type { Runtime } from './context';
 import { startRelay } from './db/relay';
@@ -36,9 +36,10 @@ function requireEncryptedTransport({ host, tls, trustProxy, publicUrl, developme
 async function listen(runtime: Runtime): Promise<http.Server> {
   const { tls, port, host } = runtime.config;
   const app = createApp(runtime);
+  const classes = messageClassesOf(app);
   const listener = tls
-    ? https.createServer({ cert: readFileSync(tls.certPath), key: readFileSync(tls.keyPath) }, app)
-    : http.createServer(app);
+    ? https.createServer({ ...classes, cert: readFileSync(tls.certPath), key: readFileSync(tls.keyPath) }, app)
+    : http.createServer(classes, app);
   // Longer than proxies and phones keep an idle connection, so that it is never closed under a request.
   listener.keepAliveTimeout = 75_000;
   await once(listener.listen({ port, host, backlog: 4096 }), 'listening').catch((error: unknown) => {

@@ -2,7 +2,7 @@ import { addDays as plusDays } from 'date-fns/addDays';
 import { addMonths as plusMonths } from 'date-fns/addMonths';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
-import { parseISO } from 'date-fns/parseISO';
+import { formatISO } from 'date-fns/formatISO';
 
 // A "day" is YYYY-MM-DD, a "wall time" YYYY-MM-DDTHH:MM in the company's zone, an "instant" a point in time.
 export type Instant = Date | string | number;
@@ -11,13 +11,17 @@ export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 
+// Noon in this machine's zone, which date-fns counts in, and which no change of the clocks moves to another day.
+const noonOf = (day: string): Date =>
+  new Date(Number(day.slice(0, 4)), Number(day.slice(5, 7)) - 1, Number(day.slice(8)), 12);
+const dayOf = (date: Date): string => formatISO(date, { representation: 'date' });
+
 /** "30 Jun 2027", or any date-fns pattern. */
-export const formatDay = (day: string, pattern = 'd MMM yyyy'): string => format(parseISO(day), pattern);
-export const addDays = (day: string, days: number): string => format(plusDays(parseISO(day), days), 'yyyy-MM-dd');
+export const formatDay = (day: string, pattern = 'd MMM yyyy'): string => format(noonOf(day), pattern);
+export const addDays = (day: string, days: number): string => dayOf(plusDays(noonOf(day), days));
 /** Month ends clamp: 31 August plus six months is the last day of February. */
-export const addMonths = (day: string, months: number): string =>
-  format(plusMonths(parseISO(day), months), 'yyyy-MM-dd');
-export const daysBetween = (from: string, to: string): number => differenceInCalendarDays(parseISO(to), parseISO(from));
+export const addMonths = (day: string, months: number): string => dayOf(plusMonths(noonOf(day), months));
+export const daysBetween = (from: string, to: string): number => differenceInCalendarDays(noonOf(to), noonOf(from));
 
 const clocks = new Map<string, Intl.DateTimeFormat>();
 
@@ -42,10 +46,16 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
+// A server asks about the same minute for request after request.
+let latest = { key: '', wall: '' };
+
 export function wallTime(at: Instant, timeZone: string): string {
+  const key = `${Math.floor(new Date(at).getTime() / MINUTE_MS)} ${timeZone}`;
+  if (key === latest.key) return latest.wall;
   // Read from `format`, since Hermes on iOS has no dependable `formatToParts`.
   const [day, month, year, hour, minute] = clockFor(timeZone).format(new Date(at)).split(/\D+/);
-  return `${year}-${month}-${day}T${hour}:${minute}`;
+  latest = { key, wall: `${year}-${month}-${day}T${hour}:${minute}` };
+  return latest.wall;
 }
 
 export const dayIn = (at: Instant, timeZone: string): string => wallTime(at, timeZone).slice(0, 10);

@@ -86,14 +86,20 @@ function asMoment(at: string, texts: [ReminderText, ...ReminderText[]]): Reminde
 /** What a phone schedules for itself, soonest first. Documents that fall due together make one moment. */
 export function comingMoments({ documents, visits, prefs, now, timeZone }: Coming): ReminderMoment[] {
   const stages = (prefs.document === false ? [] : documents).flatMap((document) =>
-    STAGES.filter((stage) => !document.remindedStages.includes(stage)).map((stage) => {
-      const day = addDays(document.expiresOn, -stage);
-      return { day, ...documentReminder(document, day) };
-    }),
+    STAGES.filter((stage) => !document.remindedStages.includes(stage)).map((stage) => ({
+      document,
+      day: addDays(document.expiresOn, -stage),
+    })),
   );
-  const forDocuments = [...groupBy(stages, (stage) => stage.day)].flatMap(([day, texts]) => {
+  const today = dayIn(now, timeZone);
+  const days = [...groupBy(stages, (stage) => stage.day)]
+    .filter(([day]) => day >= today)
+    .sort(([a], [b]) => a.localeCompare(b));
+  // One more than can be kept, since today's moment may have passed.
+  const forDocuments = days.slice(0, MAX_MOMENTS + 1).flatMap(([day, [first, ...rest]]) => {
     const at = toInstant(`${day}T${REMINDER_TIME}`, timeZone);
-    return at ? asMoment(at.toISOString(), texts) : [];
+    const textOf = ({ document }: typeof first): ReminderText => documentReminder(document, day);
+    return at ? asMoment(at.toISOString(), [textOf(first), ...rest.map(textOf)]) : [];
   });
   const forVisits = (prefs.maintenance === false ? [] : visits).map((visit) =>
     asMoment(new Date(Date.parse(visit.slotAt) - VISIT_NOTICE_MS).toISOString(), [visitReminder(visit, timeZone)]),

@@ -10,7 +10,7 @@ test('two messages and an accident with a photo, written offline, each arrive on
   await cached(app, '"/home"');
   noSignal();
   // The disk has no room until the cache gives way.
-  device.isFull = (key) => key.startsWith('cache:') || stored('cache:').length > 0;
+  device.isFull = (key) => key.startsWith('cache:') || (key.startsWith('queue:') && stored('cache:').length > 0);
   await app.tap('Chat');
   for (const text of ['One', 'Two']) {
     await app.type('Write a message', text);

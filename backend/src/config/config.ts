@@ -4,6 +4,7 @@ import { queryNumber } from '@corporate-car/domain/fields';
 import { config as loadDotEnv } from 'dotenv';
 import * as z from 'zod';
 import { cannotRun } from '../errors';
+import { logToStdout } from '../log';
 
 export interface Config {
   port: number;
@@ -67,7 +68,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     trustProxy: proxyTrust(settings.TRUST_PROXY),
     requestsPerMinute: settings.RATE_LIMIT,
     clock: () => new Date(),
-    log: (line) => void process.stdout.write(`${line}\n`),
+    log: logToStdout,
     passwordCost: 11,
     runJobs: true,
     development: false,

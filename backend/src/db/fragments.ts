@@ -36,6 +36,8 @@ export const allOf = (...conditions: Condition[]): Sql =>
     ' AND ',
   );
 
+export const anyOf = (...conditions: Condition[]): Sql => join([raw('false'), ...conditions.filter(Boolean)], ' OR ');
+
 /** One `alias.column = value` for each filter that is set. */
 export const matching = (alias: string, filters: object): Sql[] =>
   given(filters).map(([key, value]) => sql`${raw(`${alias}.${column(key)}`)} = ${value}`);

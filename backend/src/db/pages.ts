@@ -12,6 +12,8 @@ export type Order = Record<string, 'text' | 'uuid' | 'date' | 'timestamptz' | 'b
 
 export interface Listing {
   columns: Sql;
+  /** From `jsonOfItem`, for the lists that are read most. */
+  json?: Sql;
   from: Sql;
   where: Condition[];
   order: Order;
@@ -33,9 +35,9 @@ export async function selectPage<T>(db: Db, listing: Listing, { limit, cursor }:
     .one<{ items: string | null; last: string | null }>(
       sql`
       SELECT array_to_string((array_agg(item))[1:${size}], ',') AS items,
-        CASE WHEN count(*) > ${size} THEN (array_agg(place))[${size}] END AS last
+        CASE WHEN count(*) > ${size} THEN json_build_array(${join(keys.map((_, at) => sql`(array_agg(${raw(`key${at}`)}))[${size}]`))})::text END AS last
       FROM (
-        SELECT row_to_json(item)::text AS item, json_build_array(${raw(keys.join())})::text AS place
+        SELECT ${listing.json ?? raw('row_to_json(item)::text')} AS item, ${raw(keys.map((key, at) => `${key} AS key${at}`).join())}
         FROM ${listing.from}, LATERAL (SELECT ${listing.columns}) item
         WHERE ${allOf(...listing.where, cursor && after(listing, cursor))}
         ORDER BY ${raw(keys.map((key) => (listing.descending ? `${key} DESC` : key)).join())}

@@ -1,10 +1,16 @@
 import { addDays } from '@corporate-car/domain/dates';
-import type { Document, documentEndpoints, DocumentStatus } from '@corporate-car/domain/documents';
+import {
+  documentSchema,
+  type Document,
+  type documentEndpoints,
+  type DocumentStatus,
+} from '@corporate-car/domain/documents';
 import type { InputOf, PageQuery } from '@corporate-car/domain/endpoint';
 import { EXPIRING_DAYS } from '@corporate-car/domain/validity';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
 import { matching, whether } from '../db/fragments';
+import { jsonOfItem } from '../db/jsonOfItem';
 import { selectPage, type JsonPage, type Order } from '../db/pages';
 import { writesTo } from './records';
 import { visible } from './visibility';
@@ -23,6 +29,7 @@ export const documents = writesTo<DocumentRow, DocumentRow & Pick<Document, 'rem
 });
 
 const from = sql`documents d LEFT JOIN LATERAL (SELECT id, valid_from FROM documents WHERE predecessor_id = d.id LIMIT 1) successor ON true`;
+const json = jsonOfItem(documentSchema);
 const order: Order = { 'd.ends_on': 'date', 'd.id': 'uuid' };
 
 export const ownerColumns = sql`
@@ -63,7 +70,7 @@ export function pageOfDocuments(
     whether(query.watched, sql`d.watched`),
     whether(query.renewable, sql`d.watched AND successor.id IS NULL`),
   ];
-  return selectPage(context.db, { columns: columns(context), from, where, order }, query);
+  return selectPage(context.db, { columns: columns(context), json, from, where, order }, query);
 }
 
 /** What is watched, and what has been renewed but is still running. */

@@ -3,7 +3,7 @@ import type { Member, memberEndpoints } from '@corporate-car/domain/members';
 import type { NotifPrefs } from '@corporate-car/domain/notifications';
 import sql from 'sql-template-tag';
 import type { Context, Scope, Work } from '../context';
-import { matching, whether } from '../db/fragments';
+import { anyOf, matching, whether } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { membersMatching } from './search';
@@ -31,7 +31,7 @@ export async function pageOfMembers(
     visible(context, 'users', 'u'),
     ...matching('u', { role, status }),
     whether(query.assignable, assignable),
-    q && sql`u.id = ANY (${await membersMatching(context, q)})`,
+    q && anyOf(await membersMatching(context, q, 'u.id')),
   ];
   return selectPage(
     context.db,

@@ -42,7 +42,8 @@ export function insertNotifications(
           category text, title text, body text, "refPath" text, urgent boolean, "groupKey" text, key text,
           "aboutUserId" uuid, "exceptUserId" uuid, roles text[], "vehicleIds" uuid[], "userIds" uuid[]),
         LATERAL (
-          SELECT id FROM users WHERE company_id = ${company.id} AND status = 'active' AND role = ANY (n.roles)
+          SELECT unnest(ARRAY(SELECT id FROM users WHERE company_id = ${company.id} AND status = 'active' AND role = wanted)) AS id
+          FROM unnest(n.roles) wanted
           UNION
           SELECT (SELECT id FROM users WHERE id = named AND status = 'active')
           FROM unnest(n."userIds" || ARRAY(SELECT user_id FROM vehicle_drivers WHERE vehicle_id = ANY (n."vehicleIds"))) named

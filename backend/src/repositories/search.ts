@@ -1,25 +1,36 @@
 import { plateAsTyped, plateWithoutSpaces } from '@corporate-car/domain/vehicles';
-import sql from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Scope } from '../context';
+import type { Condition } from '../db/fragments';
 
 /** A text-search query for any entry that starts with exactly this text. */
 const startingWith = (text: string): string => `'${text.replace(/['\\]/g, '$&$&')}':*`;
 
-/** The vehicles with exactly that plate or, failing that, with the text in their plate, make or model. */
-export async function vehiclesMatching({ db, company }: Scope, text: string): Promise<string[]> {
-  const hits = await db.rows<{ id: string; exact: boolean }>(sql`
-    WITH hits AS MATERIALIZED (
-      SELECT id, company_id, plate FROM vehicles
-      WHERE search @@ (SELECT ${startingWith(plateWithoutSpaces(text) || text)}::tsquery || lower(${startingWith(text)})::tsquery))
-    SELECT id, plate = ${plateAsTyped(text)} AS exact FROM hits WHERE company_id = ${company.id}`);
-  const exact = hits.filter((hit) => hit.exact);
-  return (exact.length > 0 ? exact : hits).map((hit) => hit.id);
+const FEW = 200;
+
+/** A few hits are looked up by id. With many, a page fills sooner by walking the list and testing each row. */
+async function matchingIn({ db, company }: Scope, table: string, query: Sql, column: string): Promise<Condition> {
+  const ids = await db.column<string>(sql`
+    WITH hits AS MATERIALIZED (SELECT id, company_id FROM ${raw(table)} WHERE search @@ ${query})
+    SELECT id FROM hits WHERE company_id = ${company.id} LIMIT ${FEW + 1}`);
+  if (ids.length > FEW)
+    return sql`(SELECT hit.search @@ ${query} FROM ${raw(table)} hit WHERE hit.id = ${raw(column)})`;
+  return ids.length > 0 && sql`${raw(column)} = ANY (${ids})`;
 }
 
-/** The members with the text in their name, or at the start of their e-mail address. */
-export function membersMatching({ db, company }: Scope, text: string): Promise<string[]> {
-  return db.column(sql`
-    WITH hits AS MATERIALIZED (
-      SELECT id, company_id FROM users WHERE search @@ (SELECT lower(${startingWith(text)})::tsquery))
-    SELECT id FROM hits WHERE company_id = ${company.id}`);
+/** That `column` is a vehicle with exactly this plate or, failing that, with the text in its plate, make or model. */
+export async function vehiclesMatching(scope: Scope, text: string, column: string): Promise<Condition> {
+  const exact = await scope.db.column<string>(sql`
+    SELECT id FROM vehicles WHERE company_id = ${scope.company.id} AND archived IN (false, true) AND plate = ${plateAsTyped(text)}`);
+  if (exact.length > 0) return sql`${raw(column)} = ANY (${exact})`;
+  return matchingIn(
+    scope,
+    'vehicles',
+    sql`(SELECT ${startingWith(plateWithoutSpaces(text) || text)}::tsquery || lower(${startingWith(text)})::tsquery)`,
+    column,
+  );
 }
+
+/** That `column` is a member with the text in their name, or at the start of their e-mail address. */
+export const membersMatching = (scope: Scope, text: string, column: string): Promise<Condition> =>
+  matchingIn(scope, 'users', sql`(SELECT lower(${startingWith(text)})::tsquery)`, column);

@@ -1,6 +1,7 @@
 import { addDays, HOUR_MS, startOfDay } from '@corporate-car/domain/dates';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import {
+  serviceRequestSchema,
   WORK_QUEUES,
   type ServiceRequest,
   type ServiceRequestDetail,
@@ -9,7 +10,8 @@ import {
 } from '@corporate-car/domain/serviceRequests';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { matching, values, whether } from '../db/fragments';
+import { anyOf, matching, values, whether } from '../db/fragments';
+import { jsonOfItem } from '../db/jsonOfItem';
 import { selectPage, type JsonPage, type Order } from '../db/pages';
 import { writesTo } from './records';
 import { membersMatching, vehiclesMatching } from './search';
@@ -59,6 +61,8 @@ const columns = (scope: Scope): Sql => sql`
   r.note, r.cost_minor AS "costMinor", r.completed_on AS "completedOn", r.invoice_path AS "invoicePath", r.version,
   iso(r.created_at) AS "createdAt", iso(r.updated_at) AS "updatedAt"`;
 
+const json = jsonOfItem(serviceRequestSchema);
+
 const selectDetail = (scope: Scope, source: string): Sql => sql`
   SELECT ${columns(scope)}, ${timelineOf(sql`r.id`)} AS timeline, w.address AS "workshopAddress", w.phone AS "workshopPhone",
     ARRAY(SELECT user_id FROM vehicle_drivers WHERE vehicle_id = r.vehicle_id) AS "vehicleDriverIds"
@@ -66,15 +70,14 @@ const selectDetail = (scope: Scope, source: string): Sql => sql`
 
 async function searchFor(scope: Scope, text: string): Promise<Sql> {
   const [, hash, number] = /^(#?)(\d{1,9})$/.exec(text) ?? [];
-  const [vehicleIds, driverIds] = hash
-    ? [[], []]
-    : [await vehiclesMatching(scope, text), await membersMatching(scope, text)];
-  const ways = [
-    number && sql`r.number = ${number}`,
-    vehicleIds.length > 0 && sql`r.vehicle_id = ANY (${vehicleIds})`,
-    driverIds.length > 0 && sql`r.driver_id = ANY (${driverIds})`,
-  ];
-  return join([raw('false'), ...ways.filter(Boolean)], ' OR ');
+  const byNumber = number && sql`r.number = ${number}`;
+  return hash
+    ? anyOf(byNumber)
+    : anyOf(
+        byNumber,
+        await vehiclesMatching(scope, text, 'r.vehicle_id'),
+        await membersMatching(scope, text, 'r.driver_id'),
+      );
 }
 
 export async function pageOfRequests(
@@ -98,7 +101,7 @@ export async function pageOfRequests(
     : { ...(query.open && { [STAGE]: 'bigint' }), 'r.number': 'bigint' };
   return selectPage(
     context.db,
-    { columns: columns(context), from: sql`service_requests r`, where, order, descending: !bySlot },
+    { columns: columns(context), json, from: sql`service_requests r`, where, order, descending: !bySlot },
     query,
   );
 }
@@ -119,21 +122,18 @@ export function findRequest(scope: Scope, id: string): Promise<StoredRequest | u
   );
 }
 
-/** Takes the company's next number, which makes its other new requests wait for the commit: call it last. */
+/** Takes the company's next number for good, so call it only once nothing can refuse the request. */
 export function insertRequest(scope: Scope, request: RequestChanges): Promise<StoredRequest> {
   const { db, company, now } = scope;
   const row = {
     ...request,
     companyId: company.id,
-    number: sql`(SELECT last_number FROM counter)`,
+    number: sql`nextval(request_numbers(${company.id}))`,
     createdAt: now,
     updatedAt: now,
   };
   return db.one(sql`
-    WITH counter AS (
-        INSERT INTO service_request_numbers AS n VALUES (${company.id}, 1)
-        ON CONFLICT (company_id) DO UPDATE SET last_number = n.last_number + 1 RETURNING last_number),
-      added AS (INSERT INTO service_requests ${values(row)} RETURNING *)
+    WITH added AS (INSERT INTO service_requests ${values(row)} RETURNING *)
     ${selectDetail(scope, 'added')}`);
 }
 

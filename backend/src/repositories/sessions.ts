@@ -1,6 +1,8 @@
 import type { Company } from '@corporate-car/domain/companies';
+import DataLoader from 'dataloader';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor, Work } from '../context';
+import type { Db } from '../db/database';
 import { values } from '../db/fragments';
 import { companyColumns } from './companies';
 
@@ -9,23 +11,48 @@ export interface Identity {
   company: Company;
 }
 
-function findIdentity({ db }: Work, sessionId: string | null, who: Sql): Promise<Identity | undefined> {
-  return db.maybe(sql`
+/** `through` has a `user_id` and the `id` of their session, if any. */
+function findIdentities(db: Db, through: Sql): Promise<Identity[]> {
+  return db.rows(sql`
     SELECT row_to_json(actor) AS actor, row_to_json(company) AS company
-    FROM users u JOIN companies c ON c.id = u.company_id,
+    FROM (${through}) s JOIN users u ON u.id = s.user_id JOIN companies c ON c.id = u.company_id,
       LATERAL (SELECT ${companyColumns}) company,
       LATERAL (
         SELECT u.id, u.company_id AS "companyId", u.role, u.email, u.display_name AS "displayName", u.phone,
-          u.notif_prefs AS "notifPrefs", ${sessionId}::uuid AS "sessionId",
+          u.notif_prefs AS "notifPrefs", s.id AS "sessionId",
           ARRAY(SELECT vehicle_id FROM vehicle_drivers WHERE user_id = u.id) AS "vehicleIds") actor
-    WHERE u.status = 'active' AND ${who}`);
+    WHERE u.status = 'active'`);
 }
 
-export const identityBySession = (work: Work, id: string): Promise<Identity | undefined> =>
-  findIdentity(work, id, sql`u.id = (SELECT user_id FROM sessions WHERE id = ${id})`);
+async function identitiesBySession(db: Db, ids: readonly string[]): Promise<(Identity | undefined)[]> {
+  // As JSON and not as an array, so that the planner sees no size, and keeps one plan for every batch.
+  const identities = await findIdentities(
+    db,
+    sql`SELECT * FROM sessions WHERE id = ANY (ARRAY(SELECT json_array_elements_text(${JSON.stringify(ids)})::uuid))`,
+  );
+  return ids.map((id) => identities.find(({ actor }) => actor.sessionId === id));
+}
 
-export const identityByCalendar = (work: Work, hash: string): Promise<Identity | undefined> =>
-  findIdentity(work, null, sql`u.calendar_hash = ${hash}`);
+const loaders = new WeakMap<Db, DataLoader<string, Identity | undefined>>();
+
+/** Requests that arrive together share one query. Nothing is cached, so a removal counts at once on every server. */
+export function identityBySession({ db }: Work, id: string): Promise<Identity | undefined> {
+  const loader =
+    loaders.get(db) ??
+    new DataLoader((ids) => identitiesBySession(db, ids), {
+      cache: false,
+      maxBatchSize: 100,
+      batchScheduleFn: setImmediate,
+    });
+  loaders.set(db, loader);
+  return loader.load(id);
+}
+
+export async function identityByCalendar({ db }: Work, hash: string): Promise<Identity | undefined> {
+  return (
+    await findIdentities(db, sql`SELECT NULL::uuid AS id, id AS user_id FROM users WHERE calendar_hash = ${hash}`)
+  )[0];
+}
 
 export function findCredentials(
   { db }: Work,

@@ -9,7 +9,7 @@ export const STAGING_SCHEMA = `${SCHEMA}_restore`;
 export const BACKED_UP_TABLES = [
   ...['companies', 'users', 'access_codes', 'sessions', 'refresh_tokens', 'client_writes', 'media', 'media_links'],
   ...['notifications', 'timeline_entries', 'vehicles', 'vehicle_drivers', 'documents', 'standings', 'workshops'],
-  ...['service_request_numbers', 'service_requests', 'expenses', 'odometer_readings', 'maintenance_plans'],
+  ...['service_requests', 'expenses', 'odometer_readings', 'maintenance_plans'],
   ...['plan_completions', 'fines', 'incidents', 'threads', 'messages', 'thread_reads', 'support_tickets'],
   ...['ticket_messages', 'policies', 'policy_acks', 'deletion_requests', 'erasures'],
 ];
@@ -61,6 +61,7 @@ export async function continueSequences({ db }: Work): Promise<void> {
     SELECT format('SELECT setval(pg_get_serial_sequence(%L, %L), max(%2$I)) FROM %1$I', table_name, column_name)
     FROM information_schema.columns WHERE table_schema = ${STAGING_SCHEMA} AND is_identity = 'YES'`);
   for (const statement of statements) await db.run(raw(statement));
+  await db.run(sql`SELECT setval(request_numbers(company_id), max(number)) FROM service_requests GROUP BY company_id`);
 }
 
 /** Puts the staged data in the place of the current data. Returns the erasures that the current data knew of. */

@@ -8,7 +8,7 @@ import {
 } from '@corporate-car/domain/standings';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { manyValues, matching } from '../db/fragments';
+import { anyOf, manyValues, matching } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { membersMatching, vehiclesMatching } from './search';
 import { visible } from './visibility';
@@ -86,7 +86,7 @@ export async function pageOfStandings(
     visible(context, 'standings', 's'),
     ...matching('s', { ownerType, ownerId }),
     concern && sql`s.${raw(concern)} > 0 AND ${rankedUpTo(CONCERNS.indexOf(concern))}`,
-    q && sql`s.owner_id = ANY (${[...(await vehiclesMatching(context, q)), ...(await membersMatching(context, q))]})`,
+    q && anyOf(await vehiclesMatching(context, q, 's.owner_id'), await membersMatching(context, q, 's.owner_id')),
   ];
   const columns = sql`s.owner_type AS "ownerType", s.owner_id AS "ownerId", s.name AS "ownerName", s.state, s.cells`;
   return selectPage(

@@ -2,7 +2,7 @@ import type { InputOf, PageQuery } from '@corporate-car/domain/endpoint';
 import type { Vehicle, vehicleEndpoints } from '@corporate-car/domain/vehicles';
 import sql, { join, raw } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { manyValues } from '../db/fragments';
+import { anyOf, manyValues } from '../db/fragments';
 import { selectPage, type JsonPage, type Order } from '../db/pages';
 import { writesTo } from './records';
 import { vehiclesMatching } from './search';
@@ -35,7 +35,7 @@ export async function pageOfVehicles(
     visible(context, 'vehicles', 'v'),
     sql`v.archived = ${archived}`,
     driverId && sql`v.id = ANY (ARRAY(SELECT vehicle_id FROM vehicle_drivers WHERE user_id = ${driverId}))`,
-    q && sql`v.id = ANY (${await vehiclesMatching(context, q)})`,
+    q && anyOf(await vehiclesMatching(context, q, 'v.id')),
   ];
   return selectPage(context.db, { columns, from, where, order }, query);
 }
