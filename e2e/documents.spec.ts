@@ -41,6 +41,9 @@ test('120 cars and their documents move in from a spreadsheet, and one renewal m
   await fleet.admin.api('/jobs/reminders', {});
   await manager.menu('Alerts');
   await expect(manager.screen.getByTestId('row')).toHaveText([/Documents need renewing120/]);
+  await manager.tap(/Documents need renewing/);
+  await manager.tap(/^Insurance expiring/);
+  await manager.sees('FLEET-1');
 
   await manager.menu('Home');
   await manager.tap('120 Expiring documents');

@@ -49,6 +49,7 @@ CREATE TABLE notifications (
 );
 CREATE INDEX notifications_by_user ON notifications (user_id, seq);
 CREATE INDEX notifications_unread ON notifications (user_id, seq) WHERE read_at IS NULL;
+CREATE INDEX notifications_by_group ON notifications (user_id, group_key, seq) WHERE group_key IS NOT NULL;
 CREATE INDEX notifications_by_record ON notifications (ref_path);
 
 CREATE TABLE timeline_entries (

@@ -11,7 +11,7 @@ const displayName = field.text(1, 100);
 const code = field.text(1, 100);
 const refreshBody = z.object({ refreshToken: field.text(1, 200) });
 
-export const userSchema = z
+const userSchema = z
   .object({
     id: field.id,
     companyId: field.id,

@@ -1,7 +1,7 @@
 import * as z from 'zod';
 
 export const MAX_AMOUNT_MINOR = 10_000_000;
-export const MAX_ODOMETER_KM = 9_999_999;
+const MAX_ODOMETER_KM = 9_999_999;
 
 // PostgreSQL stores neither NUL nor half a surrogate pair.
 const UNSTORABLE = /[\0\p{Surrogate}]/u;

@@ -5,7 +5,7 @@ import { photoPath } from './media';
 import { timelineEntrySchema } from './timeline';
 
 export const MAX_INCIDENT_PHOTOS = 10;
-export const INCIDENT_STATUSES = ['reported', 'acknowledged', 'in_progress', 'resolved'] as const;
+const INCIDENT_STATUSES = ['reported', 'acknowledged', 'in_progress', 'resolved'] as const;
 const status = z.enum(INCIDENT_STATUSES);
 export type IncidentStatus = z.infer<typeof status>;
 

@@ -13,7 +13,7 @@ export const isManager = (who: Role): boolean => who === 'manager' || who === 'a
 export const mayAdminister = (who: Role, theirs: Role): boolean =>
   who === 'admin' || (who === 'manager' && theirs === 'driver');
 
-export const memberSchema = z
+const memberSchema = z
   .object({
     userId: field.id,
     companyId: field.id,

@@ -2,23 +2,15 @@ import * as z from 'zod';
 import { endpoint, pageOf, pageQuery } from './endpoint';
 import * as field from './fields';
 
-export const NOTIFICATION_CATEGORIES = [
-  'fine',
-  'document',
-  'maintenance',
-  'request',
-  'incident',
-  'chat',
-  'policy',
-] as const;
-export const notificationCategory = z.enum(NOTIFICATION_CATEGORIES);
+const NOTIFICATION_CATEGORIES = ['fine', 'document', 'maintenance', 'request', 'incident', 'chat', 'policy'] as const;
+const notificationCategory = z.enum(NOTIFICATION_CATEGORIES);
 export type NotificationCategory = z.infer<typeof notificationCategory>;
 
 /** A category that is not listed is on. */
 export const notifPrefsSchema = z.partialRecord(notificationCategory, z.boolean());
 export type NotifPrefs = z.infer<typeof notifPrefsSchema>;
 
-export const notificationSchema = z
+const notificationSchema = z
   .object({
     id: field.id,
     userId: field.id,
@@ -30,6 +22,7 @@ export const notificationSchema = z
     read: z.boolean(),
     urgent: z.boolean().describe('An accident: announced even when its category is off'),
     groupKey: z.string().nullable().describe('Notices that share this key are shown as one group'),
+    groupSize: z.number().describe('How many notices this row stands for. In a folded list, `read` is about them all'),
     key: z.string().nullable().describe('Names the reminder or message, so that a phone never shows it twice'),
   })
   .meta({ id: 'Notification' });
@@ -44,8 +37,19 @@ export const notificationEndpoints = {
     method: 'GET',
     path: '/notifications',
     summary: 'List your notifications, newest first',
-    query: pageQuery.extend({ category: notificationCategory.optional(), read: field.queryFlag.optional() }),
+    query: pageQuery.extend({
+      category: notificationCategory.optional(),
+      read: field.queryFlag.optional(),
+      groupKey: field.text(1, 100).optional(),
+      folded: field.queryFlag.optional().describe('Gives only the newest notice of each group of three or more'),
+    }),
     response: pageOf(notificationSchema),
+  }),
+  get: endpoint({
+    method: 'GET',
+    path: '/notifications/:id',
+    summary: 'One notification',
+    response: notificationSchema,
   }),
   update: endpoint({
     method: 'PATCH',

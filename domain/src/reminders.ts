@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { addDays, DAY_MS, daysBetween, formatDay, formatInstant, toInstant } from './dates';
+import { addDays, DAY_MS, dayIn, daysBetween, formatDay, formatInstant, toInstant } from './dates';
 import { documentName, type Document } from './documents';
 import { endpoint } from './endpoint';
 import * as field from './fields';

@@ -23,7 +23,7 @@ const workshopInput = z.object({
   capacity: field.wholeNumber(1, 1000).nullish().describe('How many of the company’s cars it takes at once'),
 });
 
-export const workshopSchema = z
+const workshopSchema = z
   .object({
     id: field.id,
     name: z.string(),

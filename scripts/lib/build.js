@@ -25,7 +25,7 @@ export function install() {
 }
 
 /** @returns {Promise<void>} */
-export const buildServer = () =>
+const buildServer = () =>
   whenStale(
     'dist/server',
     ['backend/src', 'backend/migrations', 'domain/src', 'scripts/lib/build.js', 'package-lock.json'],

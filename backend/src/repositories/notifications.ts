@@ -24,9 +24,18 @@ export interface Notice extends Pick<Notification, 'category' | 'title' | 'body'
   key?: string;
 }
 
-const columns = sql`
+const ownColumns = sql`
   n.id, n.user_id AS "userId", n.category, n.title, n.body, n.ref_path AS "refPath", iso(n.created_at) AS "createdAt",
-  n.read_at IS NOT NULL AS read, n.urgent, n.group_key AS "groupKey", n.key`;
+  n.urgent, n.group_key AS "groupKey", n.key`;
+const columns = sql`${ownColumns}, n.read_at IS NOT NULL AS read, 1 AS "groupSize"`;
+
+const itsGroup = sql`FROM notifications WHERE user_id = n.user_id AND group_key = n.group_key`;
+const whenFolded = sql`HAVING count(*) >= 3`;
+const headsItsGroup = sql`n.group_key IS NULL OR n.seq = coalesce(
+  (SELECT max(seq) FROM (SELECT seq ${itsGroup} ORDER BY seq DESC LIMIT 3) newest ${whenFolded}), n.seq)`;
+const foldedColumns = sql`
+  ${ownColumns}, coalesce((SELECT count(*) ${itsGroup} ${whenFolded}), 1) AS "groupSize",
+  coalesce((SELECT bool_and(read_at IS NOT NULL) ${itsGroup} ${whenFolded}), n.read_at IS NOT NULL) AS read`;
 
 /** Gives each active member of each notice's audience one notification. */
 export function insertNotifications(
@@ -59,14 +68,25 @@ export function pageOfNotifications(
 ): Promise<JsonPage<Notification>> {
   const where = [
     visible(context, 'notifications', 'n'),
-    ...matching('n', { category: query.category }),
+    ...matching('n', { category: query.category, groupKey: query.groupKey }),
+    query.folded && headsItsGroup,
     whether(query.read, sql`n.read_at IS NOT NULL`),
   ];
   return selectPage(
     context.db,
-    { columns, from: sql`notifications n`, where, order: { 'n.seq': 'bigint' }, descending: true },
+    {
+      columns: query.folded ? foldedColumns : columns,
+      from: sql`notifications n`,
+      where,
+      order: { 'n.seq': 'bigint' },
+      descending: true,
+    },
     query,
   );
+}
+
+export function findNotification({ db, actor }: Context, id: string): Promise<Notification | undefined> {
+  return db.maybe(sql`SELECT ${columns} FROM notifications n WHERE n.id = ${id} AND n.user_id = ${actor.id}`);
 }
 
 export function setRead({ db, actor, now }: Context, id: string, read: boolean): Promise<Notification> {

@@ -12,6 +12,7 @@ import { ADMINS, ANYBODY, EVERYONE, FLEET, rawRoute, route } from './route';
 export const notificationRoutes = [
   route(api.list, EVERYONE, notifications.listNotifications),
   route(api.markRead, EVERYONE, notifications.markNotificationsRead),
+  route(api.get, EVERYONE, notifications.getNotification),
   route(api.update, EVERYONE, notifications.updateNotification),
   rawRoute(api.events, EVERYONE, eventStream),
 

@@ -1,13 +1,14 @@
 import type { notificationEndpoints as api } from '@corporate-car/domain/notifications';
 import type { Context } from '../context';
-import { setAllRead, setRead } from '../repositories/notifications';
+import { findNotification, setAllRead, setRead } from '../repositories/notifications';
 import { accessTo } from './shared/access';
 import { changed } from './shared/live';
 import type { Service } from './shared/service';
 
 export { pageOfNotifications as listNotifications } from '../repositories/notifications';
 
-const access = accessTo('notifications', 'notification', async (_context, id) => id);
+const access = accessTo('notifications', 'notification', findNotification);
+export const getNotification = access.get;
 
 function seen(context: Context, refPaths: string[]): void {
   if (refPaths.length > 0) changed(context, 'notifications', { roles: [], userIds: [context.actor.id] });
@@ -18,7 +19,7 @@ function seen(context: Context, refPaths: string[]): void {
 }
 
 export const updateNotification: Service<typeof api.update> = async (context, input) => {
-  const notification = await setRead(context, await access.lock(context, input), input.read);
+  const notification = await setRead(context, (await access.lock(context, input)).id, input.read);
   seen(context, [notification.refPath]);
   return notification;
 };

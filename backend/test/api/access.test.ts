@@ -51,7 +51,8 @@ const TABLE = {
   'admin other': 'PATCH /company, POST /jobs/reminders',
   admin: 'PATCH /members/:userId, POST /deletion-requests/:id/complete',
   'driver codriver': 'POST /service-requests/:id/confirm, POST /service-requests/:id/ask-to-move',
-  driver: 'DELETE /service-requests/:id, DELETE /threads/:id/messages/:messageId, PATCH /notifications/:id',
+  driver:
+    'DELETE /service-requests/:id, DELETE /threads/:id/messages/:messageId, GET /notifications/:id, PATCH /notifications/:id',
 };
 const ALLOWED = new Map(
   Object.entries(TABLE).flatMap(([who, names]) => names.split(',').map((name) => [name.trim(), who.split(' ')])),

@@ -72,6 +72,27 @@ test('a licence reminds its holder and the managers, who see who has seen it', a
   expect([(await d1.get(path)).reminders, await d2.notices()]).toEqual([[], []]);
 });
 
+test('a day’s many reminders fold into one row, which is read once they all are', async () => {
+  const { manager, document, request } = await newFleet(server);
+  await request();
+  const sizes = async () =>
+    (await manager.list('/notifications?folded=true', 1)).map(({ groupSize, read }) => [groupSize, read]);
+  await Promise.all([document(), document()]).then(() => server.runJob());
+  expect(await sizes()).toHaveLength(3);
+  await document().then(() => server.runJob());
+  for (const { id } of await manager.list('/notifications?groupKey=documents:2027-06-01')) {
+    expect(await sizes()).toEqual([
+      [3, false],
+      [1, false],
+    ]);
+    await manager.patch(`/notifications/${id}`, { read: true });
+  }
+  expect(await sizes()).toEqual([
+    [3, true],
+    [1, false],
+  ]);
+});
+
 test('the moments that a phone schedules carry the keys of the notices that the server sends', async () => {
   const { d1, document, visit } = await newFleet(server);
   await Promise.all([document({ expiresOn: '2027-07-11' }), visit()]);

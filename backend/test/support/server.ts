@@ -9,7 +9,7 @@ import { startServer } from '../../src/server';
 import { issueCode } from '../../src/services/accounts/codes';
 
 /** 1 June 2027, 10:00 in Berlin. */
-export const NOW = '2027-06-01T08:00:00Z';
+const NOW = '2027-06-01T08:00:00Z';
 
 export const scratchFolder = () => mkdtempSync(join(inject('scratch'), 'data-'));
 
@@ -22,7 +22,7 @@ export async function freshSettings(cluster = inject('cluster')) {
 }
 
 /** The real server, in this process, with a clock that stands where it is put. */
-export class TestServer {
+class TestServer {
   now = new Date(NOW);
   log: string[] = [];
   settings;

@@ -1,17 +1,19 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
+import { useLinkingURL } from 'expo-linking';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { showNews } from '../components/Toasts';
 import { AccountContext, useAccountView } from '../hooks/useAccount';
 import { useSync } from '../offline/sync';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { pushChannel } from '../services/pushChannel';
-import { restoreAccount } from '../store/account';
+import { currentAccount, restoreAccount } from '../store/account';
 import type { Account } from '../store/session';
 import { useSession } from '../store/store';
 import { useTheme, useWide } from '../theme';
-import { linking, navigator } from './go';
+import { go, linking, navigator } from './go';
 import type { RouteName } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { SideMenu } from './SideMenu';
@@ -73,9 +75,16 @@ function SignedIn({ account }: { account: Account }): ReactNode {
   );
 }
 
+async function start(link: string | null): Promise<void> {
+  await restoreAccount();
+  if (currentAccount() && /[?&](invite|reset)=/.test(link ?? ''))
+    showNews('You are already signed in', 'Sign out in Profile to use this link.', () => go('Profile'));
+}
+
 export function Root(): ReactNode {
   const account = useSession((session) => session.account);
-  useEffect(() => void restoreAccount(), []);
+  const link = useLinkingURL();
+  useEffect(() => void start(link), [link]);
   return (
     <View style={{ flex: 1, backgroundColor: useTheme().page }}>
       {account ? <SignedIn key={account.user.id} account={account} /> : account === null && <WelcomeScreen />}

@@ -15,7 +15,7 @@ export const TAB_ROUTES = {
   Requests: at<{ show?: WorkQueue | RequestStatus | 'all' }>('service-requests'),
   Documents: at<{ concern?: Concern }>('documents'),
   Chat: at<{ show?: 'unanswered' }>('threads'),
-  Notifications: at('notifications'),
+  Notifications: at<{ groupKey?: string }>('notifications'),
 };
 
 /** A record has the same path here as in the API, so a notice's `refPath` leads to it. */

@@ -17,6 +17,9 @@ const SCHEDULED = `${PREFIX}scheduled`;
 export type Push = Pick<Notification, 'title' | 'body' | 'refPath' | 'urgent'>;
 type Scheduled = Pick<ReminderMoment, 'at' | 'keys'>;
 
+/** Kept in memory too, so that a hidden tab does not use up the banner of the one in front. */
+let seenHere: string[] | undefined;
+
 async function shownByDevice(): Promise<Scheduled[]> {
   return ((await readValue<Scheduled[]>(SCHEDULED)) ?? []).filter(({ at }) => Date.parse(at) <= Date.now()).slice(-60);
 }
@@ -32,11 +35,9 @@ export async function scheduleReminders(moments: ReminderMoment[]): Promise<void
 /** The notices that have come since the last look and deserve a banner. A group makes one. */
 export async function takeNewNotices(prefs: NotifPrefs): Promise<Push[]> {
   const { items } = await call(notificationEndpoints.list, { limit: 30 });
-  const seen = await readValue<string[]>(SEEN);
-  await writeValue(
-    SEEN,
-    items.map(({ id }) => id),
-  );
+  const seen = seenHere ?? (await readValue<string[]>(SEEN));
+  seenHere = items.map(({ id }) => id);
+  await writeValue(SEEN, seenHere);
   if (!seen) return [];
 
   const shown = new Set((await shownByDevice()).flatMap(({ keys }) => keys));
@@ -57,4 +58,7 @@ export async function takeNewNotices(prefs: NotifPrefs): Promise<Push[]> {
 export const groupTitle = ({ category }: Notification): string =>
   category === 'document' ? 'Documents need renewing' : 'Maintenance is due';
 
-export const forgetNotices = (): Promise<void> => removeValuesUnder(PREFIX);
+export function forgetNotices(): Promise<void> {
+  seenHere = undefined;
+  return removeValuesUnder(PREFIX);
+}

@@ -5,7 +5,7 @@ import { threadEndpoints } from '@corporate-car/domain/threads';
 import { asFailure, isFinal, type Failure } from '../api/failure';
 
 /** Without `addPhoto`, the photo is part of the record and goes up first. */
-export const QUEUED = {
+const QUEUED = {
   message: { send: threadEndpoints.send, addPhoto: null },
   comment: { send: serviceRequestEndpoints.comment, addPhoto: null },
   request: { send: serviceRequestEndpoints.create, addPhoto: serviceRequestEndpoints.addPhoto },

@@ -68,15 +68,13 @@ export const getDocument: Service<typeof api.get> = async (context, { id }) => {
   return { ...document, history, reminders, inspectionId: await openInspectionFor(context, id) };
 };
 
-export async function documentsInGlovebox(context: Context): Promise<Document[]> {
+export const getGlovebox: Service<typeof api.glovebox> = async (context) => {
   const filed = await documentsOf(context, [context.actor.id, ...context.actor.vehicleIds]);
-  return filed.filter((document) => !document.retired && !isReplaced(document, context.today));
-}
-
-export const getGlovebox: Service<typeof api.glovebox> = async (context) => ({
-  items: await documentsInGlovebox(context),
-  syncedAt: context.now.toISOString(),
-});
+  return {
+    items: filed.filter((document) => !document.retired && !isReplaced(document, context.today)),
+    syncedAt: context.now.toISOString(),
+  };
+};
 
 export const createDocument: Service<typeof api.create> = (context, input) =>
   once(context, { kind: 'document', clientId: input.clientId, find: findDocument }, async (id) => {

@@ -1,6 +1,6 @@
-import { type agendaEndpoint, weekFrom } from '@corporate-car/domain/agenda';
+import { weekFrom, type agendaEndpoint } from '@corporate-car/domain/agenda';
 import type { ResultOf } from '@corporate-car/domain/endpoint';
-import { sentenceCase } from '@corporate-car/domain/words';
+import { counted, sentenceCase } from '@corporate-car/domain/words';
 import type { ReactNode } from 'react';
 import { Button } from '../../components/Button';
 import { Column, Row } from '../../components/Layout';
@@ -13,6 +13,8 @@ import { RADIUS, useTheme } from '../../theme';
 
 export const WORKSHOP_COLUMN = 130;
 
+const MOST_VISITS_DRAWN = 170;
+
 interface Props {
   monday: string;
   agenda: ResultOf<typeof agendaEndpoint>;
@@ -21,6 +23,8 @@ interface Props {
 
 export function WeekByWorkshop({ monday, agenda: { workshops, cells }, onMore }: Props): ReactNode {
   const [theme, { timeOf }] = [useTheme(), useAccount()];
+  // A very busy week shows counts, and the list below has each day's visits.
+  const crowded = cells.flatMap((cell) => cell.visits).length > MOST_VISITS_DRAWN;
   const elsewhere = cells.some((cell) => !cell.workshopId) ? [{ id: null, name: 'Elsewhere' }] : [];
   return [...workshops, ...elsewhere].map((workshop) => (
     <Row
@@ -33,8 +37,9 @@ export function WeekByWorkshop({ monday, agenda: { workshops, cells }, onMore }:
         {workshop.name}
       </Text>
       {weekFrom(monday).map((day) => {
-        const { visits = [], count = 0 } =
+        const { visits: first = [], count = 0 } =
           cells.find((cell) => cell.day === day && cell.workshopId === workshop.id) ?? {};
+        const visits = crowded ? [] : first;
         return (
           <Column key={day} gap={4} grow style={{ paddingHorizontal: 2 }}>
             {visits.map(({ id, slotAt, plate, status }) => (
@@ -48,7 +53,12 @@ export function WeekByWorkshop({ monday, agenda: { workshops, cells }, onMore }:
               </Touchable>
             ))}
             {count > visits.length && (
-              <Button label={`${count - visits.length} more`} look="plain" small onPress={() => onMore(day)} />
+              <Button
+                label={crowded ? counted(count, 'visit') : `${count - visits.length} more`}
+                look="plain"
+                small
+                onPress={() => onMore(day)}
+              />
             )}
           </Column>
         );

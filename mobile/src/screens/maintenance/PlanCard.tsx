@@ -11,7 +11,7 @@ import { Hint } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 
-export function describeLeft({ kmLeft, dueOn }: MaintenancePlan, today: string): string {
+function describeLeft({ kmLeft, dueOn }: MaintenancePlan, today: string): string {
   const days = dueOn ? daysBetween(today, dueOn) : null;
   const side = (left: number): string => (left < 0 ? 'over' : 'left');
   return [

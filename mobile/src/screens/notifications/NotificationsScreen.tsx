@@ -1,82 +1,56 @@
-import { groupBy } from '@corporate-car/domain/lists';
 import { notificationEndpoints, type Notification } from '@corporate-car/domain/notifications';
-import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { write } from '../../api/calls';
 import { usePages } from '../../api/reading';
-import { toggled } from '../../components/form/ChoiceFields';
+import { SmallButton } from '../../components/Button';
 import { ListScreen } from '../../components/ListScreen';
 import { RecordCard } from '../../components/RecordCard';
 import { Tag } from '../../components/Tag';
 import { useAccount } from '../../hooks/useAccount';
-import { go, openPath } from '../../navigation/go';
+import { go, openPath, useParams } from '../../navigation/go';
 import { groupTitle } from '../../offline/notices';
 import { reportError } from '../../services/crashReports';
 import { CATEGORIES } from './categories';
 
+function open({ id, read, refPath, groupKey, groupSize }: Notification): void {
+  if (groupKey && groupSize > 1) return go('Notifications', { groupKey });
+  if (!read) write(notificationEndpoints.update, { id, read: true }).catch(reportError);
+  openPath(refPath);
+}
+
 function NoticeCard({ notice }: { notice: Notification }): ReactNode {
-  const { id, read, refPath } = notice;
-  function open(): void {
-    if (!read) write(notificationEndpoints.update, { id, read: true }).catch(reportError);
-    openPath(refPath);
-  }
+  const { when } = useAccount();
+  const { read, title, groupSize } = notice;
+  const group = groupSize > 1;
+  const tone = read ? 'neutral' : notice.urgent ? 'bad' : 'brand';
   return (
     <RecordCard
-      icon={CATEGORIES[notice.category].icon}
-      stripe={read ? 'neutral' : notice.urgent ? 'bad' : 'brand'}
-      title={notice.title}
-      onPress={open}
+      icon={group ? 'albums' : CATEGORIES[notice.category].icon}
+      stripe={tone}
+      title={group ? groupTitle(notice) : title}
+      tag={group && <Tag label={groupSize.toLocaleString()} tone={tone} />}
+      onPress={() => open(notice)}
       lines={[
-        ['chatbox-outline', notice.body],
-        [
-          'time-outline',
-          `${useAccount().when(notice.createdAt)}${read ? '' : ' · Unread'}`,
-          read ? undefined : 'brand',
-        ],
+        ['chatbox-outline', group ? `${title}, and more` : notice.body],
+        ['time-outline', `${when(notice.createdAt)}${read ? '' : ' · Unread'}`, read ? undefined : 'brand'],
       ]}
     />
   );
 }
 
-/** From this many, a day's reminders fold into one card. */
-const GROUP_FROM = 3;
-
 export function NotificationsScreen(): ReactNode {
-  const pages = usePages(notificationEndpoints.list, {});
-  const [unfolded, setUnfolded] = useState<(string | null)[]>([]);
-  const groups = [...groupBy(pages.data ?? [], (notice) => notice.groupKey ?? notice.id).values()];
-  const rows = groups.flatMap<Notification | (typeof groups)[number]>((group) =>
-    group.length < GROUP_FROM ? group : [group, ...(unfolded.includes(group[0].groupKey) ? group : [])],
-  );
-
-  // Pages that fold into a few cards leave nothing to scroll, so the next ones are fetched without it.
-  const fill = useEffectEvent(() => rows.length < 20 && pages.loadMore());
-  useEffect(() => void fill(), [pages.data]);
-
-  function render(row: (typeof rows)[number]): ReactNode {
-    if (!Array.isArray(row)) return <NoticeCard notice={row} />;
-    const [first] = row;
-    const unread = row.some(({ read }) => !read);
-    const more = pages.hasMore && row === groups.at(-1) ? '+' : '';
-    return (
-      <RecordCard
-        icon="albums"
-        stripe={unread ? 'brand' : 'neutral'}
-        title={groupTitle(first)}
-        tag={<Tag label={`${row.length}${more}`} tone={unread ? 'brand' : 'neutral'} />}
-        onPress={() => setUnfolded(toggled(unfolded, first.groupKey))}
-        lines={[
-          ['chevron-expand-outline', unfolded.includes(first.groupKey) ? 'Hide them' : `${first.title}, and more`],
-        ]}
-      />
-    );
-  }
-
+  const [{ groupKey }, setParams] = useParams('Notifications');
   return (
     <ListScreen
       title="Notifications"
       width="form"
-      pages={{ ...pages, data: pages.data && rows }}
-      render={render}
+      pages={usePages(notificationEndpoints.list, groupKey ? { groupKey } : { folded: true })}
+      render={(notice) => <NoticeCard notice={notice} />}
+      header={
+        groupKey !== undefined && (
+          <SmallButton label="All notifications" icon="arrow-back" onPress={() => setParams({ groupKey: undefined })} />
+        )
+      }
       actions={[
         {
           label: 'Mark all read',
