@@ -68,7 +68,7 @@ test('a clash shows before saving, and a stale form says what to do and keeps wh
   await manager.sees(/Berlin time.*already booked at Garage then \(#1/);
   await manager.field('Overbook').click();
   await manager.tap('Back');
-  await manager.answer('Go back');
+  await manager.answer('Keep editing');
 
   await fleet.d1.api(path, { description: 'Brakes and a flat tyre' }, 'PATCH');
   await manager.tap('Book visit');

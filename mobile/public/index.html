@@ -19,6 +19,11 @@
       #root {
         display: flex;
       }
+      /* The box around an input shows its focus. */
+      input,
+      textarea {
+        outline: none;
+      }
       /* Screens that lie under the current one are out of the keyboard's reach. */
       [aria-hidden='true'] main {
         visibility: hidden;

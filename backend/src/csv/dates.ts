@@ -56,7 +56,7 @@ export function settleDateOrder(dates: { line: number; text: string }[]): DateOr
 
 /** A day, and a time as ISO 8601 writes it, from a date as people and spreadsheets write it. */
 export function readDate(cell: string, order: DateOrder, thisYear: number): { day: string; time: string } | undefined {
-  const text = cell.replace(/\s+/g, ' ').replace(WEEKDAY, '');
+  const text = cell.normalize('NFKC').replace(/\s+/g, ' ').replace(WEEKDAY, '');
   const datePart = text.replace(TIME, '').replace(EITHER_ORDER, order === 'dmy' ? '$1.$2.$3' : '$2.$1.$3');
   const {
     year = '',

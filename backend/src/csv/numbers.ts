@@ -21,7 +21,7 @@ export function amountReader(cells: string[], { currency, minorDigits }: Currenc
       .toUpperCase(),
   );
   const bare = (cell: string): string =>
-    signs.reduce((text, sign) => text.replace(sign, ''), cell.toUpperCase().replace(SPACING, ''));
+    signs.reduce((text, sign) => text.replace(sign, ''), cell.normalize('NFKC').toUpperCase().replace(SPACING, ''));
   const [fileMark, otherMark] = new Set(cells.flatMap((cell) => decimalMarkOf(bare(cell)) ?? []));
 
   return (cell) => {
@@ -44,6 +44,7 @@ export function amountReader(cells: string[], { currency, minorDigits }: Currenc
 /** "45,000", "45.000 km" and "45000.0" alike. NaN for anything that is not a whole number. */
 export function readWholeNumber(cell: string): number {
   const digits = cell
+    .normalize('NFKC')
     .replace(/km$/i, '')
     .replace(SPACING, '')
     .replace(/[.,]00?$/, '');

@@ -8,6 +8,7 @@ interface Question {
   title: string;
   text: string;
   yes: string;
+  no?: string;
 }
 
 type OpenQuestion = Question & { answer: (yes: boolean) => void };
@@ -31,7 +32,7 @@ export function DialogHost(): ReactNode {
       <ScrollView contentContainerStyle={{ gap: 12 }}>
         <Text muted>{question.text}</Text>
         <Button label={question.yes} danger onPress={reply(true)} />
-        <Button label="Go back" look="outline" onPress={reply(false)} />
+        <Button label={question.no ?? 'Cancel'} look="outline" onPress={reply(false)} />
       </ScrollView>
     </Sheet>
   );

@@ -48,7 +48,9 @@ export async function takeNewNotices(prefs: NotifPrefs): Promise<Push[]> {
       (notice) =>
         !seen.includes(notice.id) && !notice.read && !shown.has(notice.key ?? '') && shouldAnnounce(notice, prefs),
     );
-  return [...groupBy(fresh.reverse(), (notice) => notice.groupKey ?? notice.id).values()].map(([first, second]) =>
+  // Oldest first and accidents last, since each banner takes the place of the one before.
+  fresh.reverse().sort((a, b) => Number(a.urgent) - Number(b.urgent));
+  return [...groupBy(fresh, (notice) => notice.groupKey ?? notice.id).values()].map(([first, second]) =>
     second
       ? { title: groupTitle(first), body: `${first.title}, and more.`, refPath: '/notifications', urgent: false }
       : first,

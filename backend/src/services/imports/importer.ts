@@ -63,7 +63,13 @@ function rowReaders<Name extends string>(
       throw invalid({ [name]: `“${shortened(cells[name], 40)}” cannot be read. ${advice}` });
     };
     const date = (name: Name): { day: string; time: string } =>
-      readDate(cells[name], order, parseInt(context.today)) ?? refuse(name, 'Enter a real date, such as 2027-06-30.');
+      readDate(cells[name], order, parseInt(context.today)) ??
+      refuse(
+        name,
+        /^\d{5}([.,]\d+)?$/.test(cells[name])
+          ? 'It looks like a spreadsheet’s day number. Format the column as dates, and save again.'
+          : 'Enter a real date, such as 2027-06-30.',
+      );
     const unlessEmpty =
       <T>(read: (name: Name) => T) =>
       (name: Name): T | null =>

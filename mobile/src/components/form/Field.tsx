@@ -71,12 +71,17 @@ export function Well({
   children: ReactNode;
 }): ReactNode {
   const theme = useTheme();
+  const [focused, setFocused] = useState(false);
+  const borderColor = invalid ? theme.tones.bad.ink : focused ? theme.brand : theme.fieldLine;
   return (
     <Row
       gap={0}
+      onFocus={() => setFocused(true)}
+      onBlur={() => setFocused(false)}
       style={[
         styles.well,
-        { backgroundColor: theme.card, borderColor: invalid ? theme.tones.bad.ink : theme.fieldLine },
+        { backgroundColor: theme.card, borderColor },
+        focused && { boxShadow: `0 0 0 2px ${borderColor}` },
       ]}
     >
       {icon && (

@@ -13,7 +13,14 @@ export function useLeaveGuard(hasUnsaved: () => boolean): void {
       navigation?.addListener('beforeRemove', async (event) => {
         if (!mustAsk()) return;
         event.preventDefault();
-        if (await confirmed({ title: 'Discard what you typed?', text: 'It has not been saved.', yes: 'Discard' }))
+        if (
+          await confirmed({
+            title: 'Discard what you typed?',
+            text: 'It has not been saved.',
+            yes: 'Discard',
+            no: 'Keep editing',
+          })
+        )
           navigation.dispatch(event.data.action);
       }),
     [navigation],
