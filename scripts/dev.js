@@ -2,8 +2,9 @@ import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
 import { install } from './lib/build.js';
-import { EXPO_ENV, ROOT } from './lib/run.js';
+import { EXPO_ENV, ROOT, stopWithNpm } from './lib/run.js';
 
+stopWithNpm();
 install();
 const lan = Object.values(networkInterfaces())
   .flat()

@@ -1,5 +1,7 @@
 import { buildAll } from './lib/build.js';
+import { stopWithNpm } from './lib/run.js';
 
+stopWithNpm();
 await buildAll();
 // In this process, so that a signal sent to it reaches the server.
 process.argv.splice(2, 0, 'serve');

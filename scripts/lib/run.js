@@ -22,3 +22,13 @@ export function run(program, args, { cwd = ROOT, env } = {}) {
   });
   if (status !== 0) process.exit(status ?? 1);
 }
+
+/**
+ * Some shells do not pass on the signal that stops npm, which would leave the server running with nobody to stop it.
+ * @returns {void}
+ */
+export function stopWithNpm() {
+  const parent = process.ppid;
+  if (process.env.npm_lifecycle_event)
+    setInterval(() => process.ppid !== parent && process.kill(process.pid), 200).unref();
+}

@@ -42,7 +42,7 @@ test.each(
   for (const [field, schema] of Object.entries({ ...inAddress, ...endpoint.body?.shape })) {
     const candidates = [
       ...AWKWARD,
-      ...fc.sample(fc.json(), { seed, numRuns: 5 }).map((text) => JSON.parse(text)),
+      ...fc.sample(fc.json(), { seed, numRuns: 5 }).map((text) => (field in inAddress ? text : JSON.parse(text))),
       ...(field in inAddress ? [] : ['half \ud800']),
     ];
     // Every value that gets past the declaration, since those reach the database, and a sample of the rest.
