@@ -12,12 +12,11 @@ import { groupBy, unique } from '@corporate-car/domain/lists';
 import { bareWord } from '../../csv/table';
 import { invalid, validated } from '../../errors';
 import { documents, documentsOf, type DocumentRow } from '../../repositories/documents';
-import { accountsByEmail } from '../../repositories/members';
 import { everyVehicle } from '../../repositories/vehicles';
 import { draftRow } from '../documents/documents';
 import { refreshStandings } from '../documents/standings';
 import type { Importer } from './importer';
-import { driverFinder, notADriver, Plates } from './lookups';
+import { driversAmong, Plates } from './lookups';
 
 const ALSO_CALLED: Record<DocumentType, string[]> = {
   insurance: ['insurance policy'],
@@ -61,13 +60,9 @@ export const documentImporter: Importer<'documents', Item> = {
   amountColumns: [],
   prepare: async (context, column) => {
     const plates = new Plates((await everyVehicle(context)).filter((vehicle) => !vehicle.archived));
-    const emails = unique(column('driverEmail').map((email) => email.toLowerCase()));
-    const findDriver = await driverFinder(context, 'driverEmail', emails);
-    const ownerIds = [
-      ...unique(column('plate')).flatMap((plate) => plates.find(plate)?.id ?? []),
-      ...(await accountsByEmail(context, emails)).map((member) => member.userId),
-    ];
-    const filed = await documentsOf(context, ownerIds);
+    const drivers = await driversAmong(context, 'driverEmail', column('driverEmail'));
+    const vehicleIds = unique(column('plate')).flatMap((plate) => plates.find(plate)?.id ?? []);
+    const filed = await documentsOf(context, [...vehicleIds, ...drivers.ids]);
     const seenAt = new Map(filed.map((document) => [identityOf(document), 'a document on file']));
 
     function ownerOf(
@@ -80,8 +75,7 @@ export const documentImporter: Importer<'documents', Item> = {
         return { ownerType: 'vehicle', ownerId: vehicle.id, ownerName: vehicle.plate };
       }
       if (!email) throw invalid({ driverEmail: 'A licence needs its holder’s e-mail address.' });
-      const driver = findDriver(email);
-      if (!driver) throw notADriver('driverEmail', email);
+      const driver = drivers.require(email);
       return { ownerType: 'driver', ownerId: driver.userId, ownerName: driver.displayName };
     }
 

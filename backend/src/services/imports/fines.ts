@@ -7,7 +7,7 @@ import { knownReferences } from '../../repositories/fines';
 import { everyVehicle } from '../../repositories/vehicles';
 import { addFines, draftFine, type NewFine } from '../fines/fines';
 import type { Importer } from './importer';
-import { driverFinder, notADriver, Plates } from './lookups';
+import { driversAmong, Plates } from './lookups';
 
 export const fineImporter: Importer<'fines', NewFine> = {
   kind: 'fines',
@@ -15,7 +15,7 @@ export const fineImporter: Importer<'fines', NewFine> = {
   amountColumns: ['amount', 'discountedAmount'],
   prepare: async (context, column) => {
     const plates = new Plates(await everyVehicle(context));
-    const findDriver = await driverFinder(context, 'driverEmail', column('driverEmail'));
+    const drivers = await driversAmong(context, 'driverEmail', column('driverEmail'));
     const seenAt = new Map(
       (await knownReferences(context, column('externalRef'))).map((reference) => [
         reference.toLowerCase(),
@@ -27,8 +27,7 @@ export const fineImporter: Importer<'fines', NewFine> = {
       read: (row) => {
         const vehicle = plates.require(row.text('plate'));
         const email = row.text('driverEmail');
-        const driverId = email && findDriver(email)?.userId;
-        if (email && !driverId) throw notADriver('driverEmail', email);
+        const driverId = email && drivers.require(email).userId;
         const input = validated(fineInput, {
           vehicleId: vehicle.id,
           driverId,

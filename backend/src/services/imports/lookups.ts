@@ -1,5 +1,5 @@
 import { unique } from '@corporate-car/domain/lists';
-import type { Member } from '@corporate-car/domain/members';
+import { FLEET, type Member } from '@corporate-car/domain/members';
 import { plateAsTyped, plateWithoutSpaces } from '@corporate-car/domain/vehicles';
 import { shortened } from '@corporate-car/domain/words';
 import type { Context } from '../../context';
@@ -39,24 +39,31 @@ export class Plates<Vehicle extends { plate: string }> {
   }
 }
 
-/** Gives the driver or manager with an address, or undefined if it has no account. Any other account refuses the row. */
-export async function driverFinder(
-  context: Context,
-  field: string,
-  emails: string[],
-): Promise<(email: string) => Member | undefined> {
-  const accounts = await accountsByEmail(context, unique(emails.map((email) => email.toLowerCase())));
-  const byEmail = new Map(accounts.map((account) => [account.email, account]));
-  return (email) => {
-    const account = byEmail.get(email.toLowerCase());
-    if (
-      account &&
-      (account.companyId !== context.company.id || account.status === 'removed' || account.role === 'support')
-    )
-      throw notADriver(field, email);
-    return account;
-  };
+/** The company's current drivers and managers among a file's e-mail addresses. */
+interface Drivers {
+  ids: string[];
+  /** Undefined for an address without an account. Any other account refuses the row. */
+  find: (email: string) => Member | undefined;
+  require: (email: string) => Member;
 }
 
-export const notADriver = (field: string, email: string): Error =>
-  invalid({ [field]: `“${shortened(email, 80)}” is not a current driver or manager of this company.` });
+export async function driversAmong(context: Context, field: string, emails: string[]): Promise<Drivers> {
+  const accounts = await accountsByEmail(context, unique(emails.map((email) => email.toLowerCase())));
+  const drivers = accounts.filter(
+    ({ companyId, status, role }) => companyId === context.company.id && status !== 'removed' && FLEET.includes(role),
+  );
+  const taken = new Set(accounts.map((account) => account.email));
+  const byEmail = new Map(drivers.map((driver) => [driver.email, driver]));
+
+  function requireDriver(email: string): Member {
+    const driver = byEmail.get(email.toLowerCase());
+    if (driver) return driver;
+    throw invalid({ [field]: `“${shortened(email, 80)}” is not a current driver or manager of this company.` });
+  }
+
+  return {
+    ids: drivers.map((driver) => driver.userId),
+    find: (email) => (taken.has(email.toLowerCase()) ? requireDriver(email) : undefined),
+    require: requireDriver,
+  };
+}

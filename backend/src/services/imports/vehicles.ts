@@ -10,7 +10,7 @@ import { everyVehicle } from '../../repositories/vehicles';
 import { inviteNewcomers } from '../members/invites';
 import { addVehicles } from '../vehicles';
 import type { Importer } from './importer';
-import { driverFinder, Plates } from './lookups';
+import { driversAmong, Plates } from './lookups';
 
 const rowSchema = vehicleInput.extend({ driverEmails: z.array(field.email).max(MAX_DRIVERS_PER_VEHICLE) });
 
@@ -24,7 +24,7 @@ export const vehicleImporter: Importer<'vehicles', z.output<typeof rowSchema>> =
     const plates = new Plates<{ plate: string; line?: number }>(
       (await everyVehicle(context)).filter((vehicle) => !vehicle.archived),
     );
-    const findDriver = await driverFinder(context, 'driverEmails', column('driverEmails').flatMap(emailsIn));
+    const drivers = await driversAmong(context, 'driverEmails', column('driverEmails').flatMap(emailsIn));
     return {
       read: ({ line, text }) => {
         const vehicle = validated(rowSchema, {
@@ -41,7 +41,7 @@ export const vehicleImporter: Importer<'vehicles', z.output<typeof rowSchema>> =
           throw invalid({
             plate: `${vehicle.plate} is a duplicate: ${twin.plate} is already on ${twin.line ? `line ${twin.line}` : 'file'}.`,
           });
-        vehicle.driverEmails.forEach(findDriver);
+        vehicle.driverEmails.forEach(drivers.find);
         plates.add({ plate: vehicle.plate, line });
         return vehicle;
       },
@@ -55,11 +55,11 @@ export const vehicleImporter: Importer<'vehicles', z.output<typeof rowSchema>> =
         ].join(' · '),
       save: async (vehicles) => {
         const newcomers = unique(vehicles.flatMap((vehicle) => vehicle.driverEmails)).filter(
-          (email) => !findDriver(email),
+          (email) => !drivers.find(email),
         );
         const invites = await inviteNewcomers(context, newcomers, 'driver');
         const invited = new Map(invites.map((invite) => [invite.email, invite]));
-        const idOf = (email: string): string | [] => (invited.get(email) ?? findDriver(email))?.userId ?? [];
+        const idOf = (email: string): string | [] => (invited.get(email) ?? drivers.find(email))?.userId ?? [];
         await addVehicles(
           context,
           vehicles.map(({ driverEmails, ...vehicle }) => ({
