@@ -7,7 +7,13 @@ export const role = z.enum(ROLES);
 export type Role = z.infer<typeof role>;
 const memberStatus = z.enum(['pending', 'active', 'removed']);
 
-export const isManager = (who: Role): boolean => who === 'manager' || who === 'admin';
+export const ADMINS: Role[] = ['admin'];
+export const MANAGERS: Role[] = ['manager', ...ADMINS];
+/** Those who see any fleet data. */
+export const FLEET: Role[] = ['driver', ...MANAGERS];
+export const EVERYONE: Role[] = [...ROLES];
+
+export const isManager = (who: Role): boolean => MANAGERS.includes(who);
 
 /** Who may invite, remove, or issue a reset code for a member with the given role. */
 export const mayAdminister = (who: Role, theirs: Role): boolean =>

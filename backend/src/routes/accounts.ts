@@ -1,10 +1,11 @@
 import { accountEndpoints as api } from '@corporate-car/domain/accounts';
 import { companyEndpoints as company } from '@corporate-car/domain/companies';
+import { ADMINS, EVERYONE } from '@corporate-car/domain/members';
 import { acceptInvite, changePassword, resetPassword, signIn } from '../services/accounts/credentials';
 import { getProfile, updateProfile } from '../services/accounts/profile';
 import { refresh, signOut } from '../services/accounts/sessions';
 import { changeSettings, createCompany, getCompany } from '../services/companies';
-import { ADMINS, ANYBODY, EVERYONE, route } from './route';
+import { ANYBODY, route } from './route';
 
 const withPassword = { ownTransactions: true, guessable: true } as const;
 

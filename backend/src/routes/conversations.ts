@@ -1,9 +1,10 @@
+import { EVERYONE, FLEET } from '@corporate-car/domain/members';
 import { supportTicketEndpoints as ticket } from '@corporate-car/domain/supportTickets';
 import { threadEndpoints as thread } from '@corporate-car/domain/threads';
 import { threadStream } from '../controllers/streams';
 import * as tickets from '../services/supportTickets';
 import * as threads from '../services/threads';
-import { EVERYONE, FLEET, rawRoute, route } from './route';
+import { rawRoute, route } from './route';
 
 export const conversationRoutes = [
   route(thread.list, FLEET, threads.listThreads),

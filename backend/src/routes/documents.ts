@@ -1,5 +1,6 @@
 import { documentEndpoints as api } from '@corporate-car/domain/documents';
 import { importEndpoints } from '@corporate-car/domain/imports';
+import { FLEET, MANAGERS } from '@corporate-car/domain/members';
 import { overviewEndpoint } from '@corporate-car/domain/standings';
 import { csvDownload } from '../controllers/downloads';
 import * as documents from '../services/documents/documents';
@@ -8,7 +9,7 @@ import { getOverview } from '../services/documents/standings';
 import { exportDocuments } from '../services/exports';
 import { documentImporter } from '../services/imports/documents';
 import { importWith } from '../services/imports/importer';
-import { FLEET, MANAGERS, rawRoute, route } from './route';
+import { rawRoute, route } from './route';
 
 export const documentRoutes = [
   route(api.list, FLEET, documents.listDocuments),

@@ -1,8 +1,9 @@
 import { expenseEndpoints as api } from '@corporate-car/domain/expenses';
+import { FLEET, MANAGERS } from '@corporate-car/domain/members';
 import { csvDownload } from '../controllers/downloads';
 import * as expenses from '../services/expenses';
 import { exportExpenses } from '../services/exports';
-import { FLEET, MANAGERS, rawRoute, route } from './route';
+import { rawRoute, route } from './route';
 
 export const expenseRoutes = [
   route(api.list, FLEET, expenses.listExpenses),

@@ -1,10 +1,11 @@
 import { fineEndpoints as api } from '@corporate-car/domain/fines';
 import { importEndpoints } from '@corporate-car/domain/imports';
+import { FLEET, MANAGERS } from '@corporate-car/domain/members';
 import * as fines from '../services/fines/fines';
 import * as payments from '../services/fines/payments';
 import { fineImporter } from '../services/imports/fines';
 import { importWith } from '../services/imports/importer';
-import { FLEET, MANAGERS, route } from './route';
+import { route } from './route';
 
 export const fineRoutes = [
   route(api.list, FLEET, fines.listFines),

@@ -1,6 +1,7 @@
 import { incidentEndpoints as api } from '@corporate-car/domain/incidents';
+import { FLEET, MANAGERS } from '@corporate-car/domain/members';
 import * as incidents from '../services/incidents';
-import { FLEET, MANAGERS, route } from './route';
+import { route } from './route';
 
 export const incidentRoutes = [
   route(api.list, FLEET, incidents.listIncidents),

@@ -1,6 +1,7 @@
 import { healthEndpoint } from '@corporate-car/domain/health';
 import { homeEndpoint } from '@corporate-car/domain/home';
 import { mediaEndpoints } from '@corporate-car/domain/media';
+import { FLEET } from '@corporate-car/domain/members';
 import { mediaDownload, mediaUpload } from '../controllers/media';
 import { getHealth } from '../services/health';
 import { getHome } from '../services/home';
@@ -14,7 +15,7 @@ import { maintenanceRoutes } from './maintenance';
 import { memberRoutes } from './members';
 import { notificationRoutes } from './notifications';
 import { policyRoutes } from './policies';
-import { ANYBODY, FLEET, rawRoute, route, type Route } from './route';
+import { ANYBODY, rawRoute, route, type Route } from './route';
 import { serviceRequestRoutes } from './serviceRequests';
 import { vehicleRoutes } from './vehicles';
 

@@ -1,8 +1,9 @@
 import { maintenancePlanEndpoints as plan } from '@corporate-car/domain/maintenancePlans';
+import { FLEET, MANAGERS } from '@corporate-car/domain/members';
 import { odometerEndpoints as reading } from '@corporate-car/domain/odometer';
 import * as odometer from '../services/maintenance/odometer';
 import * as plans from '../services/maintenance/plans';
-import { FLEET, MANAGERS, route } from './route';
+import { route } from './route';
 
 export const maintenanceRoutes = [
   route(plan.list, FLEET, plans.listPlans),

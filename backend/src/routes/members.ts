@@ -1,9 +1,9 @@
 import { deletionRequestEndpoints as deletion } from '@corporate-car/domain/deletionRequests';
-import { memberEndpoints as api } from '@corporate-car/domain/members';
+import { ADMINS, EVERYONE, MANAGERS, memberEndpoints as api } from '@corporate-car/domain/members';
 import * as deletions from '../services/deletion/requests';
 import { invite } from '../services/members/invites';
 import * as members from '../services/members/members';
-import { ADMINS, EVERYONE, MANAGERS, route } from './route';
+import { route } from './route';
 
 export const memberRoutes = [
   route(api.list, MANAGERS, members.listMembers),

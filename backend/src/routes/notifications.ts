@@ -1,4 +1,5 @@
 import { companyEndpoints } from '@corporate-car/domain/companies';
+import { ADMINS, EVERYONE, FLEET } from '@corporate-car/domain/members';
 import { notificationEndpoints as api } from '@corporate-car/domain/notifications';
 import { reminderEndpoints as reminder } from '@corporate-car/domain/reminders';
 import { calendarDownload } from '../controllers/downloads';
@@ -7,7 +8,7 @@ import * as notifications from '../services/notifications';
 import * as calendar from '../services/reminders/calendarFeed';
 import { listComingReminders } from '../services/reminders/coming';
 import { runRemindersNow } from '../services/reminders/sending';
-import { ADMINS, ANYBODY, EVERYONE, FLEET, rawRoute, route } from './route';
+import { ANYBODY, rawRoute, route } from './route';
 
 export const notificationRoutes = [
   route(api.list, EVERYONE, notifications.listNotifications),

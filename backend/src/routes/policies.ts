@@ -1,6 +1,7 @@
+import { FLEET, MANAGERS } from '@corporate-car/domain/members';
 import { policyEndpoints as api } from '@corporate-car/domain/policies';
 import * as policies from '../services/policies';
-import { FLEET, MANAGERS, route } from './route';
+import { route } from './route';
 
 export const policyRoutes = [
   route(api.list, FLEET, policies.listPolicies),

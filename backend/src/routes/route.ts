@@ -1,14 +1,10 @@
 import type { Endpoint, InputOf } from '@corporate-car/domain/endpoint';
-import { ROLES, type Role } from '@corporate-car/domain/members';
+import type { Role } from '@corporate-car/domain/members';
 import type { Request, Response } from 'express';
 import { atomically, type Context, type Work } from '../context';
 import { sendAnswer } from '../controllers/answers';
 import type { Service } from '../services/shared/service';
 
-export const EVERYONE: Role[] = [...ROLES];
-export const FLEET: Role[] = ['driver', 'manager', 'admin'];
-export { MANAGERS } from '../services/shared/live';
-export const ADMINS: Role[] = ['admin'];
 /** Needs no sign-in. */
 export const ANYBODY = 'anybody';
 

@@ -1,4 +1,5 @@
 import { agendaEndpoint } from '@corporate-car/domain/agenda';
+import { FLEET, MANAGERS } from '@corporate-car/domain/members';
 import { serviceRequestEndpoints as api } from '@corporate-car/domain/serviceRequests';
 import { workshopEndpoints as workshop } from '@corporate-car/domain/workshops';
 import { getAgenda } from '../services/serviceRequests/agenda';
@@ -7,7 +8,7 @@ import * as booking from '../services/serviceRequests/booking';
 import * as requests from '../services/serviceRequests/requests';
 import * as work from '../services/serviceRequests/work';
 import * as workshops from '../services/workshops';
-import { FLEET, MANAGERS, route } from './route';
+import { route } from './route';
 
 export const serviceRequestRoutes = [
   route(api.list, FLEET, requests.listRequests),

@@ -1,11 +1,12 @@
 import { importEndpoints } from '@corporate-car/domain/imports';
+import { FLEET, MANAGERS } from '@corporate-car/domain/members';
 import { vehicleEndpoints as api } from '@corporate-car/domain/vehicles';
 import { csvDownload } from '../controllers/downloads';
 import { exportVehicles } from '../services/exports';
 import { importWith } from '../services/imports/importer';
 import { vehicleImporter } from '../services/imports/vehicles';
 import * as vehicles from '../services/vehicles';
-import { FLEET, MANAGERS, rawRoute, route } from './route';
+import { rawRoute, route } from './route';
 
 export const vehicleRoutes = [
   route(api.list, FLEET, vehicles.listVehicles),

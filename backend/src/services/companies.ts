@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { accountEndpoints } from '@corporate-car/domain/accounts';
 import type { companyEndpoints as api } from '@corporate-car/domain/companies';
 import { unique } from '@corporate-car/domain/lists';
-import { ROLES } from '@corporate-car/domain/members';
+import { EVERYONE } from '@corporate-car/domain/members';
 import { atomically, scopeOf, type Work } from '../context';
 import { conflict, invalid, Refusal } from '../errors';
 import { deleteFirstSetupCodes, takeCode } from '../repositories/accessCodes';
@@ -65,6 +65,6 @@ export const changeSettings: Service<typeof api.update> = async (context, input)
     await markAllStale(context);
     await freshenStandings(scopeOf(context, company));
   }
-  changed(context, 'company', { roles: [...ROLES] });
+  changed(context, 'company', { roles: EVERYONE });
   return company;
 };

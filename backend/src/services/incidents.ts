@@ -5,6 +5,7 @@ import {
   type incidentEndpoints as api,
 } from '@corporate-car/domain/incidents';
 import { unique } from '@corporate-car/domain/lists';
+import { MANAGERS } from '@corporate-car/domain/members';
 import { sentenceCase, shortened } from '@corporate-car/domain/words';
 import type { Context } from '../context';
 import { conflict, invalid, requireVersion } from '../errors';
@@ -13,7 +14,7 @@ import { appendStep } from '../repositories/timeline';
 import { appendPhoto, attach } from './media/attachments';
 import { accessTo, requireVehicles } from './shared/access';
 import { differences } from './shared/input';
-import { changed, MANAGERS, notify } from './shared/live';
+import { changed, notify } from './shared/live';
 import { once, type Service } from './shared/service';
 
 export { pageOfIncidents as listIncidents } from '../repositories/incidents';

@@ -1,10 +1,11 @@
+import { MANAGERS } from '@corporate-car/domain/members';
 import type { Policy, policyEndpoints as api } from '@corporate-car/domain/policies';
 import type { Context } from '../context';
 import { conflict, requireVersion } from '../errors';
 import { deleteAcks, findPolicy, insertAck, pageOfAcks, policies } from '../repositories/policies';
 import { accessTo } from './shared/access';
 import { differences } from './shared/input';
-import { changed, MANAGERS, notify, withdrawNotices } from './shared/live';
+import { changed, notify, withdrawNotices } from './shared/live';
 import { once, type Service } from './shared/service';
 
 export { pageOfPolicies as listPolicies } from '../repositories/policies';

@@ -1,4 +1,4 @@
-import { isManager } from '@corporate-car/domain/members';
+import { isManager, MANAGERS } from '@corporate-car/domain/members';
 import { mayStillDelete, type Thread, type threadEndpoints as api } from '@corporate-car/domain/threads';
 import { shortened } from '@corporate-car/domain/words';
 import type { Context } from '../context';
@@ -16,7 +16,7 @@ import {
 import { attach, detach } from './media/attachments';
 import { markNotificationsRead } from './notifications';
 import { accessTo } from './shared/access';
-import { changed, MANAGERS, notify, withdrawNotices } from './shared/live';
+import { changed, notify, withdrawNotices } from './shared/live';
 import { once, type Service } from './shared/service';
 
 export { pageOfThreads as listThreads } from '../repositories/threads';

@@ -1,5 +1,5 @@
 import type { Home } from '@corporate-car/domain/home';
-import { ROLES, type Role } from '@corporate-car/domain/members';
+import { ADMINS, EVERYONE, FLEET, MANAGERS, type Role } from '@corporate-car/domain/members';
 import type { IconName } from '../components/Icon';
 import { useAccount } from '../hooks/useAccount';
 import { useHome } from '../hooks/useHome';
@@ -10,12 +10,9 @@ type Row = [
   name: Landing,
   label: string,
   icon: IconName,
-  roles: readonly Role[],
+  roles: Role[],
   count?: (home: Home, manager: boolean) => number,
 ];
-
-const MANAGERS: Role[] = ['manager', 'admin'];
-const FLEET: Role[] = ['driver', ...MANAGERS];
 
 const MODULES: Row[] = [
   ['Home', 'Home', 'home', FLEET],
@@ -29,7 +26,7 @@ const MODULES: Row[] = [
   ],
   ['Documents', 'Documents', 'document-text', FLEET, ({ documents: { counts } }) => counts.expired + counts.missing],
   ['Chat', 'Chat', 'chatbubbles', FLEET, ({ threads }, manager) => (manager ? threads.unanswered : threads.unread)],
-  ['Notifications', 'Alerts', 'notifications', ROLES, (home) => home.unreadNotifications],
+  ['Notifications', 'Alerts', 'notifications', EVERYONE, (home) => home.unreadNotifications],
   ['Agenda', 'Agenda', 'calendar', MANAGERS],
   ['Vehicles', 'Vehicles', 'car', MANAGERS],
   ['Plans', 'Maintenance', 'speedometer', FLEET],
@@ -40,8 +37,8 @@ const MODULES: Row[] = [
   ['Policies', 'Policies', 'book', FLEET],
   ['Members', 'Members', 'people', MANAGERS],
   ['Tickets', 'Support', 'help-buoy', FLEET],
-  ['Company', 'Company', 'business', ['admin']],
-  ['Profile', 'Profile', 'person', ROLES],
+  ['Company', 'Company', 'business', ADMINS],
+  ['Profile', 'Profile', 'person', EVERYONE],
 ];
 
 export interface Module {

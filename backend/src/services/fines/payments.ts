@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { dayIn } from '@corporate-car/domain/dates';
 import type { Fine, FineDetail, fineEndpoints as api, FineStatus } from '@corporate-car/domain/fines';
-import { isManager } from '@corporate-car/domain/members';
+import { isManager, MANAGERS } from '@corporate-car/domain/members';
 import { shortened } from '@corporate-car/domain/words';
 import type { Context } from '../../context';
 import { invalid } from '../../errors';
@@ -10,7 +10,7 @@ import { appendStep } from '../../repositories/timeline';
 import { addExpense } from '../expenses';
 import { replaceAttachments } from '../media/attachments';
 import { requireNotFuture } from '../shared/input';
-import { MANAGERS, notify } from '../shared/live';
+import { notify } from '../shared/live';
 import type { Service } from '../shared/service';
 import { access, fineChanged, pathOf, requireMove } from './fines';
 

@@ -1,10 +1,11 @@
 import { describeDue } from '@corporate-car/domain/maintenancePlans';
+import { MANAGERS } from '@corporate-car/domain/members';
 import type { Scope } from '../../context';
 import { invalid } from '../../errors';
 import { claimPlansToAnnounce, planIdsOf } from '../../repositories/maintenancePlans';
 import { lockOdometers } from '../../repositories/odometer';
 import { recomputePlans } from '../../repositories/planCycles';
-import { changed, MANAGERS, notify } from '../shared/live';
+import { changed, notify } from '../shared/live';
 
 /** One notice per state per cycle, for the given vehicles or the whole fleet. Returns how many were sent. */
 export async function announceDuePlans(scope: Scope, vehicleIds?: string[]): Promise<number> {

@@ -1,6 +1,7 @@
 import type { companyEndpoints } from '@corporate-car/domain/companies';
 import { timeIn } from '@corporate-car/domain/dates';
 import { groupBy } from '@corporate-car/domain/lists';
+import { MANAGERS } from '@corporate-car/domain/members';
 import { documentReminder, REMINDER_TIME, stagesDue, visitReminder } from '@corporate-car/domain/reminders';
 import { atomically, type Scope } from '../../context';
 import { takeTurn } from '../../repositories/companies';
@@ -8,7 +9,7 @@ import { lockDocumentsToRemind, setRemindedStages } from '../../repositories/doc
 import { claimVisitsToRemind } from '../../repositories/visits';
 import { freshenStandings } from '../documents/standings';
 import { announceDuePlans } from '../maintenance/planStates';
-import { changed, MANAGERS, notify } from '../shared/live';
+import { changed, notify } from '../shared/live';
 import type { Service } from '../shared/service';
 
 const DOCUMENTS_AT_ONCE = 2000;

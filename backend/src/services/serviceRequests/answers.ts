@@ -1,8 +1,7 @@
 import { formatDay } from '@corporate-car/domain/dates';
-import { isManager } from '@corporate-car/domain/members';
+import { isManager, MANAGERS } from '@corporate-car/domain/members';
 import type { serviceRequestEndpoints as api } from '@corporate-car/domain/serviceRequests';
 import { invalid } from '../../errors';
-import { MANAGERS } from '../shared/live';
 import type { Service } from '../shared/service';
 import { refreshLinked } from './requests';
 import { applyChange, detailOf, driversOf, lockAs, requireMove } from './steps';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import { unique } from '@corporate-car/domain/lists';
-import { isManager } from '@corporate-car/domain/members';
+import { isManager, MANAGERS } from '@corporate-car/domain/members';
 import {
   MAX_REQUEST_PHOTOS,
   type ServiceRequestDetail,
@@ -20,7 +20,7 @@ import { refreshPlans, requirePlansOf } from '../maintenance/planStates';
 import { appendPhoto, attach, detach, replaceAttachments } from '../media/attachments';
 import { requireVehicles } from '../shared/access';
 import { differences } from '../shared/input';
-import { changed, MANAGERS, notify, withdrawNotices } from '../shared/live';
+import { changed, notify, withdrawNotices } from '../shared/live';
 import { once, type Service } from '../shared/service';
 import { rebook } from './booking';
 import { access, applyChange, detailOf, lockAs, pathOf, requestChanged, requireMove } from './steps';

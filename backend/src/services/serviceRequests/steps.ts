@@ -1,6 +1,6 @@
 import { dayIn, formatDay } from '@corporate-car/domain/dates';
 import { DOCUMENT_NAMES } from '@corporate-car/domain/documents';
-import { isManager } from '@corporate-car/domain/members';
+import { isManager, MANAGERS } from '@corporate-car/domain/members';
 import {
   partsIn,
   requestAllows,
@@ -23,7 +23,7 @@ import {
 } from '../../repositories/serviceRequests';
 import { appendStep, type Step } from '../../repositories/timeline';
 import { accessTo } from '../shared/access';
-import { changed, MANAGERS, notify } from '../shared/live';
+import { changed, notify } from '../shared/live';
 
 export const access = accessTo('service_requests', 'service request', findRequest);
 export const pathOf = (id: string): string => `/service-requests/${id}`;

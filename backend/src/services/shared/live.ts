@@ -1,11 +1,9 @@
 import type { Topic } from '@corporate-car/domain/events';
 import { unique } from '@corporate-car/domain/lists';
-import type { Role } from '@corporate-car/domain/members';
+import { MANAGERS } from '@corporate-car/domain/members';
 import type { Actor, Scope, Work } from '../../context';
 import type { Signal } from '../../db/bus';
 import { deleteNotifications, insertNotifications, type Audience, type Notice } from '../../repositories/notifications';
-
-export const MANAGERS: Role[] = ['manager', 'admin'];
 
 export const userChannel = (userId: string): string => `user:${userId}`;
 
