@@ -1,11 +1,12 @@
 import { spawn } from 'node:child_process';
 import { networkInterfaces } from 'node:os';
 import { join } from 'node:path';
-import { install } from './lib/build.js';
+import { buildServer, install } from './lib/build.js';
 import { EXPO_ENV, ROOT, stopWithNpm } from './lib/run.js';
 
 stopWithNpm();
 install();
+await buildServer();
 const lan = Object.values(networkInterfaces())
   .flat()
   .find((each) => each?.family === 'IPv4' && !each.internal);

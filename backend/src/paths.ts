@@ -6,4 +6,6 @@ const near = (path: string): string => fileURLToPath(new URL(path, import.meta.u
 
 export const MIGRATIONS_DIR = near('../migrations');
 export const WEB_DIR = near('../../dist/web');
+/** Always the built file, since a thread cannot load TypeScript. */
+export const DATABASE_THREAD = near('../../dist/server/databaseThread.js');
 export const RELEASE = (JSON.parse(readFileSync(near('../../package.json'), 'utf8')) as { version: string }).version;

@@ -25,7 +25,7 @@ export function install() {
 }
 
 /** @returns {Promise<void>} */
-const buildServer = () =>
+export const buildServer = () =>
   whenStale(
     'dist/server',
     ['backend/src', 'backend/migrations', 'domain/src', 'scripts/lib/build.js', 'package-lock.json'],
@@ -36,7 +36,7 @@ const buildServer = () =>
         rmSync(join(ROOT, 'dist', folder), { recursive: true, force: true });
       await build({
         absWorkingDir: ROOT,
-        entryPoints: ['backend/src/cli.ts'],
+        entryPoints: { cli: 'backend/src/cli.ts', databaseThread: 'backend/src/db/embedded/thread.ts' },
         outdir: 'dist/server',
         bundle: true,
         splitting: true,

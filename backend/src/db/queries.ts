@@ -1,28 +1,8 @@
 import type pg from 'pg';
-import { raw, type Sql } from 'sql-template-tag';
-import { explainFailure, isDeadlock, unreachable } from './failures';
-
-const MAX_PREPARED = 500;
-const statementNames = new Map<string, string>();
-
-const isBulky = (value: unknown): boolean =>
-  (Array.isArray(value) && value.length > 20) || (typeof value === 'string' && value.length > 10_000);
-
-/** Statements are planned once per connection, except with bulk input, which needs a plan of its own. */
-function statementName(text: string, values: unknown[]): string | undefined {
-  if (values.length === 0 || values.some(isBulky)) return undefined;
-  if (!statementNames.has(text) && statementNames.size < MAX_PREPARED)
-    statementNames.set(text, `s${statementNames.size}`);
-  return statementNames.get(text);
-}
-
-async function send(client: pg.PoolClient, { text, values }: Sql): Promise<pg.QueryResult> {
-  try {
-    return await client.query({ name: statementName(text, values), text, values });
-  } catch (error) {
-    throw explainFailure(error);
-  }
-}
+import type { Sql } from 'sql-template-tag';
+import { isDeadlock, unreachable } from './failures';
+import { send } from './statements';
+import { Transaction } from './transaction';
 
 export async function withClient<T>(pool: pg.Pool, work: (client: pg.PoolClient) => Promise<T>): Promise<T> {
   const client = await pool.connect().catch((error: unknown) => Promise.reject(unreachable(error)));
@@ -33,9 +13,10 @@ export async function withClient<T>(pool: pg.Pool, work: (client: pg.PoolClient)
   }
 }
 
-interface Transaction {
-  client: pg.PoolClient;
-  hooks: (() => void)[];
+/** A pool's only connection is passed on as soon as the statement has left, so that the database never waits for the next. */
+async function sendAlone(pool: pg.Pool, query: Sql): Promise<pg.QueryResult> {
+  if (pool.options.max > 1) return withClient(pool, (client) => send(client, query));
+  return (await withClient(pool, async (client) => ({ answer: send(client, query) }))).answer;
 }
 
 const DEADLOCK_ATTEMPTS = 4;
@@ -48,7 +29,7 @@ export class Db {
   ) {}
 
   private query(query: Sql): Promise<pg.QueryResult> {
-    return this.open ? send(this.open.client, query) : withClient(this.pool, (client) => send(client, query));
+    return this.open ? this.open.send(query) : sendAlone(this.pool, query);
   }
 
   async rows<T>(query: Sql): Promise<T[]> {
@@ -74,12 +55,14 @@ export class Db {
     return Object.values(await this.one<object>(query))[0] as T;
   }
 
+  /** In a transaction it does not wait. If the statement fails, the next one with an answer throws, or else the commit. */
   async run(query: Sql): Promise<void> {
-    await this.query(query);
+    const answer = this.query(query);
+    if (!this.open) await answer;
   }
 
   afterCommit(hook: () => void): void {
-    if (this.open) this.open.hooks.push(hook);
+    if (this.open) this.open.afterCommit.push(hook);
     else hook();
   }
 
@@ -88,23 +71,13 @@ export class Db {
     if (this.open) return work(this);
     for (let attempt = 1; ; attempt += 1) {
       try {
-        return await withClient(this.pool, (client) => this.attempt(client, work));
+        return await withClient(this.pool, (client) =>
+          Transaction.run(client, (open) => work(new Db(this.pool, open))),
+        );
       } catch (error) {
         if (!isDeadlock(error)) throw error;
         if (attempt === DEADLOCK_ATTEMPTS) throw unreachable(error);
       }
     }
-  }
-
-  private async attempt<T>(client: pg.PoolClient, work: (db: Db) => Promise<T>): Promise<T> {
-    const hooks: Transaction['hooks'] = [];
-    await send(client, raw('BEGIN'));
-    const result = await work(new Db(this.pool, { client, hooks })).catch(async (error: unknown) => {
-      await send(client, raw('ROLLBACK'));
-      throw error;
-    });
-    await send(client, raw('COMMIT'));
-    for (const hook of hooks) hook();
-    return result;
   }
 }

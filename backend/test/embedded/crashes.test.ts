@@ -1,9 +1,9 @@
 import fs from 'node:fs';
-import { syncBuiltinESMExports } from 'node:module';
 import { join } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
+import { fileURLToPath } from 'node:url';
 import fc from 'fast-check';
-import { expect, test, vi } from 'vitest';
+import { expect, test } from 'vitest';
 import { newFleet } from '../support/fleet';
 import { command, serve } from '../support/process';
 import { freshSettings, ownServer } from '../support/server';
@@ -54,11 +54,15 @@ test(
 );
 
 test('a commit reaches the disk before it is acknowledged', async () => {
-  const { request } = await newFleet(await ownServer());
-  const fsync = vi.spyOn(fs, 'fsyncSync');
-  syncBuiltinESMExports();
-  await request();
-  expect(fsync).toHaveBeenCalled();
+  const settings = await freshSettings();
+  const counter = fileURLToPath(new URL('../support/countFsyncs.cjs', import.meta.url));
+  const { request } = await newFleet(await serve({ ...settings, NODE_OPTIONS: `--require "${counter}"` }));
+  const fsyncs = () => fs.statSync(join(settings.DATA_DIR, 'fsyncs')).size;
+  for (let commit = 0; commit < 10; commit += 1) {
+    const before = fsyncs();
+    await request();
+    expect(fsyncs()).toBeGreaterThan(before);
+  }
 });
 
 test('a second server on the same folder is refused', async () => {
