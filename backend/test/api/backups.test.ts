@@ -43,6 +43,21 @@ test('a restore brings back every record and file, keeps a safety copy, and work
   expect([...BACKED_UP_TABLES, 'expense_days', 'job_runs', 'media_trash', 'migrations'].sort()).toEqual(tables.sort());
 });
 
+test('a restore leaves every index and constraint in place', async () => {
+  const { server, file } = await backedUp();
+  const schema = () =>
+    server.work.db.column(
+      raw(`
+        SELECT indexdef FROM pg_indexes WHERE schemaname = current_schema() UNION ALL
+        SELECT conname || pg_get_constraintdef(oid) FROM pg_constraint WHERE connamespace = current_schema()::regnamespace
+        ORDER BY 1`),
+    );
+  const before = await schema();
+  expect(before.join()).toMatch(/CREATE INDEX.*FOREIGN KEY/);
+  await restoreInto(server, file);
+  expect(await schema()).toEqual(before);
+});
+
 test('a backup made under writes and deletions is consistent', async () => {
   const { server, file, admin, d1, request } = await backedUp();
   let writing = true;

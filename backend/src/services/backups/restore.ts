@@ -15,6 +15,7 @@ import {
   serversAreRunning,
   STAGING_SCHEMA,
   useStaging,
+  withoutIndexes,
 } from '../../repositories/snapshots';
 import { analyzeGrownTables } from '../../repositories/upkeep';
 import { eraseMember } from '../deletion/erasure';
@@ -48,11 +49,11 @@ async function stage(outer: Work, scratch: string, manifest: Manifest): Promise<
   await database.migrate(STAGING_SCHEMA, manifest.migrations.length);
   await atomically(outer, async (work) => {
     await useStaging(work);
-    for (const name of (await readdir(join(scratch, 'tables'))).sort()) {
-      await loadRows(work, name.replace(/^\d+-|\.json$/g, ''), await readFile(join(scratch, 'tables', name), 'utf8'));
-      // Foreign keys are checked by plans that would otherwise still take each table for empty.
+    await withoutIndexes(work, async () => {
+      for (const name of (await readdir(join(scratch, 'tables'))).sort())
+        await loadRows(work, name.replace(/^\d+-|\.json$/g, ''), await readFile(join(scratch, 'tables', name), 'utf8'));
       await analyzeGrownTables(work);
-    }
+    });
     await continueSequences(work);
   });
   await database.migrate(STAGING_SCHEMA);
