@@ -46,16 +46,20 @@ export function isTimeZone(name: string): boolean {
   }
 }
 
-// A server asks about the same minute for request after request.
-let latest = { key: '', wall: '' };
+// `Intl` is slow, and the same few minutes come up for request after request, and row after row.
+const wallTimes = new Map<string, string>();
+const MAX_WALL_TIMES = 1000;
 
 export function wallTime(at: Instant, timeZone: string): string {
   const key = `${Math.floor(new Date(at).getTime() / MINUTE_MS)} ${timeZone}`;
-  if (key === latest.key) return latest.wall;
+  const known = wallTimes.get(key);
+  if (known) return known;
   // Read from `format`, since Hermes on iOS has no dependable `formatToParts`.
   const [day, month, year, hour, minute] = clockFor(timeZone).format(new Date(at)).split(/\D+/);
-  latest = { key, wall: `${year}-${month}-${day}T${hour}:${minute}` };
-  return latest.wall;
+  const wall = `${year}-${month}-${day}T${hour}:${minute}`;
+  if (wallTimes.size === MAX_WALL_TIMES) wallTimes.clear();
+  wallTimes.set(key, wall);
+  return wall;
 }
 
 export const dayIn = (at: Instant, timeZone: string): string => wallTime(at, timeZone).slice(0, 10);

@@ -98,7 +98,8 @@ export const documentSummarySchema = z.object({
 export const overviewEndpoint = endpoint({
   method: 'GET',
   path: '/documents/overview',
-  summary: 'How each vehicle and driver stands, worst first. The first page adds the counts and the coming expiries',
+  summary:
+    'How each vehicle and driver stands, worst first. The first page without a filter adds the counts and the coming expiries',
   query: pageQuery.extend({
     concern: z.enum(CONCERNS).optional(),
     ownerType: ownerType.optional(),

@@ -38,6 +38,14 @@ export const allOf = (...conditions: Condition[]): Sql =>
 
 export const anyOf = (...conditions: Condition[]): Sql => join([raw('false'), ...conditions.filter(Boolean)], ' OR ');
 
+/** `= ANY ($1)`, or `= $1` for a single value: given a short array, the database would plan the statement anew each time. */
+export const among = (wanted: readonly unknown[]): Sql =>
+  wanted.length === 1 ? sql`= ${wanted[0]}` : sql`= ANY (${wanted})`;
+
+/** An array whose size the planner cannot see, so that one plan serves every size. */
+export const idArray = (ids: readonly string[]): Sql =>
+  sql`ARRAY(SELECT json_array_elements_text(${JSON.stringify(ids)})::uuid)`;
+
 /** One `alias.column = value` for each filter that is set. */
 export const matching = (alias: string, filters: object): Sql[] =>
   given(filters).map(([key, value]) => sql`${raw(`${alias}.${column(key)}`)} = ${value}`);

@@ -1,6 +1,6 @@
 import sql from 'sql-template-tag';
 import type { Work } from '../context';
-import { manyValues } from '../db/fragments';
+import { among, manyValues } from '../db/fragments';
 
 export type CodePurpose = 'first_setup' | 'setup' | 'invite' | 'reset';
 
@@ -19,7 +19,7 @@ export function takeCode(
   purposes: CodePurpose[],
 ): Promise<{ userId: string | null } | undefined> {
   return db.maybe(sql`
-    DELETE FROM access_codes WHERE hash = ${hash} AND purpose = ANY (${purposes}) AND expires_at > ${now}
+    DELETE FROM access_codes WHERE hash = ${hash} AND purpose ${among(purposes)} AND expires_at > ${now}
     RETURNING user_id AS "userId"`);
 }
 

@@ -2,6 +2,7 @@ import type { Document } from '@corporate-car/domain/documents';
 import type { ExpiringDocument } from '@corporate-car/domain/reminders';
 import sql from 'sql-template-tag';
 import type { Context, Scope } from '../context';
+import { among } from '../db/fragments';
 import { ownerColumns } from './documents';
 import { visible } from './visibility';
 
@@ -16,7 +17,7 @@ export function lockDocumentsToRemind({ db, company, today }: Scope, limit: numb
 }
 
 export function setRemindedStages({ db }: Scope, ids: string[], stages: number[]): Promise<void> {
-  return db.run(sql`UPDATE documents SET reminded_stages = ${stages} WHERE id = ANY (${ids})`);
+  return db.run(sql`UPDATE documents SET reminded_stages = ${stages} WHERE id ${among(ids)}`);
 }
 
 export function documentsToRemindNext(context: Context, limit: number): Promise<WatchedDocument[]> {

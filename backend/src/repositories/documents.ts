@@ -9,7 +9,7 @@ import type { InputOf, PageQuery } from '@corporate-car/domain/endpoint';
 import { EXPIRING_DAYS } from '@corporate-car/domain/validity';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { matching, whether } from '../db/fragments';
+import { among, matching, whether } from '../db/fragments';
 import { jsonOfItem } from '../db/jsonOfItem';
 import { selectPage, type JsonPage, type Order } from '../db/pages';
 import { writesTo } from './records';
@@ -98,13 +98,13 @@ export const findDocument = async (scope: Scope, id: string): Promise<Document |
   (await documentsWhere(scope, sql`d.id = ${id}`))[0];
 
 export const documentsOf = (scope: Scope, ownerIds: string[]): Promise<Document[]> =>
-  documentsWhere(scope, sql`d.owner_id = ANY (${ownerIds})`);
+  documentsWhere(scope, sql`d.owner_id ${among(ownerIds)}`);
 
 export async function lockDocuments(scope: Scope, ids: string[]): Promise<Document[]> {
   await scope.db.run(
-    sql`SELECT FROM documents WHERE id = ANY (${ids}) AND company_id = ${scope.company.id} ORDER BY id FOR NO KEY UPDATE`,
+    sql`SELECT FROM documents WHERE id ${among(ids)} AND company_id = ${scope.company.id} ORDER BY id FOR NO KEY UPDATE`,
   );
-  return documentsWhere(scope, sql`d.id = ANY (${ids})`);
+  return documentsWhere(scope, sql`d.id ${among(ids)}`);
 }
 
 export function countExpiriesByMonth(context: Context, until: string): Promise<{ month: string; count: number }[]> {

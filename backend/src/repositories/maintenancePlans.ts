@@ -1,8 +1,13 @@
+import { addDays } from '@corporate-car/domain/dates';
 import type { InputOf } from '@corporate-car/domain/endpoint';
-import type { MaintenancePlan, maintenancePlanEndpoints } from '@corporate-car/domain/maintenancePlans';
+import {
+  DUE_SOON_DAYS,
+  type MaintenancePlan,
+  type maintenancePlanEndpoints,
+} from '@corporate-car/domain/maintenancePlans';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { matching, whether } from '../db/fragments';
+import { among, matching, whether } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { visible } from './visibility';
@@ -17,6 +22,12 @@ export const plans = writesTo<PlanRow>('maintenance_plans', { version: true });
 
 const state = ({ today }: Scope): Sql =>
   sql`CASE WHEN p.due_on < ${today} OR p.km_left < 0 THEN 'overdue' WHEN p.due_soon_from <= ${today} THEN 'due_soon' ELSE 'ok' END`;
+/** Where in the list's index the plans of each state lie. A change of time zone can put today back by two days. */
+const rangesOfStates = ({ today }: Scope): Record<MaintenancePlan['state'], Sql> => ({
+  overdue: sql`p.due_soon_from < ${addDays(today, 2 - DUE_SOON_DAYS)}`,
+  due_soon: sql`p.due_soon_from <= ${today}`,
+  ok: sql`p.due_soon_from > ${today}`,
+});
 const needsRequest = ({ today }: Scope): Sql =>
   sql`NOT p.paused AND p.due_soon_from <= ${today} AND p.open_request_id IS NULL`;
 
@@ -34,7 +45,7 @@ export function pageOfPlans(
     visible(context, 'maintenance_plans', 'p'),
     sql`NOT p.paused`,
     ...matching('p', { vehicleId: query.vehicleId }),
-    query.state && sql`${state(context)} = ${query.state}`,
+    query.state && sql`${state(context)} = ${query.state} AND ${rangesOfStates(context)[query.state]}`,
     whether(query.needsRequest, needsRequest(context)),
   ];
   return selectPage(
@@ -65,22 +76,27 @@ export const planIdsOf = ({ db }: Scope, vehicleId: string): Promise<string[]> =
 
 export function vehiclesWithPlan({ db }: Scope, vehicleIds: string[], name: string): Promise<string[]> {
   return db.column(
-    sql`SELECT vehicle_id FROM maintenance_plans WHERE vehicle_id = ANY (${vehicleIds}) AND lower(name) = lower(${name})`,
+    sql`SELECT vehicle_id FROM maintenance_plans WHERE vehicle_id ${among(vehicleIds)} AND lower(name) = lower(${name})`,
   );
 }
 
 export function vehiclesUnreadSince({ db, actor }: Context, since: Date): Promise<string[]> {
   return db.column(sql`
-    SELECT v.id FROM vehicles v WHERE v.id = ANY (${actor.vehicleIds}) AND v.odometer_at <= ${since}
+    SELECT v.id FROM vehicles v WHERE v.id ${among(actor.vehicleIds)} AND v.odometer_at <= ${since}
       AND EXISTS (SELECT FROM maintenance_plans WHERE vehicle_id = v.id AND every_km IS NOT NULL AND NOT paused)`);
 }
 
-/** Marks as announced, and returns, the plans in a state that nobody has heard of since they were last done. */
+const cycle = sql`p.last_done_on || ' ' || p.last_done_km`;
+
+/** That a plan is in a state that nobody has heard of since it was last done. */
+export const unannounced = (scope: Scope): Sql =>
+  sql`${needsRequest(scope)} AND NOT (p.announced_cycle = ${cycle} AND ${state(scope)} = ANY (p.announced_states))`;
+
+/** Marks the unannounced plans as announced, and returns them. */
 export function claimPlansToAnnounce(scope: Scope, vehicleIds?: string[]): Promise<MaintenancePlan[]> {
-  const cycle = sql`p.last_done_on || ' ' || p.last_done_km`;
   return scope.db.rows(sql`
     UPDATE maintenance_plans p SET announced_cycle = ${cycle}, announced_states = ARRAY['due_soon', ${state(scope)}]
-    WHERE ${vehicleIds ? sql`p.vehicle_id = ANY (${vehicleIds})` : sql`p.company_id = ${scope.company.id}`}
-      AND ${needsRequest(scope)} AND NOT (p.announced_cycle = ${cycle} AND ${state(scope)} = ANY (p.announced_states))
+    WHERE ${vehicleIds ? sql`p.vehicle_id ${among(vehicleIds)}` : sql`p.company_id = ${scope.company.id}`}
+      AND ${unannounced(scope)}
     RETURNING ${columns(scope)}`);
 }

@@ -1,6 +1,6 @@
 import sql, { join, raw } from 'sql-template-tag';
 import type { Context, Work } from '../context';
-import { values } from '../db/fragments';
+import { among, values } from '../db/fragments';
 import { visible } from './visibility';
 
 const HOLDERS = ['service_requests', 'documents', 'fines', 'incidents', 'messages'] as const;
@@ -32,8 +32,8 @@ export async function maySeeMedia(context: Context, path: string): Promise<boole
 export function attachableAmong({ db, actor }: Context, paths: string[], recordIds: string[]): Promise<string[]> {
   return db.column(sql`
     SELECT m.path FROM media m
-    WHERE m.path = ANY (${paths}) AND (
-      m.uploader_id = ${actor.id} OR EXISTS (SELECT FROM media_links WHERE path = m.path AND record_id = ANY (${recordIds})))
+    WHERE m.path ${among(paths)} AND (
+      m.uploader_id = ${actor.id} OR EXISTS (SELECT FROM media_links WHERE path = m.path AND record_id ${among(recordIds)}))
     FOR KEY SHARE`);
 }
 
@@ -45,7 +45,7 @@ export function insertLinks({ db }: Work, holder: MediaHolder, recordIds: string
 
 export function deleteLinks({ db }: Work, recordIds: string[], keep: string[]): Promise<string[]> {
   return db.column(
-    sql`DELETE FROM media_links WHERE record_id = ANY (${recordIds}) AND path <> ALL (${keep}) RETURNING path`,
+    sql`DELETE FROM media_links WHERE record_id ${among(recordIds)} AND path <> ALL (${keep}) RETURNING path`,
   );
 }
 
@@ -56,7 +56,7 @@ export function trashUnlinked(
 ): Promise<void> {
   const chosen =
     'paths' in which
-      ? sql`m.path = ANY (${which.paths})`
+      ? sql`m.path ${among(which.paths)}`
       : 'uploaderId' in which
         ? sql`m.uploader_id = ${which.uploaderId}`
         : sql`m.created_at < ${which.before}`;
@@ -68,4 +68,4 @@ export function trashUnlinked(
 export const someTrash = ({ db }: Work): Promise<string[]> => db.column(sql`SELECT path FROM media_trash LIMIT 500`);
 
 export const forgetTrash = ({ db }: Work, paths: string[]): Promise<void> =>
-  db.run(sql`DELETE FROM media_trash WHERE path = ANY (${paths})`);
+  db.run(sql`DELETE FROM media_trash WHERE path ${among(paths)}`);

@@ -3,7 +3,7 @@ import type { Member, memberEndpoints } from '@corporate-car/domain/members';
 import type { NotifPrefs } from '@corporate-car/domain/notifications';
 import sql from 'sql-template-tag';
 import type { Context, Scope, Work } from '../context';
-import { anyOf, matching, whether } from '../db/fragments';
+import { among, anyOf, matching, whether } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { membersMatching } from './search';
@@ -46,13 +46,13 @@ export function findMember({ db, company }: Scope, id: string): Promise<Member |
 
 /** Looks across companies, since an address has one account on the whole server. */
 export function accountsByEmail({ db }: Work, emails: string[]): Promise<Member[]> {
-  return db.rows(sql`SELECT ${columns} FROM users u WHERE u.email = ANY (${emails}) FOR SHARE`);
+  return db.rows(sql`SELECT ${columns} FROM users u WHERE u.email ${among(emails)} FOR SHARE`);
 }
 
 /** Those who can hold a vehicle, a licence or a fine. None of them can be removed before the commit. */
 export function assignableAmong({ db, company }: Scope, ids: string[]): Promise<string[]> {
   return db.column(
-    sql`SELECT u.id FROM users u WHERE u.id = ANY (${ids}) AND u.company_id = ${company.id} AND ${assignable} FOR SHARE`,
+    sql`SELECT u.id FROM users u WHERE u.id ${among(ids)} AND u.company_id = ${company.id} AND ${assignable} FOR SHARE`,
   );
 }
 

@@ -2,7 +2,7 @@ import type { PageQuery } from '@corporate-car/domain/endpoint';
 import type { Mileage, OdometerReading } from '@corporate-car/domain/odometer';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { allOf, matching, type Condition } from '../db/fragments';
+import { allOf, among, matching, type Condition } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { visible } from './visibility';
@@ -56,7 +56,7 @@ export function findReading({ db, company }: Scope, id: string): Promise<Odomete
 /** Readings and plans of one vehicle change one transaction at a time. */
 export function lockOdometers({ db, company }: Scope, vehicleIds: string[]): Promise<void> {
   return db.run(
-    sql`SELECT FROM vehicles WHERE id = ANY (${vehicleIds}) AND company_id = ${company.id} ORDER BY id FOR NO KEY UPDATE`,
+    sql`SELECT FROM vehicles WHERE id ${among(vehicleIds)} AND company_id = ${company.id} ORDER BY id FOR NO KEY UPDATE`,
   );
 }
 
@@ -81,11 +81,13 @@ export function voidReadingsAbove({ db }: Scope, vehicleId: string, km: number):
   );
 }
 
-/** Shows the latest accepted reading on the vehicle. False when there is none. */
-export async function showLatestReading({ db }: Scope, vehicleId: string): Promise<boolean> {
-  const shown = await db.rows(sql`
+export const hasAcceptedReading = ({ db }: Scope, vehicleId: string): Promise<boolean> =>
+  db.value(sql`SELECT EXISTS (SELECT FROM ${acceptedOf(vehicleId)})`);
+
+/** Shows the latest accepted reading on the vehicle. */
+export function showLatestReading({ db }: Scope, vehicleId: string): Promise<void> {
+  return db.run(sql`
     UPDATE vehicles SET odometer_km = latest.km, odometer_at = latest.taken_at
     FROM (SELECT km, taken_at FROM ${acceptedOf(vehicleId)} ORDER BY taken_at DESC, seq DESC LIMIT 1) latest
-    WHERE id = ${vehicleId} RETURNING id`);
-  return shown.length > 0;
+    WHERE id = ${vehicleId}`);
 }

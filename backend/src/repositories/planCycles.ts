@@ -2,6 +2,8 @@ import { startOfDay } from '@corporate-car/domain/dates';
 import { DUE_SOON_DAYS, DUE_SOON_KM } from '@corporate-car/domain/maintenancePlans';
 import sql from 'sql-template-tag';
 import type { Scope } from '../context';
+import { among } from '../db/fragments';
+import { unannounced } from './maintenancePlans';
 import { isOpen } from './serviceRequests';
 
 const accepted = sql`odometer_readings o WHERE o.vehicle_id = p.vehicle_id AND o.status = 'accepted'`;
@@ -15,7 +17,7 @@ export function insertCompletions(
   return db.run(sql`
     INSERT INTO plan_completions (plan_id, expense_id, reading_id, last_reading_seq)
     SELECT p.id, ${expenseId}, ${readingId}, (SELECT max(seq) FROM odometer_readings WHERE vehicle_id = p.vehicle_id)
-    FROM maintenance_plans p WHERE p.id = ANY (${planIds})`);
+    FROM maintenance_plans p WHERE p.id ${among(planIds)}`);
 }
 
 export function deleteCompletions({ db }: Scope, of: { planId: string } | { expenseId: string }): Promise<void> {
@@ -24,8 +26,9 @@ export function deleteCompletions({ db }: Scope, of: { planId: string } | { expe
   );
 }
 
-/** Works out every derived column of the vehicles' plans afresh. Returns whether they have any. */
-export async function recomputePlans({ db, company, today }: Scope, vehicleIds: string[]): Promise<boolean> {
+/** Works out every derived column of the vehicles' plans afresh. */
+export function recomputePlans(scope: Scope, vehicleIds: string[]): Promise<{ unannounced: boolean }[]> {
+  const { db, company, today } = scope;
   const midnight = sql`${startOfDay(today, company.timeZone)}::timestamptz`;
   const day = sql`${today}::date`;
 
@@ -46,7 +49,7 @@ export async function recomputePlans({ db, company, today }: Scope, vehicleIds: 
       AND o.taken_at BETWEEN v.odometer_at - INTERVAL '180 days' AND v.odometer_at - INTERVAL '14 days'
     ORDER BY o.taken_at LIMIT 1`;
 
-  const changed = await db.rows(sql`
+  return db.rows(sql`
     UPDATE maintenance_plans p SET
       (last_done_on, last_done_km, due_on, due_km, km_left, paused, due_soon_from, forecast_on, open_request_id) = (
         SELECT last.day, last.km, due.day, due.km, due.km - v.odometer_km, v.archived,
@@ -56,13 +59,13 @@ export async function recomputePlans({ db, company, today }: Scope, vehicleIds: 
           CASE WHEN pace.km_a_day >= 1 AND due.km >= v.odometer_km THEN ${day} + floor(
             extract(epoch FROM v.odometer_at - ${midnight}) / 86400 + (due.km - v.odometer_km) / pace.km_a_day)::int END,
           (SELECT r.id FROM service_requests r
-           WHERE r.vehicle_id = p.vehicle_id AND p.id = ANY (r.plan_ids) AND ${isOpen} ORDER BY r.number LIMIT 1)
+           WHERE r.vehicle_id = p.vehicle_id AND r.plan_ids <> '{}' AND p.id = ANY (r.plan_ids) AND ${isOpen}
+           ORDER BY r.number LIMIT 1)
         FROM vehicles v
           LEFT JOIN LATERAL (${done}) done ON true
           LEFT JOIN LATERAL (${pace}) pace ON true,
           LATERAL (SELECT coalesce(done.date, p.start_on) AS day, coalesce(done.km, p.start_km) AS km) last,
           LATERAL (SELECT (last.day + make_interval(months => p.every_months))::date AS day, last.km + p.every_km AS km) due
         WHERE v.id = p.vehicle_id)
-    WHERE p.vehicle_id = ANY (${vehicleIds}) AND p.company_id = ${company.id} RETURNING 1`);
-  return changed.length > 0;
+    WHERE p.vehicle_id ${among(vehicleIds)} AND p.company_id = ${company.id} RETURNING ${unannounced(scope)} AS unannounced`);
 }

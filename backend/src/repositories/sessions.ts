@@ -3,7 +3,7 @@ import DataLoader from 'dataloader';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor, Work } from '../context';
 import type { Db } from '../db/database';
-import { values } from '../db/fragments';
+import { idArray, values } from '../db/fragments';
 import { companyColumns } from './companies';
 
 export interface Identity {
@@ -25,11 +25,7 @@ function findIdentities(db: Db, through: Sql): Promise<Identity[]> {
 }
 
 async function identitiesBySession(db: Db, ids: readonly string[]): Promise<(Identity | undefined)[]> {
-  // As JSON and not as an array, so that the planner sees no size, and keeps one plan for every batch.
-  const identities = await findIdentities(
-    db,
-    sql`SELECT * FROM sessions WHERE id = ANY (ARRAY(SELECT json_array_elements_text(${JSON.stringify(ids)})::uuid))`,
-  );
+  const identities = await findIdentities(db, sql`SELECT * FROM sessions WHERE id = ANY (${idArray(ids)})`);
   return ids.map((id) => identities.find(({ actor }) => actor.sessionId === id));
 }
 

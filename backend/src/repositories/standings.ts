@@ -8,7 +8,7 @@ import {
 } from '@corporate-car/domain/standings';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { anyOf, manyValues, matching } from '../db/fragments';
+import { among, anyOf, manyValues, matching } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { membersMatching, vehiclesMatching } from './search';
 import { visible } from './visibility';
@@ -43,17 +43,17 @@ export async function lockOwners({ db, company }: Scope, ids: string[]): Promise
         FROM documents d WHERE d.owner_id = owner."ownerId") term) AS terms
     FROM (
       SELECT id AS "ownerId", 'vehicle' AS "ownerType", plate AS name, NOT archived AS active, true AS "onTheRoad"
-      FROM vehicles WHERE id = ANY (${ids})
+      FROM vehicles WHERE id ${among(ids)}
       UNION ALL
       SELECT id, 'driver', display_name, status <> 'removed' AND role <> 'support',
         role = 'driver' OR (SELECT count(*) > 0 FROM vehicle_drivers WHERE user_id = users.id)
-      FROM users WHERE id = ANY (${ids})) owner`);
+      FROM users WHERE id ${among(ids)}) owner`);
 }
 
 const FIGURES = ['stale_on', 'owner_type', 'name', 'state', 'rank', 'ends_on', 'cells', ...CONCERNS];
 
 export async function saveStandings({ db }: Scope, rows: StandingRow[], goneIds: string[]): Promise<void> {
-  if (goneIds.length > 0) await db.run(sql`DELETE FROM standings WHERE owner_id = ANY (${goneIds})`);
+  if (goneIds.length > 0) await db.run(sql`DELETE FROM standings WHERE owner_id ${among(goneIds)}`);
   if (rows.length === 0) return;
   await db.run(sql`
     INSERT INTO ${manyValues('standings', rows)}
@@ -62,7 +62,7 @@ export async function saveStandings({ db }: Scope, rows: StandingRow[], goneIds:
 
 export async function flipWatched({ db }: Scope, documentIds: string[]): Promise<void> {
   if (documentIds.length > 0)
-    await db.run(sql`UPDATE documents SET watched = NOT watched WHERE id = ANY (${documentIds})`);
+    await db.run(sql`UPDATE documents SET watched = NOT watched WHERE id ${among(documentIds)}`);
 }
 
 export function staleOwners({ db, company, today }: Scope): Promise<string[]> {

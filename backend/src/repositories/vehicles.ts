@@ -2,7 +2,7 @@ import type { InputOf, PageQuery } from '@corporate-car/domain/endpoint';
 import type { Vehicle, vehicleEndpoints } from '@corporate-car/domain/vehicles';
 import sql, { join, raw } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { anyOf, manyValues } from '../db/fragments';
+import { among, anyOf, idArray, manyValues } from '../db/fragments';
 import { selectPage, type JsonPage, type Order } from '../db/pages';
 import { writesTo } from './records';
 import { vehiclesMatching } from './search';
@@ -59,7 +59,7 @@ export function findVehicle({ db, company }: Scope, id: string): Promise<Vehicle
 /** None of them can be deleted or archived before the commit. */
 export function holdVehicles(context: Context, ids: string[]): Promise<(VehicleBrief & { allowed: boolean })[]> {
   return context.db.rows(sql`
-    SELECT held.* FROM unnest(${ids}::uuid[]) wanted, LATERAL (
+    SELECT held.* FROM unnest(${idArray(ids)}) wanted, LATERAL (
       SELECT ${brief}, ${visible(context, 'vehicles', 'v')} AS allowed FROM ${from}
       WHERE v.id = wanted AND v.company_id = ${context.company.id} FOR KEY SHARE) held`);
 }
@@ -108,6 +108,6 @@ export async function insertAssignments(
 export function deleteAssignments({ db, company }: Scope, userIds: string[], vehicleId?: string): Promise<string[]> {
   return db.column(sql`
     DELETE FROM vehicle_drivers
-    WHERE user_id = ANY (${userIds}) AND company_id = ${company.id} AND vehicle_id = coalesce(${vehicleId}, vehicle_id)
+    WHERE user_id ${among(userIds)} AND company_id = ${company.id} AND vehicle_id = coalesce(${vehicleId}, vehicle_id)
     RETURNING vehicle_id`);
 }

@@ -2,6 +2,7 @@ import { isManager } from '@corporate-car/domain/members';
 import { SUPPORT_ROLES } from '@corporate-car/domain/supportTickets';
 import sql, { empty, raw, type Sql } from 'sql-template-tag';
 import type { Actor, Context } from '../context';
+import { among } from '../db/fragments';
 
 /** Which rows a member sees in their company; `true` is all of them. */
 type Rule = (row: Sql, actor: Actor) => Sql | true;
@@ -11,13 +12,13 @@ const managersOr =
   (row, actor) =>
     isManager(actor.role) || (actor.role === 'driver' ? rule(row, actor) : raw('false'));
 
-const ofMyCars: Rule = (row, actor) => sql`${row}.vehicle_id = ANY (${actor.vehicleIds})`;
+const ofMyCars: Rule = (row, actor) => sql`${row}.vehicle_id ${among(actor.vehicleIds)}`;
 const mine: Rule = (row, actor) => sql`${row}.driver_id = ${actor.id}`;
-const ownedByMeOrMyCars: Rule = (row, actor) => sql`${row}.owner_id = ANY (${[actor.id, ...actor.vehicleIds]})`;
+const ownedByMeOrMyCars: Rule = (row, actor) => sql`${row}.owner_id ${among([actor.id, ...actor.vehicleIds])}`;
 
 /** The one statement of who sees what. Lists, totals, single records and files all ask it. */
 const RULES = {
-  vehicles: managersOr((row, actor) => sql`${row}.id = ANY (${actor.vehicleIds})`),
+  vehicles: managersOr((row, actor) => sql`${row}.id ${among(actor.vehicleIds)}`),
   service_requests: managersOr((row, actor) => sql`${mine(row, actor)} OR ${ofMyCars(row, actor)}`),
   documents: managersOr(ownedByMeOrMyCars),
   standings: managersOr(ownedByMeOrMyCars),

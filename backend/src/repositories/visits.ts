@@ -4,6 +4,7 @@ import { MINUTE_MS } from '@corporate-car/domain/dates';
 import { VISIT_NOTICE_MS, type BookedVisit } from '@corporate-car/domain/reminders';
 import sql from 'sql-template-tag';
 import type { Context, Scope } from '../context';
+import { among } from '../db/fragments';
 import { isBooked, plate } from './serviceRequests';
 import { visible } from './visibility';
 
@@ -82,6 +83,6 @@ export function visitsAfter(context: Context, after: Date, limit: number): Promi
       (SELECT address FROM workshops WHERE id = r.workshop_id) AS address
     FROM service_requests r
     WHERE ${visible(context, 'service_requests', 'r')} AND ${isBooked} AND r.slot_at > ${after}
-      AND (${actor.role !== 'driver'} OR r.vehicle_id = ANY (${actor.vehicleIds}))
+      AND (${actor.role !== 'driver'} OR r.vehicle_id ${among(actor.vehicleIds)})
     ORDER BY r.slot_at LIMIT ${limit}`);
 }

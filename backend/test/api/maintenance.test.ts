@@ -36,6 +36,26 @@ test('a plan goes from ok to due soon to overdue, and then counts from the actua
   expect(await d1.titles('maintenance')).toEqual(['Service due soon: AB 123 C', 'Service overdue: AB 123 C']);
 });
 
+test('the list of each state holds the plans in that state, on the days either side of a change', async () => {
+  const { manager, plan } = await fleetAt(45_000);
+  await plan({ name: 'By date', everyKm: null, everyMonths: 12, lastDoneOn: '2026-08-31' });
+  await plan({ name: 'Near', lastDoneKm: 30_500 });
+  await plan({ name: 'Past', lastDoneKm: 29_000 });
+  for (const [day, byDate] of [
+    ['06-01', 'ok'],
+    ['07-31', 'ok'],
+    ['08-01', 'due_soon'],
+    ['08-31', 'due_soon'],
+    ['09-01', 'overdue'],
+  ]) {
+    server.setTime(`2027-${day}T08:00Z`);
+    const listed = [];
+    for (const state of ['ok', 'due_soon', 'overdue'])
+      listed.push(...(await manager.list(`/maintenance-plans?state=${state}`)).map(({ name }) => `${name}: ${state}`));
+    expect(listed.sort()).toEqual([`By date: ${byDate}`, 'Near: due_soon', 'Past: overdue']);
+  }
+});
+
 test('a plan by months clamps to the month’s end and ignores kilometres, and one with no interval is refused', async () => {
   server.setTime('2027-09-01T08:00Z');
   const { manager, d1, plan, vehicle } = await fleetAt(10_000);

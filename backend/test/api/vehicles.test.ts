@@ -29,6 +29,15 @@ test('search takes an exact plate first, then any part of a plate, make or name 
   expect(await admin.list('/members?q=öZL')).toMatchObject([{ displayName: 'Özlem Test' }]);
 });
 
+test('a search finds the same cars whether few or most of the fleet match', async () => {
+  const admin = await newCompany(server);
+  const cars = Array.from({ length: 300 }, (_, n) => [`P ${100 + n}`, n % 100 === 0 ? 'Volvo' : 'Skoda']);
+  const csv = ['plate,make,model,year,km', ...cars.map((car) => `${car},Estate,2024,1`)].join('\n');
+  await admin.fetch('POST', '/vehicles/import', csv, { 'Content-Type': 'text/csv' });
+  for (const wanted of ['Volvo', 'Skoda'])
+    expect(await plates(admin, `q=${wanted}`)).toEqual(cars.flatMap(([plate, make]) => (make === wanted ? plate : [])));
+});
+
 test('paging returns each row once, in order', async () => {
   const admin = await newCompany(server);
   const added = Array.from({ length: 7 }, (_, index) => `CAR ${index}`);

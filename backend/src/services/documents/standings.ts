@@ -74,7 +74,8 @@ export const freshenStandings = async (scope: Scope): Promise<void> =>
 
 export const getOverview: Service<typeof overviewEndpoint> = async (context, query) => {
   await freshenStandings(context);
-  if (query.cursor) return pageOfStandings(context, query);
+  const { limit, ...narrowing } = query;
+  if (Object.values(narrowing).some(Boolean)) return pageOfStandings(context, query);
   const firstOf = (offset: number): string => addMonths(`${context.today.slice(0, 7)}-01`, offset);
   const [page, counts, expiries] = await Promise.all([
     pageOfStandings(context, query),

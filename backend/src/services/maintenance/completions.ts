@@ -5,7 +5,7 @@ import type { ExpenseRow } from '../../repositories/expenses';
 import { firstTimeAbove } from '../../repositories/odometer';
 import { insertCompletions } from '../../repositories/planCycles';
 import { fileReading, settleOdometer } from './odometer';
-import { requirePlansOf } from './planStates';
+import { refreshPlans, requirePlansOf } from './planStates';
 
 export interface Completion {
   odometerKm?: number | null;
@@ -33,5 +33,5 @@ export async function recordCompletion(
   const readingId = odometerKm == null ? undefined : await logServiceReading(context, expense, odometerKm);
   // The plans move on before the reading counts, or it would announce as overdue what has just been done.
   await insertCompletions(context, planIds, expense.id, readingId);
-  await settleOdometer(context, expense.vehicleId);
+  await (readingId ? settleOdometer(context, expense.vehicleId) : refreshPlans(context, [expense.vehicleId]));
 }

@@ -4,6 +4,7 @@ import type { Context, Scope } from '../../context';
 import { conflict } from '../../errors';
 import {
   findReading,
+  hasAcceptedReading,
   lockOdometers,
   pageOfReadings,
   readings,
@@ -15,21 +16,16 @@ import { accessTo, requireVehicles } from '../shared/access';
 import { readInstant } from '../shared/input';
 import { changed } from '../shared/live';
 import { once, type Service } from '../shared/service';
-import { refreshPlans } from './planStates';
+import { refreshPlansOfLocked } from './planStates';
 
 export { pageOfHeldReadings as listHeldReadings } from '../../repositories/odometer';
 
 const access = accessTo('odometer_readings', 'reading', findReading);
 
-/** Makes the vehicle and its plans follow the readings. */
+/** Makes a locked vehicle and its plans follow the readings. */
 export async function settleOdometer(scope: Scope, vehicleId: string): Promise<void> {
-  if (!(await showLatestReading(scope, vehicleId))) {
-    throw conflict(
-      'last_reading',
-      'This is the vehicle’s only reading. Correct the figure on the vehicle’s form instead.',
-    );
-  }
-  await refreshPlans(scope, [vehicleId]);
+  await showLatestReading(scope, vehicleId);
+  await refreshPlansOfLocked(scope, [vehicleId]);
   changed(scope, 'vehicles', { id: vehicleId, vehicleIds: [vehicleId] });
   changed(scope, 'odometer', { vehicleIds: [vehicleId] });
 }
@@ -85,6 +81,12 @@ const decide =
     const { vehicleId } = await access.get(context, { id });
     await lockOdometers(context, [vehicleId]);
     await readings.update(context, id, { status });
+    if (!(await hasAcceptedReading(context, vehicleId))) {
+      throw conflict(
+        'last_reading',
+        'This is the vehicle’s only reading. Correct the figure on the vehicle’s form instead.',
+      );
+    }
     await settleOdometer(context, vehicleId);
     return access.reread(context, { id });
   };

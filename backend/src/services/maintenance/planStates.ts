@@ -26,12 +26,16 @@ export async function announceDuePlans(scope: Scope, vehicleIds?: string[]): Pro
   );
 }
 
+export async function refreshPlansOfLocked(scope: Scope, vehicleIds: string[]): Promise<void> {
+  const plans = await recomputePlans(scope, vehicleIds);
+  if (plans.some((plan) => plan.unannounced)) await announceDuePlans(scope, vehicleIds);
+  if (plans.length > 0) changed(scope, 'maintenancePlans', { vehicleIds });
+}
+
 /** Call after anything that a plan's state is worked out from has changed. */
 export async function refreshPlans(scope: Scope, vehicleIds: string[]): Promise<void> {
   await lockOdometers(scope, vehicleIds);
-  if (!(await recomputePlans(scope, vehicleIds))) return;
-  await announceDuePlans(scope, vehicleIds);
-  changed(scope, 'maintenancePlans', { vehicleIds });
+  await refreshPlansOfLocked(scope, vehicleIds);
 }
 
 export async function requirePlansOf(scope: Scope, vehicleId: string, planIds: string[]): Promise<void> {
