@@ -8,18 +8,21 @@ import { ErrorBoundary } from './src/components/ErrorBoundary';
 import { ToastHost } from './src/components/Toasts';
 import { Root } from './src/navigation/Root';
 import { store } from './src/store/store';
+import { Display } from './src/theme';
 
 export default function App(): ReactNode {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <Provider store={store}>
-          <StatusBar style="light" />
-          <ErrorBoundary>
-            <Root />
-          </ErrorBoundary>
-          <DialogHost />
-          <ToastHost />
+          <Display>
+            <StatusBar style="light" />
+            <ErrorBoundary>
+              <Root />
+            </ErrorBoundary>
+            <DialogHost />
+            <ToastHost />
+          </Display>
         </Provider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

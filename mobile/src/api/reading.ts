@@ -1,6 +1,6 @@
 import { httpCall, type ArgsOf, type Endpoint, type Page, type ResultOf } from '@corporate-car/domain/endpoint';
 import { skipToken } from '@reduxjs/toolkit/query/react';
-import { useMemo } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { recallAnswer } from '../offline/cache';
 import { api } from './api';
 import { asFailure, isFinal, type Failure } from './failure';
@@ -33,16 +33,26 @@ function outcome<T>(known: unknown, error: unknown): Pick<Reading<T>, 'data' | '
 /** Null for `args` reads nothing. */
 export function useRead<E extends Endpoint>(endpoint: E, args: ArgsOf<E> | null): Reading<ResultOf<E>> {
   const url = urlOf(endpoint, args);
-  const { currentData, error, refetch } = api.useReadQuery(url ?? skipToken, OPTIONS);
+  const { currentData, error, refetch } = api.useReadQuery(url ?? skipToken, {
+    ...OPTIONS,
+    // Only these, so that a fetch that brings the same answer draws nothing again.
+    selectFromResult: ({ currentData, error }) => ({ currentData, error }),
+  });
   return { ...outcome(url && (currentData ?? recallAnswer(url)), error), reload: refetch };
 }
 
 export function usePages<E extends Endpoint>(endpoint: E, args: ArgsOf<E> | null): Pages<ItemOf<E>, ResultOf<E>> {
   const url = urlOf(endpoint, args);
-  const { currentData, error, refetch, hasNextPage, isFetching, fetchNextPage } = api.usePagesInfiniteQuery(
-    url ?? skipToken,
-    OPTIONS,
-  );
+  // A list asks for its next page once, and perhaps while another fetch is under way. So the wish is kept.
+  const [wanted, setWanted] = useState<string>();
+  const { currentData, error, next, due, refetch, fetchNextPage } = api.usePagesInfiniteQuery(url ?? skipToken, {
+    ...OPTIONS,
+    selectFromResult: ({ currentData, error, isFetching }) => {
+      const next = currentData?.pages.at(-1)?.nextCursor ?? null;
+      return { currentData, error, next, due: next === wanted && !isFetching && !error };
+    },
+  });
+  useEffect(() => void (due && fetchNextPage()), [due, fetchNextPage]);
   const firstPage = url ? (currentData?.pages[0] ?? (recallAnswer(url) as Page<unknown> | undefined)) : undefined;
   const items = useMemo(
     () => currentData?.pages.flatMap((page) => page.items) ?? firstPage?.items,
@@ -52,7 +62,7 @@ export function usePages<E extends Endpoint>(endpoint: E, args: ArgsOf<E> | null
     ...outcome(items, error),
     firstPage: firstPage as ResultOf<E> | undefined,
     reload: refetch,
-    hasMore: hasNextPage,
-    loadMore: () => void (hasNextPage && !isFetching && fetchNextPage()),
+    hasMore: next !== null,
+    loadMore: () => setWanted(next ?? undefined),
   };
 }

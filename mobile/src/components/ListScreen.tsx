@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Pages } from '../api/reading';
 import { GUTTER, type WIDTH } from '../theme';
@@ -32,6 +32,8 @@ export function ListScreen<Item>({
   ...frame
 }: Props<Item>): ReactNode {
   const page = pageStyle(width);
+  // The rows in view come first, and those around them once that frame is drawn.
+  const drawDistance = useDeferredValue(pages.data ? 300 : 0, 0);
   return (
     <Frame {...frame}>
       <FlashList
@@ -50,6 +52,7 @@ export function ListScreen<Item>({
           pages.data ? <EmptyState {...(filtered ? NO_MATCHES : empty)} /> : <Pending reading={pages} />
         }
         ListFooterComponent={<View style={{ minHeight: FOOT }}>{pages.hasMore && <Pending reading={pages} />}</View>}
+        drawDistance={drawDistance}
         onEndReached={pages.loadMore}
         onEndReachedThreshold={1.5}
         maintainVisibleContentPosition={{ disabled: true }}

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { TYPE, useTheme, type Tone } from '../theme';
 
 interface Props extends TextProps {
@@ -13,12 +13,7 @@ interface Props extends TextProps {
 export function Text({ type = 'body', muted, tone, color, center, style, ...rest }: Props): ReactNode {
   const theme = useTheme();
   const ink = color ?? (tone ? theme.tones[tone].ink : muted ? theme.muted : theme.ink);
-  return (
-    <NativeText
-      {...rest}
-      style={[TYPE[type], { color: ink, flexShrink: 1 }, center && { textAlign: 'center' }, style]}
-    />
-  );
+  return <NativeText {...rest} style={[styles[type], styles.shrink, { color: ink }, center && styles.center, style]} />;
 }
 
 export const Hint = ({ children }: { children: ReactNode }): ReactNode =>
@@ -27,3 +22,5 @@ export const Hint = ({ children }: { children: ReactNode }): ReactNode =>
       {children}
     </Text>
   ) : null;
+
+const styles = StyleSheet.create({ ...TYPE, shrink: { flexShrink: 1 }, center: { textAlign: 'center' } });

@@ -1,8 +1,9 @@
+import { FLEET } from '@corporate-car/domain/members';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DefaultTheme, getFocusedRouteNameFromRoute, NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useLinkingURL } from 'expo-linking';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { showNews } from '../components/Toasts';
 import { AccountContext, useAccountView } from '../hooks/useAccount';
@@ -42,6 +43,12 @@ const screens = (
   </Stack.Navigator>
 );
 
+/** A part of its own, so that what it fetches draws nothing else again. */
+function Sync({ inFleet }: { inFleet: boolean }): ReactNode {
+  useSync(inFleet);
+  return null;
+}
+
 function SignedIn({ account }: { account: Account }): ReactNode {
   const [theme, wide] = [useTheme(), useWide()];
   const [trail, setTrail] = useState<string[]>([]);
@@ -53,17 +60,21 @@ function SignedIn({ account }: { account: Account }): ReactNode {
           route.name === 'Tabs' ? (getFocusedRouteNameFromRoute(route) ?? 'Home') : route.name,
         ) ?? [],
     );
-  useSync(account.user.role !== 'support');
+  const navigationTheme = useMemo(
+    () => ({ ...DefaultTheme, dark: theme.dark, colors: { ...DefaultTheme.colors, background: theme.page } }),
+    [theme],
+  );
   usePushes(pushChannel, trail.length > 0);
 
   return (
     <AccountContext value={useAccountView(account)}>
+      <Sync inFleet={FLEET.includes(account.user.role)} />
       <NavigationContainer
         ref={navigator}
         linking={linking}
         onReady={followTrail}
         onStateChange={followTrail}
-        theme={{ ...DefaultTheme, dark: theme.dark, colors: { ...DefaultTheme.colors, background: theme.page } }}
+        theme={navigationTheme}
         documentTitle={{ formatter: (options) => [options?.title, 'Corporate Car'].filter(Boolean).join(' · ') }}
       >
         <View style={{ flex: 1, flexDirection: 'row' }}>

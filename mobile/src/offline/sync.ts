@@ -11,6 +11,7 @@ import { refetch } from '../api/calls';
 import { openStream } from '../api/stream';
 import { tagsForChange, type CacheTag } from '../api/topics';
 import { reportError } from '../services/crashReports';
+import { CAN_SCHEDULE } from '../services/deviceNotifications';
 import { pushChannel } from '../services/pushChannel';
 import { updateAccount } from '../store/account';
 import { store } from '../store/store';
@@ -66,5 +67,5 @@ export function useSync(inFleet: boolean): void {
   useEachAnswer(inFleet && documentEndpoints.glovebox, ({ items }) =>
     keepScans(items.flatMap(({ scanPath }) => scanPath ?? [])),
   );
-  useEachAnswer(inFleet && reminderEndpoints.coming, ({ items }) => scheduleReminders(items));
+  useEachAnswer(inFleet && CAN_SCHEDULE && reminderEndpoints.coming, ({ items }) => scheduleReminders(items));
 }

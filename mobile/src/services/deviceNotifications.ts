@@ -31,6 +31,8 @@ export async function askToNotify(_when: 'at start' | 'on request'): Promise<boo
   return (await Notifications.requestPermissionsAsync()).granted;
 }
 
+export const CAN_SCHEDULE: boolean = true;
+
 let scheduling: Promise<unknown> = Promise.resolve();
 
 /** Replaces the earlier set. Resolves to whether the phone will show them. */

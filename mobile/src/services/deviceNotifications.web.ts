@@ -11,6 +11,7 @@ export async function askToNotify(when: 'at start' | 'on request'): Promise<bool
 }
 
 /** A closed tab cannot show anything. */
+export const CAN_SCHEDULE = false;
 export const scheduleOnDevice = async (): Promise<boolean> => false;
 export const clearDeviceNotifications = async (): Promise<void> => {};
 

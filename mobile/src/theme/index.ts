@@ -1,7 +1,7 @@
-import { useColorScheme, useWindowDimensions, type TextStyle } from 'react-native';
-import { dark, light, type Palette } from './palette';
+import type { TextStyle } from 'react-native';
 import { TEXT_SCALE } from './textScale';
 
+export { Display, useTextScale, useTheme, useWide } from './Display';
 export type { Gradient, Tone } from './palette';
 
 const type = (size: number, line: number, fontWeight: TextStyle['fontWeight']): TextStyle => ({
@@ -30,10 +30,3 @@ export const RADIUS = { tag: 8, row: 12, control: 14, card: 18, hero: 28, pill: 
 export const GUTTER = 16;
 export const TOUCH = 44;
 export const WIDTH = { form: 720, page: 1160 };
-
-export const useTheme = (): Palette => (useColorScheme() === 'dark' ? dark : light);
-
-export const useTextScale = (): number => useWindowDimensions().fontScale * TEXT_SCALE;
-
-/** Whether there is room for a side menu and tables. */
-export const useWide = (): boolean => useWindowDimensions().width / Math.max(1, useTextScale()) >= 900;
