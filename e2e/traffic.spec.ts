@@ -1,0 +1,57 @@
+import { DESK, expect, test } from './support/app';
+
+/** The first page of a list of 161 vehicles, the last of them "Z 259". */
+async function longList({ fleet, open }) {
+  for (let n = 100; n < 260; n += 1)
+    await fleet.admin.api('/vehicles', { plate: `Z ${n}`, make: 'VW', model: 'Golf', year: 2024, odometerKm: 1 });
+  const app = await open(fleet.manager, DESK);
+  await app.menu('Vehicles');
+  await app.sees('Z 100');
+  await app.page.mouse.move(700, 500);
+  const scrollTo = (text) =>
+    expect(async () => {
+      await app.page.mouse.wheel(0, 500);
+      expect(await app.screen.textContent()).toContain(text);
+    }).toPass({ intervals: [100], timeout: 20_000 });
+  return { app, scrollTo };
+}
+
+test('a long list mounts only the rows near the window', async ({ fleet, open }) => {
+  const { app, scrollTo } = await longList({ fleet, open });
+  await scrollTo('Z 259');
+  expect(await app.screen.getByTestId('row').count()).toBeLessThan(60);
+});
+
+test('a list that reaches its end during a refetch, or whose next page fails, still goes on', async ({
+  fleet,
+  server,
+  open,
+}) => {
+  const { app, scrollTo } = await longList({ fleet, open });
+  const held = [];
+  await app.page.route(`${server.url}/vehicles`, (route) => held.push(route), { times: 1 });
+  // A change to the last vehicle, so that the first page comes back just as it was.
+  const [last] = (await fleet.admin.api('/vehicles?q=Z259')).items;
+  await fleet.admin.api(`/vehicles/${last.id}`, { year: 2025 }, 'PATCH');
+  await expect.poll(() => held.length).toBe(1);
+  await scrollTo('Z 148');
+  await app.page.route(/\/vehicles\?cursor/, (route) => route.abort(), { times: 1 });
+  await held[0].continue();
+  await app.tap('Try again');
+  await scrollTo('Z 259');
+});
+
+test('a screen that was seen before draws at a new start while the server is still silent', async ({ fleet, open }) => {
+  await fleet.request();
+  const app = await open(fleet.d1);
+  await app.menu('Service');
+  await app.sees(/Open.*Brakes squeal/);
+  await app.page.waitForFunction(() => JSON.stringify(localStorage).includes('/service-requests?open=true'));
+  await app.page.route(
+    ({ pathname }) => !pathname.startsWith('/app'),
+    () => {},
+  );
+  await app.page.reload();
+  await app.sees(/Open.*Brakes squeal/);
+  await app.lacks('Offline');
+});
