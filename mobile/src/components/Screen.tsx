@@ -11,6 +11,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Reading } from '../api/reading';
+import { useKeyboardStart } from '../hooks/useKeyboardStart';
 import { GUTTER, useTheme, useWide, WIDTH } from '../theme';
 import { Alerts } from './Alerts';
 import { IconButton, SmallButton, type Action } from './Button';
@@ -52,13 +53,17 @@ export function Frame({ title, actions = [], add, bare, children }: FrameProps &
     useIsTab(),
   ];
   const focused = useIsFocused();
+  const bar = useKeyboardStart(focused);
   useEffect(() => navigation.setOptions({ title }), [navigation, title]);
   const inBar = [...actions, wide && add && { ...add, icon: 'add' as const }];
   const sides = { paddingLeft: wide ? 0 : insets.left, paddingRight: insets.right };
 
   return (
     <KeyboardAvoidingView role="main" behavior="padding" style={{ flex: 1, backgroundColor: theme.page }}>
-      <View style={[sides, { paddingTop: insets.top, backgroundColor: bare ? theme.gradients.hero[0] : theme.bar }]}>
+      <View
+        ref={bar}
+        style={[sides, { paddingTop: insets.top, backgroundColor: bare ? theme.gradients.hero[0] : theme.bar }]}
+      >
         {!bare && (
           <Row
             gap={wide ? 8 : 0}
