@@ -1,14 +1,12 @@
 import { plateAsTyped, vehicleEndpoints, type Vehicle } from '@corporate-car/domain/vehicles';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/Card';
+import { AddOrEdit } from '../../components/form/AddOrEdit';
 import { finish, FormScreen } from '../../components/form/FormScreen';
 import { DriverField } from '../../components/form/RecordFields';
 import { NumberField, TextField } from '../../components/form/TextFields';
 import { useForm, valuesOf } from '../../components/form/useForm';
 import { Grid } from '../../components/Layout';
-import { PendingScreen } from '../../components/Screen';
-import { useVehicle } from '../../hooks/useVehicle';
-import { useParams } from '../../navigation/go';
 
 function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
   const form = useForm({
@@ -44,12 +42,6 @@ function VehicleForm({ vehicle }: { vehicle?: Vehicle }): ReactNode {
   );
 }
 
-export function VehicleFormScreen(): ReactNode {
-  const [{ id }] = useParams('VehicleForm');
-  const reading = useVehicle(id);
-  return id && !reading.data ? (
-    <PendingScreen title="Edit vehicle" reading={reading} />
-  ) : (
-    <VehicleForm vehicle={reading.data} />
-  );
-}
+export const VehicleFormScreen = (): ReactNode => (
+  <AddOrEdit title="Vehicle" endpoint={vehicleEndpoints.get} form={(vehicle) => <VehicleForm vehicle={vehicle} />} />
+);
