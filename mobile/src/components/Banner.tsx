@@ -27,6 +27,7 @@ export function Banner({ tone, title, text, icon = 'notifications', onPress, onD
         </Text>
         <Hint>{text}</Hint>
       </Column>
+      {onPress && !onDismiss && <Icon name="chevron-forward" size={18} color={ink} />}
     </Row>
   );
   return (

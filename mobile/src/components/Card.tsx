@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { RADIUS, useTheme, type Tone } from '../theme';
+import { RADIUS, useTextScale, useTheme, type Tone } from '../theme';
 import { Button, type Action } from './Button';
 import { IconSquare, type IconName } from './Icon';
 import { Column, Row } from './Layout';
@@ -47,9 +47,10 @@ interface HeadingProps {
 }
 
 export function Heading({ icon, title, subtitle, action, tag }: HeadingProps): ReactNode {
+  const leastWidth = 170 * useTextScale();
   return (
     <Row wrap spread>
-      <Row gap={12} style={{ flexGrow: 1, flexShrink: 1, flexBasis: 170 }}>
+      <Row gap={12} style={{ flexGrow: 1, flexShrink: 1, flexBasis: tag ? 'auto' : leastWidth }}>
         <IconSquare name={icon} tone="brand" />
         <Column gap={0} grow>
           <Text type="heading" role="heading" aria-level={2}>

@@ -66,20 +66,29 @@ interface FilterProps<Value> {
   value: Value;
   onChange: (value: Value) => void;
   label?: string;
+  /** Shows every choice on a phone too, where they otherwise scroll sideways. */
+  wrap?: boolean;
 }
 
-export function Filters<const Value>({ choices, value, onChange, label = 'Show' }: FilterProps<Value>): ReactNode {
-  const wide = useWide();
+export function Filters<const Value>({
+  choices,
+  value,
+  onChange,
+  label = 'Show',
+  wrap,
+}: FilterProps<Value>): ReactNode {
+  const wrapped = useWide() || wrap;
   const strip = useRef<ScrollView>(null);
   const [places, setPlaces] = useState<Record<number, number>>({});
   // A filter that another screen has set scrolls into view.
   const place = places[choices.findIndex((choice) => choice.value === value)] ?? 0;
   useEffect(() => void strip.current?.scrollTo({ x: Math.max(0, place - 120) }), [place]);
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={wide} style={{ rowGap: 0 }}>
+    <Row role="radiogroup" aria-label={label} wrap={wrapped} style={{ rowGap: 0 }}>
       {choices.map((choice, index) => (
         <View
           key={index}
+          style={wrapped && { maxWidth: '100%' }}
           onLayout={({ nativeEvent: { layout } }) => setPlaces((known) => ({ ...known, [index]: layout.x }))}
         >
           <Chip label={choice.label} on={choice.value === value} onPress={() => onChange(choice.value)} />
@@ -87,7 +96,7 @@ export function Filters<const Value>({ choices, value, onChange, label = 'Show' 
       ))}
     </Row>
   );
-  return wide ? (
+  return wrapped ? (
     chips
   ) : (
     <ScrollView

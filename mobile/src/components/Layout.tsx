@@ -36,10 +36,18 @@ export function Row({
   );
 }
 
-/** Equal cells, as many to a row as fit at `least` wide. */
-export function Grid({ least, children }: { least: number; children: ReactNode }): ReactNode {
+/** Equal cells, as many to a row as fit at `least` wide, up to `most`. */
+export function Grid({
+  least,
+  most = Infinity,
+  children,
+}: {
+  least: number;
+  most?: number;
+  children: ReactNode;
+}): ReactNode {
   const [width, setWidth] = useState(useWindowDimensions().width - GUTTER);
-  const perRow = Math.max(1, Math.floor(width / (least * useTextScale() + 12)));
+  const perRow = Math.max(1, Math.min(most, Math.floor(width / (least * useTextScale() + 12))));
   return (
     <View
       onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || width)}

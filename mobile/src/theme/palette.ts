@@ -32,7 +32,7 @@ export const light = {
     red: gradient('#b91c1c', '#ef4444'),
   },
   tones: {
-    brand: tone(brand.fill, '#eff6ff'),
+    brand: tone(brand.fill, '#e0eaff'),
     good: tone('#15803d', '#f0fdf4'),
     caution: tone('#c2410c', '#fff7ed'),
     bad: tone('#b91c1c', '#fef2f2'),

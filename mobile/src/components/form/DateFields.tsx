@@ -2,14 +2,14 @@ import type { ReactNode } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { IconButton } from '../Button';
 import { Grid } from '../Layout';
-import { DateInput } from './DateInput';
+import { DateInput, type DateInputProps } from './DateInput';
 import { Field, useField, Well } from './Field';
 import type { FieldProps } from './useForm';
 
 export function DateField({ clearable, ...props }: FieldProps & { clearable?: boolean }): ReactNode {
   const { value, change, frame } = useField<string | null>(props);
   return (
-    <Field {...frame}>
+    <Field {...frame} error={frame.error && (value ? frame.error : 'Choose a date.')}>
       <Well icon="calendar-outline" invalid={frame.error}>
         <DateInput mode="date" label={frame.label} value={value} onChange={change} />
         {clearable && value && (
@@ -17,6 +17,21 @@ export function DateField({ clearable, ...props }: FieldProps & { clearable?: bo
         )}
       </Well>
     </Field>
+  );
+}
+
+/** Two inputs side by side, as for the ends of a period. */
+export function DatePair({ inputs }: { inputs: DateInputProps[] }): ReactNode {
+  return (
+    <Grid least={140} most={2}>
+      {inputs.map((input) => (
+        <Field key={input.label} label={input.label}>
+          <Well>
+            <DateInput {...input} />
+          </Well>
+        </Field>
+      ))}
+    </Grid>
   );
 }
 
@@ -32,7 +47,7 @@ export function WallTimeField(props: FieldProps): ReactNode {
       label={frame.label + zoneNote}
       error={frame.error && (day && time ? frame.error : 'Choose a date and a time.')}
     >
-      <Grid least={150}>
+      <Grid least={150} most={2}>
         <Well invalid={frame.error}>
           <DateInput
             mode="date"

@@ -55,7 +55,7 @@ function Typed({
 
 /** Holds null while it is empty. */
 export function TextField({ kind = 'text', icon, ...props }: Props & { kind?: keyof typeof KINDS }): ReactNode {
-  const field = useField<string | null>(props);
+  const field = useField<string | null>(kind === 'newPassword' ? { ...props, hint: 'At least 10 characters.' } : props);
   return (
     <Typed
       {...KINDS[kind]}
@@ -63,7 +63,7 @@ export function TextField({ kind = 'text', icon, ...props }: Props & { kind?: ke
       field={field}
       value={field.value ?? ''}
       onChangeText={(text) => field.change(text || null)}
-      onSubmitEditing={kind === 'long' ? undefined : props.submit}
+      onSubmitEditing={'multiline' in KINDS[kind] ? undefined : props.submit}
     />
   );
 }

@@ -55,6 +55,9 @@ export interface Form<Values = unknown> {
   failure?: Failure;
 }
 
+/** The props of a group of fields that several forms share. */
+export type Fields<Name extends string> = Pick<Form<Record<Name, unknown>>, 'field'>;
+
 export function useForm<Values extends FieldValues>({ defaults, record, file, save }: Options<Values>): Form<Values> {
   const { control, getValues, setValue, setError, trigger } = useHookForm<FieldValues>({ defaultValues: defaults });
   const untouched = useRef<FieldValues>({ ...defaults });

@@ -12,6 +12,7 @@ import { TextField } from '../../components/form/TextFields';
 import { useForm, valuesOf } from '../../components/form/useForm';
 import { showDone } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
+import { CompanyFields } from './CompanyFields';
 
 async function runReminders(): Promise<void> {
   const { sent } = await write(companyEndpoints.runReminders, undefined);
@@ -39,14 +40,7 @@ export function CompanyScreen(): ReactNode {
   return (
     <FormScreen title="Company" form={form} after={reminders}>
       <Section icon="business" title="Settings">
-        <TextField {...form.field('name', 'Company name')} icon="business-outline" />
-        <TextField
-          {...form.field('currency', 'Currency')}
-          kind="code"
-          icon="cash-outline"
-          hint="It is fixed once an amount has been recorded."
-        />
-        <TextField {...form.field('timeZone', 'Time zone')} kind="url" icon="globe-outline" />
+        <CompanyFields field={form.field} />
         <TextField {...form.field('emergencyNumber', 'Emergency number')} kind="phone" />
       </Section>
       <Section icon="document-text" title="Required documents" subtitle="One that is not on file shows as missing.">

@@ -12,9 +12,7 @@ import { choicesOf } from '../../components/Chips';
 import { ChoiceField, FileField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateFields';
 import { TextField } from '../../components/form/TextFields';
-import type { Form } from '../../components/form/useForm';
-
-type Fields<Name extends string> = Pick<Form<Record<Name, unknown>>, 'field'>;
+import type { Fields } from '../../components/form/useForm';
 
 export function TypeFields({
   field,

@@ -8,10 +8,9 @@ import { Bar } from '../../components/Bar';
 import { Card } from '../../components/Card';
 import { choicesOf, Filters } from '../../components/Chips';
 import { Facts } from '../../components/Facts';
-import { DateInput } from '../../components/form/DateInput';
-import { Field, Well } from '../../components/form/Field';
+import { DatePair } from '../../components/form/DateFields';
 import { VehiclePicker } from '../../components/form/RecordFields';
-import { Column, Grid, Row, Split } from '../../components/Layout';
+import { Column, Row, Split } from '../../components/Layout';
 import { TableScreen } from '../../components/TableScreen';
 import { Tag } from '../../components/Tag';
 import { Text } from '../../components/Text';
@@ -63,20 +62,14 @@ function PeriodFilter({ period, onChange }: { period: Period; onChange: (period:
     <>
       <Filters label="Period" choices={choicesOf(Object.keys(presets))} value={chosen} onChange={choose} />
       {chosen === 'Choose dates' && (
-        <Grid least={150}>
-          {(['from', 'to'] as const).map((end) => (
-            <Field key={end} label={sentenceCase(end)}>
-              <Well>
-                <DateInput
-                  mode="date"
-                  label={sentenceCase(end)}
-                  value={period[end] ?? null}
-                  onChange={(day) => onChange({ ...period, [end]: day ?? undefined })}
-                />
-              </Well>
-            </Field>
-          ))}
-        </Grid>
+        <DatePair
+          inputs={(['from', 'to'] as const).map((end) => ({
+            mode: 'date',
+            label: sentenceCase(end),
+            value: period[end] ?? null,
+            onChange: (day) => onChange({ ...period, [end]: day ?? undefined }),
+          }))}
+        />
       )}
     </>
   );

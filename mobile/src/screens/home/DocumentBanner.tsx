@@ -8,7 +8,7 @@ import { store, useSession } from '../../store/store';
 /** Once dismissed, it returns when what it counts changes. */
 export function DocumentBanner({ counts }: { counts: ConcernCounts }): ReactNode {
   const text = CONCERNS.filter((concern) => counts[concern] > 0)
-    .map((concern) => `${counts[concern]} ${concern === 'gap' ? 'with a gap' : concern}`)
+    .map((concern) => `${counts[concern]}\u00a0${concern === 'gap' ? 'with a gap' : concern}`)
     .join(' · ');
   const dismissed = useSession((session) => session.dismissed.documents) === text;
   if (dismissed || counts.expired + counts.missing === 0) return null;

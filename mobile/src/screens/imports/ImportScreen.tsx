@@ -53,6 +53,7 @@ function ColumnMapping({
       {unknown.map(({ header, column, position }) => (
         <Field key={position} label={header}>
           <Filters
+            wrap
             label={header}
             choices={[
               { value: undefined, label: 'Leave out' },
@@ -128,6 +129,7 @@ export function ImportScreen(): ReactNode {
           {(orderInDoubt || attempt.dateOrder) && (
             <Section icon="calendar" title="Which comes first in its dates?" subtitle={failure?.fields?.dateOrder}>
               <Filters
+                wrap
                 label="Date order"
                 choices={[
                   { value: 'dmy', label: 'Day first' },

@@ -14,7 +14,7 @@ export function PasswordScreen(): ReactNode {
     <FormScreen title="Change password" form={form}>
       <Section icon="lock-closed" title="Password" subtitle="Your other devices will be signed out.">
         <TextField {...form.field('currentPassword', 'Current password')} kind="password" />
-        <TextField {...form.field('password', 'New password')} kind="newPassword" hint="At least 10 characters." />
+        <TextField {...form.field('password', 'New password')} kind="newPassword" />
       </Section>
     </FormScreen>
   );

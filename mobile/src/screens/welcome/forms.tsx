@@ -7,6 +7,7 @@ import { Submit } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { orBlank, useForm, type Unchecked } from '../../components/form/useForm';
 import { deviceZone } from '../../hooks/useAccount';
+import { CompanyFields } from '../company/CompanyFields';
 
 interface Props {
   code: string | null;
@@ -14,7 +15,6 @@ interface Props {
 }
 
 const blank = orBlank<string>();
-const PASSWORD_RULE = 'At least 10 characters.';
 
 export function SignInForm({ enter }: Props): ReactNode {
   const form = useForm({
@@ -39,7 +39,7 @@ export function InviteForm({ code, enter }: Props): ReactNode {
     <Section icon="mail-open" title="Join your company">
       <TextField {...form.field('code', 'Invite code')} kind="code" />
       <TextField {...form.field('displayName', 'Your name')} kind="name" />
-      <TextField {...form.field('password', 'Password')} kind="newPassword" hint={PASSWORD_RULE} />
+      <TextField {...form.field('password', 'Password')} kind="newPassword" />
       <Submit form={form} action="Join" />
     </Section>
   );
@@ -53,7 +53,7 @@ export function ResetForm({ code, enter }: Props): ReactNode {
   return (
     <Section icon="key" title="Set a new password" subtitle="Ask your manager for a reset code.">
       <TextField {...form.field('code', 'Reset code')} kind="code" />
-      <TextField {...form.field('password', 'New password')} kind="newPassword" hint={PASSWORD_RULE} />
+      <TextField {...form.field('password', 'New password')} kind="newPassword" />
       <Submit form={form} action="Set password" />
     </Section>
   );
@@ -74,17 +74,10 @@ export function CreateCompanyForm({ code, enter }: Props): ReactNode {
   });
   return (
     <Section icon="business" title="Create company" subtitle="You become its admin.">
-      <TextField {...form.field('name', 'Company name')} icon="business-outline" />
-      <TextField
-        {...form.field('currency', 'Currency')}
-        kind="code"
-        icon="cash-outline"
-        hint="Its ISO code, such as EUR."
-      />
-      <TextField {...form.field('timeZone', 'Time zone')} kind="url" icon="globe-outline" />
+      <CompanyFields field={form.field} />
       <TextField {...form.field('displayName', 'Your name')} kind="name" />
       <TextField {...form.field('email', 'E-mail')} kind="email" />
-      <TextField {...form.field('password', 'Password')} kind="newPassword" hint={PASSWORD_RULE} />
+      <TextField {...form.field('password', 'Password')} kind="newPassword" />
       <TextField
         {...form.field('setupCode', 'Setup code')}
         kind="code"

@@ -7,12 +7,12 @@ import { Section } from '../../components/Card';
 import { Chip } from '../../components/Chips';
 import { AddOrEdit } from '../../components/form/AddOrEdit';
 import { toggled } from '../../components/form/ChoiceFields';
-import { DateInput } from '../../components/form/DateInput';
-import { Field, useField, Well } from '../../components/form/Field';
+import { DatePair } from '../../components/form/DateFields';
+import { Field, useField } from '../../components/form/Field';
 import { finish, FormScreen } from '../../components/form/FormScreen';
 import { NumberField, TextField } from '../../components/form/TextFields';
 import { useForm, valuesOf, type FieldProps } from '../../components/form/useForm';
-import { Column, Grid, Row } from '../../components/Layout';
+import { Column, Row } from '../../components/Layout';
 import { RemoveButton } from '../../components/RemoveButton';
 import { toShifts, toSpans, WEEKDAYS, type Shift } from './hours';
 
@@ -35,20 +35,14 @@ function HoursField(props: FieldProps): ReactNode {
               />
             ))}
           </Row>
-          <Grid least={130}>
-            {(['opens', 'closes'] as const).map((end) => (
-              <Field key={end} label={sentenceCase(end)}>
-                <Well>
-                  <DateInput
-                    mode="time"
-                    label={sentenceCase(end)}
-                    value={times[end] || null}
-                    onChange={(time) => edit(at, { [end]: time ?? '' })}
-                  />
-                </Well>
-              </Field>
-            ))}
-          </Grid>
+          <DatePair
+            inputs={(['opens', 'closes'] as const).map((end) => ({
+              mode: 'time',
+              label: sentenceCase(end),
+              value: times[end] || null,
+              onChange: (time) => edit(at, { [end]: time ?? '' }),
+            }))}
+          />
         </Column>
       ))}
       <Button

@@ -23,7 +23,7 @@ export function WorkshopsScreen(): ReactNode {
         { label: 'Name', text: ({ name }) => name },
         { label: 'Address', icon: 'location-outline', text: ({ address }) => address },
         { label: 'Phone', icon: 'call-outline', text: ({ phone }) => phone },
-        { label: 'Open', icon: 'time-outline', text: ({ openingHours }) => describeHours(openingHours) },
+        { label: 'Open', icon: 'time-outline', text: ({ openingHours }) => describeHours(openingHours), flex: 1.8 },
         {
           label: 'Capacity',
           icon: 'car-outline',

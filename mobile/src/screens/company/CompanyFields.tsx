@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+import { TextField } from '../../components/form/TextFields';
+import type { Fields } from '../../components/form/useForm';
+
+export function CompanyFields({ field }: Fields<'name' | 'currency' | 'timeZone'>): ReactNode {
+  return (
+    <>
+      <TextField {...field('name', 'Company name')} icon="business-outline" />
+      <TextField
+        {...field('currency', 'Currency')}
+        kind="code"
+        icon="cash-outline"
+        hint="Its ISO code, such as EUR. It is fixed once an amount has been recorded."
+      />
+      <TextField {...field('timeZone', 'Time zone')} kind="url" icon="globe-outline" />
+    </>
+  );
+}
