@@ -4,12 +4,15 @@ import type { ReactNode } from 'react';
 import { write } from '../api/calls';
 import { useAccount } from '../hooks/useAccount';
 import { useHome } from '../hooks/useHome';
+import { useStale } from '../hooks/useStale';
 import { go } from '../navigation/go';
 import { useSession } from '../store/store';
 import { GUTTER, useTheme, type Tone } from '../theme';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
+import { isUnsentAccident } from './Queued';
+import { tryAgain } from './States';
 import { Text } from './Text';
 
 function Strip({
@@ -51,14 +54,13 @@ function Strip({
   );
 }
 
-/** What must be seen on every screen: an accident that nobody has acknowledged, no connection, and anything unsent. */
+/** What must be seen on every screen: an unacknowledged accident, anything unsent, and that the data may be old. */
 export function Alerts(): ReactNode {
   const { manager } = useAccount();
   const [accident] = useHome().data?.incidents.accidents ?? [];
   const [offline, queue] = [useSession((session) => session.offline), useSession((session) => session.queue)];
-  const unsentAccident = queue.some(
-    (item) => item.kind === 'incident' && item.args.kind === 'accident' && !item.recordId,
-  );
+  const stale = useStale();
+  const unsentAccident = queue.some(isUnsentAccident);
   const failed = queue.filter((item) => item.failure).length;
   const review = [{ label: 'Review', onPress: () => go('Outbox') }];
 
@@ -92,6 +94,9 @@ export function Alerts(): ReactNode {
           icon="cloud-offline"
           text={`Offline. ${queue.length > 0 ? `${counted(queue.length, 'item')} waiting to be sent.` : 'Showing what is saved on this device.'}`}
         />
+      )}
+      {stale && !offline && (
+        <Strip tone="amber" icon="warning" text="This may be out of date." actions={[tryAgain()]} />
       )}
     </>
   );

@@ -7,7 +7,13 @@ import { Button, SmallButton } from './Button';
 const dial = (phone: string): Promise<unknown> => openURL(`tel:${phone.replace('(0)', '').replace(/[^\d+]/g, '')}`);
 
 export const Call = ({ who, phone }: { who: string; phone: string | null }): ReactNode =>
-  phone && <SmallButton label={`Call ${who} · ${phone}`} icon="call-outline" onPress={() => dial(phone)} />;
+  phone && (
+    <SmallButton
+      label={`Call ${who} · ${phone.replaceAll(' ', '\u00a0')}`}
+      icon="call-outline"
+      onPress={() => dial(phone)}
+    />
+  );
 
 export function CallManagers(): ReactNode {
   const managers = useHome().data?.managers ?? [];

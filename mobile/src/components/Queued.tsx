@@ -27,6 +27,9 @@ function describe(item: QueueItem): { name: string; text?: string; edit: () => v
   }
 }
 
+export const isUnsentAccident = (item: QueueItem): boolean =>
+  item.kind === 'incident' && item.args.kind === 'accident' && !item.recordId;
+
 /** For a record that has arrived while its photos have not. */
 export function PhotosToFollow({ recordId }: { recordId: string }): ReactNode {
   const item = useSession((session) => session.queue.find((each) => each.recordId === recordId));
@@ -37,7 +40,7 @@ export function PhotosToFollow({ recordId }: { recordId: string }): ReactNode {
 export function Queued({ item, onEdit }: { item: QueueItem; onEdit?: () => unknown }): ReactNode {
   const { failure, recordId, photos } = item;
   const { name, text, edit } = describe(item);
-  const accident = item.kind === 'incident' && item.args.kind === 'accident' && !recordId;
+  const accident = isUnsentAccident(item);
   async function discard(): Promise<void> {
     if (
       await confirmed({

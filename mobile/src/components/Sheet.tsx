@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, StyleSheet } from 'react-native';
+import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, useTheme } from '../theme';
 import { IconButton } from './Button';
@@ -31,6 +31,9 @@ export function Sheet({ title, onClose, size = 'fit', children }: Props): ReactN
         behavior="padding"
         style={[styles.scrim, { paddingTop: top, backgroundColor: full ? theme.black : theme.scrim }]}
       >
+        {!full && (
+          <View onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={StyleSheet.absoluteFill} />
+        )}
         <Column
           style={[styles[size], { marginBottom: bottom + 12 }, !full && [styles.card, { backgroundColor: theme.card }]]}
         >

@@ -1,10 +1,12 @@
+import { TOPICS } from '@corporate-car/domain/events';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, View } from 'react-native';
+import { refetch } from '../api/calls';
 import type { Reading } from '../api/reading';
-import { useTheme } from '../theme';
-import { SmallButton, type Action } from './Button';
+import { RADIUS, useTextScale, useTheme, type Tone } from '../theme';
+import { Button, SmallButton, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
-import { Column } from './Layout';
+import { Column, Row } from './Layout';
 import { Text } from './Text';
 
 export interface EmptyProps {
@@ -12,6 +14,7 @@ export interface EmptyProps {
   title: string;
   hint: string;
   action?: Action | false;
+  tone?: Tone;
 }
 
 export const NO_MATCHES: EmptyProps = {
@@ -20,12 +23,18 @@ export const NO_MATCHES: EmptyProps = {
   hint: 'Try another search or filter.',
 };
 
-export function EmptyState({ icon, title, hint, action }: EmptyProps): ReactNode {
-  const theme = useTheme();
+export const noVehicles = (manager: boolean): EmptyProps => ({
+  icon: 'car-outline',
+  title: manager ? 'No vehicles yet' : 'No vehicle assigned',
+  hint: manager ? 'Add the company’s first car, and come back here.' : 'Your manager can give you one.',
+});
+
+export function EmptyState({ icon, title, hint, action, tone = 'brand' }: EmptyProps): ReactNode {
+  const { ink, wash } = useTheme().tones[tone];
   return (
     <Column gap={10} style={{ alignItems: 'center', paddingVertical: 32, paddingHorizontal: 16 }}>
-      <View style={{ padding: 24, borderRadius: 44, backgroundColor: theme.tones.sky.wash }}>
-        <Icon name={icon} size={40} color={theme.brand} />
+      <View style={{ padding: 24, borderRadius: 44, backgroundColor: wash }}>
+        <Icon name={icon} size={40} color={ink} />
       </View>
       <Text type="heading" center>
         {title}
@@ -38,25 +47,72 @@ export function EmptyState({ icon, title, hint, action }: EmptyProps): ReactNode
   );
 }
 
-const FAILURES: Record<number, [IconName, string]> = {
-  0: ['cloud-offline-outline', 'Not saved on this device'],
-  403: ['lock-closed-outline', 'Access denied'],
-  404: ['help-circle-outline', 'Not found'],
+/** Reads fail together, so one tap fetches everything again. */
+export const tryAgain = (reload?: Reading<unknown>['reload']): Action => ({
+  label: 'Try again',
+  icon: 'refresh-outline',
+  onPress: async () => {
+    refetch([...TOPICS]);
+    await reload?.();
+  },
+});
+
+const FAILURES: Record<number, Omit<EmptyProps, 'hint'>> = {
+  0: { icon: 'cloud-offline-outline', tone: 'amber', title: 'Not saved on this device' },
+  403: { icon: 'lock-closed-outline', tone: 'violet', title: 'Access denied', action: false },
+  404: { icon: 'help-circle-outline', tone: 'violet', title: 'Not found', action: false },
 };
 
-/** Stands in for data that is not there: still loading, or failed. */
+function Spinner({ small }: { small?: boolean }): ReactNode {
+  return (
+    <ActivityIndicator
+      aria-label="Loading"
+      size={small ? 'small' : 'large'}
+      color={useTheme().brand}
+      style={{ padding: small ? 12 : 40 }}
+    />
+  );
+}
+
+/** Stands in for a screen's main data while that is not there: still loading, or failed. */
 export function Pending({ reading: { failure, reload } }: { reading: Reading<unknown> }): ReactNode {
-  const theme = useTheme();
-  if (!failure)
-    return <ActivityIndicator aria-label="Loading" size="large" color={theme.brand} style={{ padding: 40 }} />;
-  const [icon, title] = FAILURES[failure.status] ?? ['warning-outline', 'This could not be loaded'];
-  const worthRetrying = failure.status !== 403 && failure.status !== 404;
+  if (!failure) return <Spinner />;
   return (
     <EmptyState
-      icon={icon}
-      title={title}
+      icon="warning-outline"
+      tone="bad"
+      title="This could not be loaded"
       hint={failure.message}
-      action={worthRetrying && { label: 'Try again', icon: 'refresh-outline', onPress: async () => reload() }}
+      action={tryAgain(reload)}
+      {...FAILURES[failure.status]}
     />
+  );
+}
+
+interface PartProps {
+  reading: Reading<unknown>;
+  /** Starts the sentence "… could not be loaded". */
+  name: string;
+  /** No spinner, for where one would move the fields under a finger. */
+  quiet?: boolean;
+}
+
+/** The same for one part of a screen, whose absence would otherwise read as "none". With data, it shows nothing. */
+export function PendingPart({ reading: { data, failure, reload }, name, quiet }: PartProps): ReactNode {
+  const { ink, wash } = useTheme().tones.amber;
+  const leastWidth = 140 * useTextScale();
+  if (data) return null;
+  if (!failure) return !quiet && <Spinner small />;
+  return (
+    <Row
+      role="alert"
+      wrap
+      style={{ rowGap: 0, paddingHorizontal: 12, borderRadius: RADIUS.row, backgroundColor: wash }}
+    >
+      <Text type="small" color={ink} style={{ flexGrow: 1, flexBasis: leastWidth, paddingVertical: 8 }}>
+        {`${name} could not be loaded.`}
+      </Text>
+      <Button {...tryAgain(reload)} look="plain" small />
+    </Row>
   );
 }

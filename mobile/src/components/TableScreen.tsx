@@ -9,7 +9,7 @@ import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 /** On a phone, the first column is a card's title, one with an icon is a detail line, and `tag` sits by the title. */
-export interface TableColumn<Item> {
+interface TableColumn<Item> {
   label: string;
   text?: (item: Item) => string | null | undefined | false;
   tag?: (item: Item) => ReactNode;
@@ -27,8 +27,9 @@ interface Props<Item> extends ListProps<Item> {
 }
 
 /** A table on a wide window, and cards on a phone. */
-export function TableScreen<Item>({ columns, icon, gradient, open, card, header, ...list }: Props<Item>): ReactNode {
+export function TableScreen<Item>({ columns, icon, gradient, open, card, header, ...rest }: Props<Item>): ReactNode {
   const theme = useTheme();
+  const list = { ...rest, empty: { action: rest.add, ...rest.empty } };
   const count = list.pages.data?.length ?? 0;
 
   const asCard = (item: Item): ReactNode => (
@@ -98,6 +99,8 @@ const styles = StyleSheet.create({
     paddingVertical: 8,
     borderWidth: 1,
     borderTopWidth: 0,
+    // The next row would cover a focus ring drawn outside.
+    outlineOffset: -2,
   },
   head: { minHeight: 44, borderTopWidth: 1, borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   last: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },

@@ -9,3 +9,9 @@ export function useVehicle(id: string | null | undefined): Reading<Vehicle> {
   const other = useRead(vehicleEndpoints.get, id && !own ? { id } : null);
   return own ? { ...home, data: own } : other;
 }
+
+/** The title of a list that may be narrowed to one vehicle. */
+export function useTitleFor(title: string, vehicleId: string | undefined): string {
+  const plate = useVehicle(vehicleId).data?.plate;
+  return plate ? `${plate} · ${title}` : title;
+}

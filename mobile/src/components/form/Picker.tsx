@@ -1,13 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
-import type { Pages } from '../../api/reading';
-import { useTheme } from '../../theme';
+import type { Reading } from '../../api/reading';
+import { RADIUS, useTheme } from '../../theme';
 import { Button } from '../Button';
 import { Icon, type IconName } from '../Icon';
 import { Column } from '../Layout';
 import { SearchField } from '../SearchField';
 import { Sheet } from '../Sheet';
-import { EmptyState, NO_MATCHES, Pending } from '../States';
+import { EmptyState, NO_MATCHES, Pending, type EmptyProps } from '../States';
 import { Hint, Text } from '../Text';
 import { Touchable } from '../Touchable';
 import { toggled } from './ChoiceFields';
@@ -19,6 +19,8 @@ export interface Option {
   detail?: string | null;
 }
 
+export type OptionList = Reading<Option[]> & { loadMore?: () => void };
+
 export type Picked = string | null | (string | null)[];
 
 interface Props {
@@ -27,7 +29,9 @@ interface Props {
   /** What the closed field says. */
   summary: string;
   /** A hook, which runs only while the list is open. */
-  useOptions: (search: string) => Pages<Option>;
+  useOptions: (search: string) => OptionList;
+  /** For a list that has nothing in it, whatever is searched. */
+  empty?: EmptyProps;
   /** For a field that holds a list: finds every id, for "Select all". */
   everyId?: (search: string) => Promise<string[]>;
 }
@@ -36,6 +40,7 @@ function Options({
   field: { value, change, frame },
   useOptions,
   everyId,
+  empty = NO_MATCHES,
   close,
 }: Props & { close: () => void }): ReactNode {
   const theme = useTheme();
@@ -54,7 +59,14 @@ function Options({
         role={many ? 'checkbox' : 'radio'}
         aria-checked={on}
         onPress={choose}
-        style={{ flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 8 }}
+        style={{
+          flexDirection: 'row',
+          alignItems: 'center',
+          gap: 12,
+          padding: 8,
+          borderRadius: RADIUS.row,
+          outlineOffset: -2,
+        }}
       >
         <Icon
           name={many ? (on ? 'checkbox' : 'square-outline') : on ? 'radio-button-on' : 'radio-button-off'}
@@ -72,7 +84,8 @@ function Options({
   return (
     <Sheet title={frame.label} size="tall" onClose={close}>
       <SearchField label="Search" onSearch={setSearch} />
-      {many && everyId && (
+      <Hint>{options.failure && options.data && 'Showing only what is saved on this device.'}</Hint>
+      {many && everyId && Boolean(options.data?.length) && (
         <Button
           look="plain"
           small
@@ -86,7 +99,9 @@ function Options({
         onEndReached={options.loadMore}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        ListEmptyComponent={options.data ? <EmptyState {...NO_MATCHES} /> : <Pending reading={options} />}
+        ListEmptyComponent={
+          options.data ? <EmptyState {...(search ? NO_MATCHES : empty)} /> : <Pending reading={options} />
+        }
       />
       {many && <Button label={`Done (${value.length})`} onPress={close} />}
     </Sheet>
@@ -96,14 +111,18 @@ function Options({
 /** A field that opens a searchable list. */
 export function Picker(props: Props): ReactNode {
   const {
-    field: { frame },
+    field: { value, frame },
     icon,
     summary,
   } = props;
   const [open, setOpen] = useState(false);
   return (
-    <Field {...frame}>
-      <Touchable aria-label={`${frame.label}: ${summary}`} onPress={() => setOpen(true)}>
+    <Field {...frame} error={frame.error && (value?.length ? frame.error : 'Choose from the list.')}>
+      <Touchable
+        aria-label={`${frame.label}: ${summary}`}
+        onPress={() => setOpen(true)}
+        style={{ borderRadius: RADIUS.control }}
+      >
         <Well icon={icon} invalid={frame.error}>
           <Text type="input" style={{ flex: 1, padding: 12 }}>
             {summary}

@@ -2,34 +2,32 @@ import { memberEndpoints } from '@corporate-car/domain/members';
 import { vehicleEndpoints } from '@corporate-car/domain/vehicles';
 import type { ReactNode } from 'react';
 import { readEveryPage } from '../../api/calls';
-import { usePages, useRead, type Pages } from '../../api/reading';
+import { usePages, useRead } from '../../api/reading';
+import { useAccount } from '../../hooks/useAccount';
 import { useHome } from '../../hooks/useHome';
 import { useVehicle } from '../../hooks/useVehicle';
-import { useField } from './Field';
-import { Picker, type Option, type Picked } from './Picker';
+import { noVehicles } from '../States';
+import { useField, type FieldState } from './Field';
+import { Picker, type Option, type OptionList, type Picked } from './Picker';
 import type { FieldProps } from './useForm';
 
 const idsIn = (picked: Picked): string[] => [picked].flat().flatMap((id) => id ?? []);
 
 function summarize(picked: Picked, first: string | undefined, none = 'Choose'): string {
   const { length } = idsIn(picked);
-  return length === 0 ? none : `${first ?? '…'}${length > 1 ? ` and ${length - 1} more` : ''}`;
+  if (length === 0) return none;
+  if (!first) return `${length} chosen`;
+  return length > 1 ? `${first} and ${length - 1} more` : first;
 }
 
 const withNone = (options: Option[] | undefined, none: string | undefined): Option[] | undefined =>
   options && none ? [{ id: null, label: none }, ...options] : options;
 
 /** `none` names the choice of no vehicle, where that is one. */
-export function VehiclePicker({
-  field,
-  none,
-}: {
-  field: Parameters<typeof Picker>[0]['field'];
-  none?: string;
-}): ReactNode {
+export function VehiclePicker({ field, none }: { field: FieldState<Picked>; none?: string }): ReactNode {
   const first = useVehicle(idsIn(field.value)[0]).data;
   const own = useHome().data?.vehicles;
-  function useOptions(q: string): Pages<Option> {
+  function useOptions(q: string): OptionList {
     const pages = usePages(vehicleEndpoints.list, { q });
     const vehicles = pages.data ?? (pages.failure && own?.length ? own : undefined);
     return {
@@ -48,6 +46,7 @@ export function VehiclePicker({
       icon="car-outline"
       summary={summarize(field.value, first?.plate, none)}
       useOptions={useOptions}
+      empty={noVehicles(useAccount().manager)}
       everyId={everyId}
     />
   );
@@ -59,7 +58,7 @@ export function DriverField({ none, ...props }: FieldProps & { none?: string }):
   const field = useField<Picked>(props);
   const [userId] = idsIn(field.value);
   const first = useRead(memberEndpoints.get, userId ? { userId } : null).data;
-  function useOptions(q: string): Pages<Option> {
+  function useOptions(q: string): OptionList {
     const pages = usePages(memberEndpoints.list, { assignable: true, q });
     return {
       ...pages,

@@ -47,9 +47,12 @@ export function Attachment({ file, label, large }: { file: string; label: string
             style={StyleSheet.absoluteFill}
           />
         ) : (
-          <Icon name={pdf ? 'document-text-outline' : 'image-outline'} size={28} />
+          <Icon
+            name={pdf ? 'document-text-outline' : uri === null ? 'cloud-offline-outline' : 'image-outline'}
+            size={28}
+          />
         )}
-        <Hint>{pdf && 'PDF'}</Hint>
+        <Hint>{pdf ? 'PDF' : large && uri === null && 'Not saved on this device'}</Hint>
       </Touchable>
       {viewing && <Viewer file={file} label={label} onClose={() => setViewing(false)} />}
     </>

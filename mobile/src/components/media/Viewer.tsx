@@ -1,10 +1,10 @@
 import { Image } from 'expo-image';
 import { useRef, useState, type ReactNode } from 'react';
-import { Animated, View } from 'react-native';
+import { ActivityIndicator, Animated, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useResolved } from '../../hooks/useResolved';
 import { localCopyOf } from '../../offline/media';
-import { useTheme } from '../../theme';
+import { GUTTER, useTheme } from '../../theme';
 import { IconButton } from '../Button';
 import { Row } from '../Layout';
 import { Sheet } from '../Sheet';
@@ -36,8 +36,9 @@ export function Viewer({ file, label, onClose }: { file: string; label: string; 
 
   return (
     <Sheet title={label} size="full" onClose={onClose}>
+      {uri === undefined && <ActivityIndicator aria-label="Loading" size="large" color={white} />}
       {uri === null && (
-        <Text color={white} center>
+        <Text color={white} center style={{ padding: GUTTER }}>
           This picture is not on this device. Open it again when you have a connection.
         </Text>
       )}

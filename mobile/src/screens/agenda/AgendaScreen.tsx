@@ -8,6 +8,7 @@ import { usePages, useRead } from '../../api/reading';
 import { IconButton } from '../../components/Button';
 import { Card, Heading } from '../../components/Card';
 import { Row } from '../../components/Layout';
+import { PendingPart } from '../../components/States';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { go, useParams } from '../../navigation/go';
@@ -21,13 +22,14 @@ export function AgendaScreen(): ReactNode {
   const [params, setParams] = useParams('Agenda');
   const day = field.date.safeParse(params.day).data ?? today;
   const monday = mondayOf(day);
-  const agenda = useRead(agendaEndpoint, { from: monday }).data;
+  const agenda = useRead(agendaEndpoint, { from: monday });
+  const visits = usePages(serviceRequestEndpoints.list, { from: day, to: day });
   const show = (chosen: string): void => setParams({ day: chosen });
 
   return (
     <RequestTable
       title="Agenda"
-      pages={usePages(serviceRequestEndpoints.list, { from: day, to: day })}
+      pages={visits}
       actions={[
         { label: 'Today', icon: 'today-outline', onPress: () => show(today) },
         { label: 'List', icon: 'list-outline', onPress: () => go('Requests') },
@@ -49,9 +51,10 @@ export function AgendaScreen(): ReactNode {
               <IconButton label="Next week" icon="chevron-forward" onPress={() => show(addDays(day, 7))} />
             </Row>
             <View style={wide && { marginLeft: WORKSHOP_COLUMN }}>
-              <WeekStrip day={day} cells={agenda?.cells ?? []} onChoose={show} />
+              <WeekStrip day={day} cells={agenda.data?.cells} onChoose={show} />
             </View>
-            {wide && agenda && <WeekByWorkshop monday={monday} agenda={agenda} onMore={show} />}
+            {wide && agenda.data && <WeekByWorkshop monday={monday} agenda={agenda.data} onMore={show} />}
+            {visits.data && <PendingPart reading={agenda} name="The rest of the week" quiet={!wide} />}
           </Card>
           <Heading icon="today" title={formatDay(day, 'EEEE d MMMM')} />
         </>

@@ -11,7 +11,7 @@ import { RADIUS, useTextScale, useTheme } from '../../theme';
 
 interface Props {
   day: string;
-  cells: AgendaCell[];
+  cells: AgendaCell[] | undefined;
   onChoose: (day: string) => void;
 }
 
@@ -21,7 +21,7 @@ export function WeekStrip({ day: chosen, cells, onChoose }: Props): ReactNode {
   return (
     <Row role="radiogroup" aria-label="Day" gap={0} style={{ alignItems: 'stretch' }}>
       {weekFrom(mondayOf(chosen)).map((day) => {
-        const count = cells.reduce((sum, cell) => sum + (cell.day === day ? cell.count : 0), 0);
+        const count = (cells ?? []).reduce((sum, cell) => sum + (cell.day === day ? cell.count : 0), 0);
         const on = day === chosen;
         const ink = on ? theme.onBrand : day === today ? theme.brand : theme.ink;
         return (
@@ -29,7 +29,7 @@ export function WeekStrip({ day: chosen, cells, onChoose }: Props): ReactNode {
             key={day}
             role="radio"
             aria-checked={on}
-            aria-label={`${formatDay(day, 'EEE d MMMM')}, ${counted(count, 'visit')}`}
+            aria-label={`${formatDay(day, 'EEE d MMMM')}${cells ? `, ${counted(count, 'visit')}` : ''}`}
             onPress={() => onChoose(day)}
             style={[
               { flex: 1, alignItems: 'center', gap: 2, paddingVertical: 8, borderRadius: RADIUS.control },

@@ -13,7 +13,7 @@ import { Attachment } from '../../components/media/Attachments';
 import { FilePicker } from '../../components/media/FilePicker';
 import { Queued } from '../../components/Queued';
 import { Frame, pageStyle } from '../../components/Screen';
-import { EmptyState, Pending } from '../../components/States';
+import { EmptyState, Pending, PendingPart } from '../../components/States';
 import { useAccount } from '../../hooks/useAccount';
 import { useQueued } from '../../hooks/useQueued';
 import { useInView } from '../../hooks/useSeen';
@@ -88,6 +88,11 @@ export function Conversation({ id }: { id: string }): ReactNode {
           data={rows}
           keyExtractor={(row) => ('seq' in row ? row.id : row.clientId)}
           onEndReached={pages.loadMore}
+          ListFooterComponent={
+            !pages.data || pages.hasMore ? (
+              <PendingPart reading={{ ...pages, data: undefined }} name="Earlier messages" />
+            ) : null
+          }
           windowSize={7}
           contentContainerStyle={[pageStyle('form'), { gap: 10, paddingVertical: 10 }]}
           renderItem={({ item }) =>

@@ -1,5 +1,5 @@
 import { formatDay } from '@corporate-car/domain/dates';
-import { documentName, type Document } from '@corporate-car/domain/documents';
+import { documentName, type Document, type DocumentType, type OwnerType } from '@corporate-car/domain/documents';
 import { describeExpiry, describeGap, gapAfter, isWatched, statusOn } from '@corporate-car/domain/validity';
 import { sentenceCase } from '@corporate-car/domain/words';
 import type { ReactNode } from 'react';
@@ -15,6 +15,9 @@ export const mayWrite = (
   { manager, user }: AccountView,
   { ownerId, type }: Pick<Document, 'ownerId' | 'type'>,
 ): boolean => manager || (ownerId === user.id && type === 'license');
+
+/** What an owner's file usually starts with. */
+export const firstTypeFor = (ownerType?: OwnerType): DocumentType => (ownerType === 'driver' ? 'license' : 'insurance');
 
 function labelsOf(document: Document, today: string): Line[] {
   const { expiresOn, validFrom, nextReminderOn } = document;

@@ -1,8 +1,9 @@
 import { overviewEndpoint } from '@corporate-car/domain/standings';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api/reading';
+import { Banner } from '../../components/Banner';
 import { Screen } from '../../components/Screen';
-import { Pending } from '../../components/States';
+import { Pending, PendingPart } from '../../components/States';
 import { useAccount } from '../../hooks/useAccount';
 import { go, useParams } from '../../navigation/go';
 import { FleetOverview } from './FleetOverview';
@@ -18,6 +19,15 @@ function OwnDocuments(): ReactNode {
       actions={[{ label: 'Glovebox', icon: 'wallet-outline', onPress: () => go('Glovebox') }]}
       add={{ label: 'Add my licence', onPress: () => go('NewDocument') }}
     >
+      {overview.failure && !overview.data && (
+        <Banner
+          tone="green"
+          icon="wallet"
+          title="Open the Glovebox"
+          text="It works without a signal."
+          onPress={() => go('Glovebox')}
+        />
+      )}
       {overview.data?.items.map((standing) => (
         <OwnerGroup key={standing.ownerId} {...standing} standing={standing} />
       )) ?? <Pending reading={overview} />}
@@ -37,7 +47,9 @@ export function OwnerDocumentsScreen(): ReactNode {
       reload={overview.reload}
       add={useAccount().manager && { label: 'Add document', onPress: () => go('NewDocument', owner) }}
     >
-      <OwnerGroup {...owner} standing={overview.data?.items[0]} />
+      <OwnerGroup {...owner} standing={overview.data?.items[0]}>
+        <PendingPart reading={overview} name="The check for missing documents" />
+      </OwnerGroup>
     </Screen>
   );
 }

@@ -10,12 +10,18 @@ import { useTextScale, useTheme, useWide } from '../../theme';
 
 const TALLEST = 44;
 
-export function ExpiryChart({ months }: { months: { month: string; count: number }[] }): ReactNode {
+interface Props {
+  months: { month: string; count: number }[];
+  /** Keeps "Renew many" in reach when everything has already run out. */
+  anyExpired: boolean;
+}
+
+export function ExpiryChart({ months, anyExpired }: Props): ReactNode {
   const [theme, wide] = [useTheme(), useWide()];
-  const most = Math.max(...months.map(({ count }) => count));
+  const most = Math.max(0, ...months.map(({ count }) => count));
   const name = (month: string, pattern: string): string => formatDay(`${month}-01`, pattern);
   const figuresFit = useTextScale() < 1.3 || most < 10;
-  if (most <= 0) return null;
+  if (most === 0 && !anyExpired) return null;
   return (
     <Card style={{ gap: 0, paddingTop: 4 }}>
       <Row wrap spread>
@@ -38,7 +44,7 @@ export function ExpiryChart({ months }: { months: { month: string; count: number
             )}
             <View
               style={{
-                height: 3 + (TALLEST * count) / most,
+                height: 3 + (TALLEST * count) / (most || 1),
                 marginHorizontal: 2,
                 borderRadius: 4,
                 backgroundColor: count > 0 ? theme.gradients.teal[0] : theme.line,

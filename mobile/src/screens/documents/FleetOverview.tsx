@@ -79,10 +79,11 @@ export function FleetOverview(): ReactNode {
         icon: 'document-text-outline',
         title: 'Nothing to watch yet',
         hint: 'Add vehicles and drivers, and then their documents.',
+        action: { label: 'Add vehicle', onPress: () => go('VehicleForm') },
       }}
       header={
         <>
-          {expiriesByMonth && <ExpiryChart months={expiriesByMonth} />}
+          {expiriesByMonth && <ExpiryChart months={expiriesByMonth} anyExpired={Boolean(counts?.expired)} />}
           <SearchField label="Search by plate or driver" onSearch={setQ} />
           <Filters choices={[ALL, ...concerns]} value={concern} onChange={(chosen) => setParams({ concern: chosen })} />
         </>

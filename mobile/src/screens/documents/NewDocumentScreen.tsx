@@ -1,13 +1,9 @@
 import { formatDay } from '@corporate-car/domain/dates';
-import {
-  documentEndpoints,
-  documentName,
-  type Document,
-  type DocumentType,
-  type OwnerType,
-} from '@corporate-car/domain/documents';
+import { documentEndpoints, documentName, type Document, type OwnerType } from '@corporate-car/domain/documents';
+import type { ArgsOf } from '@corporate-car/domain/endpoint';
 import { sentenceCase } from '@corporate-car/domain/words';
 import type { ReactNode } from 'react';
+import { readEveryPage } from '../../api/calls';
 import { useRead } from '../../api/reading';
 import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Card';
@@ -16,35 +12,37 @@ import { ToggleField } from '../../components/form/ChoiceFields';
 import { finish, FormScreen } from '../../components/form/FormScreen';
 import { DriverField, VehicleField } from '../../components/form/RecordFields';
 import { useForm, valuesOf } from '../../components/form/useForm';
+import { PendingPart } from '../../components/States';
 import { useAccount } from '../../hooks/useAccount';
 import { useParams } from '../../navigation/go';
+import { firstTypeFor } from './DocumentCard';
 import { TermFields, TypeFields } from './TermFields';
 
 export function NewDocumentScreen(): ReactNode {
   const [params] = useParams('NewDocument');
   const { manager, user } = useAccount();
   const start: Partial<Document> = manager ? params : { ownerType: 'driver', ownerId: user.id };
-  const usualFor = (ownerType?: OwnerType): DocumentType => (ownerType === 'driver' ? 'license' : 'insurance');
   const form = useForm({
     file: 'scanPath',
     defaults: {
       ...valuesOf(start, 'ownerId', 'title', 'number', 'issuedOn', 'validFrom', 'expiresOn', 'scanPath'),
       ownerType: start.ownerType ?? 'vehicle',
-      type: start.type ?? usualFor(start.ownerType),
+      type: start.type ?? firstTypeFor(start.ownerType),
       renews: true,
     },
     save: async (values, { send }): Promise<void> => {
-      await (existing && values.renews
-        ? send(documentEndpoints.renew, { ...values, id: existing.id })
-        : send(documentEndpoints.create, values));
-      finish('Document saved');
+      // Saved without knowing what is on file, it would leave the old record reminding beside the new one.
+      const old =
+        alike && values.renews && (onFile.data?.items ?? (await readEveryPage(documentEndpoints.list, alike))).at(-1);
+      await (old ? send(documentEndpoints.renew, { ...values, id: old.id }) : send(documentEndpoints.create, values));
+      finish(old ? `Saved as the renewal of ${old.number}` : 'Document saved');
     },
   });
   const { ownerType, ownerId, type } = form.values;
-  const existing: Document | undefined = useRead(
-    documentEndpoints.list,
-    ownerId && type !== 'other' ? { ownerId, type, renewable: true } : null,
-  ).data?.items.at(-1);
+  const alike: ArgsOf<typeof documentEndpoints.list> | null =
+    ownerId && type !== 'other' ? { ownerId, type, renewable: true } : null;
+  const onFile = useRead(documentEndpoints.list, alike);
+  const existing = onFile.data?.items.at(-1);
   const OwnerField = ownerType === 'vehicle' ? VehicleField : DriverField;
 
   return (
@@ -55,12 +53,13 @@ export function NewDocumentScreen(): ReactNode {
             label="Belongs to"
             choices={choicesOf<OwnerType>(['vehicle', 'driver'])}
             value={ownerType}
-            onChange={(chosen) => form.set({ ownerType: chosen, ownerId: null, type: usualFor(chosen) })}
+            onChange={(chosen) => form.set({ ownerType: chosen, ownerId: null, type: firstTypeFor(chosen) })}
           />
           <OwnerField {...form.field('ownerId', sentenceCase(ownerType))} />
           <TypeFields field={form.field} ownerType={ownerType} type={type} />
         </Section>
       )}
+      <PendingPart reading={onFile} name="What is already on file" quiet />
       {existing && (
         <Banner
           tone="sky"

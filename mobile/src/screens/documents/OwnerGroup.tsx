@@ -1,4 +1,4 @@
-import { DOCUMENT_NAMES, documentEndpoints } from '@corporate-car/domain/documents';
+import { DOCUMENT_NAMES, documentEndpoints, type DocumentType } from '@corporate-car/domain/documents';
 import { MAX_PAGE_SIZE } from '@corporate-car/domain/endpoint';
 import type { Standing } from '@corporate-car/domain/standings';
 import { isReplaced } from '@corporate-car/domain/validity';
@@ -8,13 +8,13 @@ import { useRead } from '../../api/reading';
 import { Button } from '../../components/Button';
 import { Heading } from '../../components/Card';
 import { Grid } from '../../components/Layout';
-import { RecordCard } from '../../components/RecordCard';
+import { RecordCard, type Line } from '../../components/RecordCard';
 import { Pending } from '../../components/States';
 import { StatusTag, Tag } from '../../components/Tag';
 import { useAccount } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 import type { ParamsOf } from '../../navigation/routes';
-import { DocumentCard, mayWrite } from './DocumentCard';
+import { DocumentCard, firstTypeFor, mayWrite } from './DocumentCard';
 
 /** How many of an owner's types are in force, in the colour of its worst state. */
 export function CoverTag({ standing: { cells, state } }: { standing: Standing }): ReactNode {
@@ -22,12 +22,14 @@ export function CoverTag({ standing: { cells, state } }: { standing: Standing })
   return <StatusTag status={state} label={`${cells.filter((cell) => cell.inForce).length} of ${cells.length}`} />;
 }
 
+interface Props extends ParamsOf<'OwnerDocuments'> {
+  standing?: Standing;
+  /** Goes above the documents, once they are there. */
+  children?: ReactNode;
+}
+
 /** One vehicle's or driver's documents, with a card for each required type that is missing. */
-export function OwnerGroup({
-  ownerType,
-  ownerId,
-  standing,
-}: ParamsOf<'OwnerDocuments'> & { standing?: Standing }): ReactNode {
+export function OwnerGroup({ ownerType, ownerId, standing, children }: Props): ReactNode {
   const account = useAccount();
   const reading = useRead(documentEndpoints.list, { ownerId, limit: MAX_PAGE_SIZE });
   const [withEarlier, setWithEarlier] = useState(false);
@@ -35,6 +37,11 @@ export function OwnerGroup({
   const current = filed.filter((document) => !document.retired && !isReplaced(document, account.today));
   const earlier = filed.filter((document) => !current.includes(document));
   const missing = standing?.cells.filter((cell) => cell.state === 'missing') ?? [];
+  const adding = (type: DocumentType): { lines: Line[]; onPress?: () => void } =>
+    mayWrite(account, { ownerId, type })
+      ? { lines: [['add-circle-outline', 'Add it']], onPress: () => go('NewDocument', { ownerType, ownerId, type }) }
+      : { lines: [['chatbubble-outline', 'Ask your manager for it']] };
+  const usual = firstTypeFor(ownerType);
   return (
     <>
       <Heading
@@ -42,22 +49,26 @@ export function OwnerGroup({
         title={standing?.ownerName ?? filed[0]?.ownerName ?? sentenceCase(ownerType)}
         tag={standing && <CoverTag standing={standing} />}
       />
-      {!reading.data && <Pending reading={reading} />}
+      {reading.data ? children : <Pending reading={reading} />}
       <Grid least={400}>
-        {missing.map(({ type }) => {
-          const writer = mayWrite(account, { ownerId, type });
-          return (
-            <RecordCard
-              key={type}
-              icon="help-circle"
-              stripe="bad"
-              title={DOCUMENT_NAMES[type]}
-              tag={<StatusTag status="missing" />}
-              lines={[['add-circle-outline', writer ? 'Add it' : 'Ask your manager for it']]}
-              onPress={writer ? () => go('NewDocument', { ownerType, ownerId, type }) : undefined}
-            />
-          );
-        })}
+        {missing.map(({ type }) => (
+          <RecordCard
+            key={type}
+            icon="help-circle"
+            stripe="bad"
+            title={DOCUMENT_NAMES[type]}
+            tag={<StatusTag status="missing" />}
+            {...adding(type)}
+          />
+        ))}
+        {reading.data && standing && current.length + missing.length === 0 && (
+          <RecordCard
+            icon="document-text"
+            stripe="neutral"
+            title={`No ${DOCUMENT_NAMES[usual].toLowerCase()} yet`}
+            {...adding(usual)}
+          />
+        )}
         {[...current, ...(withEarlier ? earlier : [])].map((document) => (
           <DocumentCard key={document.id} document={document} />
         ))}

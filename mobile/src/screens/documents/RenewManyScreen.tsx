@@ -11,14 +11,13 @@ import { plateWithoutSpaces } from '@corporate-car/domain/vehicles';
 import { counted } from '@corporate-car/domain/words';
 import { useState, type ReactNode } from 'react';
 import { readEveryPage } from '../../api/calls';
-import { OFFLINE } from '../../api/failure';
-import type { Pages } from '../../api/reading';
+import { asFailure, type Failure } from '../../api/failure';
 import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Card';
 import { choicesOf, Filters } from '../../components/Chips';
 import { useField } from '../../components/form/Field';
 import { finish, FormScreen } from '../../components/form/FormScreen';
-import { Picker, type Option, type Picked } from '../../components/form/Picker';
+import { Picker, type OptionList, type Picked } from '../../components/form/Picker';
 import { orBlank, useForm, valuesOf, type FieldProps } from '../../components/form/useForm';
 import { Screen } from '../../components/Screen';
 import { EmptyState, Pending } from '../../components/States';
@@ -32,17 +31,14 @@ function DocumentsField({ candidates, ...props }: FieldProps & { candidates: Doc
     candidates.filter(({ ownerName, number }) =>
       plateWithoutSpaces(ownerName + number).includes(plateWithoutSpaces(search)),
     );
-  const useOptions = (search: string): Pages<Option> => ({
+  const useOptions = (search: string): OptionList => ({
     data: matching(search).map(({ id, ownerName, number, expiresOn }) => ({
       id,
       label: ownerName,
       detail: `${number}${expiresOn ? ` · until ${formatDay(expiresOn)}` : ''}`,
     })),
     failure: undefined,
-    firstPage: undefined,
-    hasMore: false,
     reload: async () => {},
-    loadMore: () => {},
   });
   return (
     <Picker
@@ -107,9 +103,13 @@ function RenewMany({
 
 export function RenewManyScreen(): ReactNode {
   const [asked, ask] = useState({ type: 'insurance' as DocumentType });
-  const candidates = useResolved(asked, () =>
-    readEveryPage(documentEndpoints.list, { ...asked, ownerType: 'vehicle', renewable: true }),
-  );
+  const { candidates, failure } =
+    useResolved<{ candidates?: Document[]; failure?: Failure }>(asked, () =>
+      readEveryPage(documentEndpoints.list, { ...asked, ownerType: 'vehicle', renewable: true }).then(
+        (found) => ({ candidates: found }),
+        (error: unknown) => ({ failure: asFailure(error) }),
+      ),
+    ) ?? {};
   const filter = (
     <Filters
       label="Type"
@@ -129,13 +129,7 @@ export function RenewManyScreen(): ReactNode {
           hint="No vehicle has a document of this type."
         />
       ) : (
-        <Pending
-          reading={{
-            data: undefined,
-            failure: candidates === null ? OFFLINE : undefined,
-            reload: async () => ask({ ...asked }),
-          }}
-        />
+        <Pending reading={{ data: candidates, failure, reload: async () => ask({ ...asked }) }} />
       )}
     </Screen>
   );

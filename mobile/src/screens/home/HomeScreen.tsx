@@ -20,7 +20,7 @@ function FleetHome(): ReactNode {
       width="page"
       hero={<Hero />}
       reload={home.reload}
-      foot={Boolean(home.data?.vehicles.length) && <QuickActions />}
+      foot={(home.data ? home.data.vehicles.length > 0 : !manager) && <QuickActions />}
     >
       {home.data ? (
         <>

@@ -1,23 +1,29 @@
 import { INCIDENT_NAMES, incidentEndpoints, MAX_INCIDENT_PHOTOS } from '@corporate-car/domain/incidents';
 import type { ReactNode } from 'react';
 import { Banner } from '../../components/Banner';
-import { CallEmergency } from '../../components/Calls';
+import { CallEmergency, CallManagers } from '../../components/Calls';
 import { Section } from '../../components/Card';
 import { choicesOf } from '../../components/Chips';
+import { AboutVehicle, type VehicleFormProps } from '../../components/form/AboutVehicle';
 import { ChoiceField, FileField } from '../../components/form/ChoiceFields';
 import { FormScreen } from '../../components/form/FormScreen';
 import { VehicleField } from '../../components/form/RecordFields';
 import { TextField } from '../../components/form/TextFields';
 import { checked, useForm, valuesOf } from '../../components/form/useForm';
-import { PendingScreen } from '../../components/Screen';
-import { useDraft, type Draft } from '../../hooks/useDraft';
-import { useHome } from '../../hooks/useHome';
 import { useResolved } from '../../hooks/useResolved';
 import { goOnTo, useParams } from '../../navigation/go';
 import { discardQueued, sendOrQueue } from '../../offline/outbox';
 import { currentPosition, describePosition } from '../../services/location';
 
-function Report({ draft, ownCar }: { draft: Draft<'incident'> | null; ownCar?: string }): ReactNode {
+const titleOf = (accident: boolean): string => (accident ? 'Report accident' : 'Report a problem');
+
+const emergency = (
+  <Banner tone="bad" icon="medkit" title="Is anyone hurt or in danger?" text="Call the emergency number first.">
+    <CallEmergency />
+  </Banner>
+);
+
+function Report({ draft, ownCar }: VehicleFormProps<'incident'>): ReactNode {
   const [{ kind = 'technical' }] = useParams('Report');
   // A draft keeps the position where it was written.
   const { lat, lng } = draft?.args ?? {};
@@ -60,17 +66,8 @@ function Report({ draft, ownCar }: { draft: Draft<'incident'> | null; ownCar?: s
       : 'Looking for your position…';
 
   return (
-    <FormScreen
-      title={accident ? 'Report accident' : 'Report a problem'}
-      form={form}
-      action="Send report"
-      danger={accident}
-    >
-      {accident && (
-        <Banner tone="bad" icon="medkit" title="Is anyone hurt or in danger?" text="Call the emergency number first.">
-          <CallEmergency />
-        </Banner>
-      )}
+    <FormScreen title={titleOf(accident)} form={form} action="Send report" danger={accident}>
+      {accident && emergency}
       <Section icon="warning" title="What happened">
         <ChoiceField {...form.field('kind', 'Type')} choices={choicesOf(['technical', 'accident'], INCIDENT_NAMES)} />
         <VehicleField {...form.field('vehicleId', 'Vehicle')} />
@@ -99,10 +96,18 @@ function Report({ draft, ownCar }: { draft: Draft<'incident'> | null; ownCar?: s
 }
 
 export function ReportScreen(): ReactNode {
-  const [home, draft] = [useHome(), useDraft('incident', useParams('Report')[0].draft)];
-  return home.data && draft !== undefined ? (
-    <Report draft={draft} ownCar={home.data.vehicles[0]?.id} />
-  ) : (
-    <PendingScreen title="Report" reading={home} />
+  const accident = useParams('Report')[0].kind === 'accident';
+  return (
+    <AboutVehicle
+      kind="incident"
+      title={titleOf(accident)}
+      form={Report}
+      meanwhile={
+        <>
+          {accident && emergency}
+          <CallManagers />
+        </>
+      }
+    />
   );
 }

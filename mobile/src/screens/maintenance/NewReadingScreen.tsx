@@ -5,12 +5,13 @@ import { Section } from '../../components/Card';
 import { finish, FormScreen } from '../../components/form/FormScreen';
 import { NumberField } from '../../components/form/TextFields';
 import { orBlank, useForm } from '../../components/form/useForm';
+import { PendingScreen } from '../../components/Screen';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useParams } from '../../navigation/go';
 
 export function NewReadingScreen(): ReactNode {
   const [{ vehicleId }] = useParams('NewReading');
-  const vehicle = useVehicle(vehicleId).data;
+  const reading = useVehicle(vehicleId);
   const form = useForm({
     defaults: { km: orBlank<number>() },
     save: async ({ km }, { send }) => {
@@ -18,13 +19,11 @@ export function NewReadingScreen(): ReactNode {
       finish(status === 'held' ? 'Saved. It looks unusual, so a manager will check it.' : 'Reading saved');
     },
   });
+  const vehicle = reading.data;
+  if (!vehicle) return <PendingScreen title="Log odometer" reading={reading} />;
   return (
     <FormScreen title="Log odometer" form={form}>
-      <Section
-        icon="speedometer"
-        title={vehicle?.plate ?? 'Odometer'}
-        subtitle={vehicle && `Last reading: ${kilometres(vehicle.odometerKm)}`}
-      >
+      <Section icon="speedometer" title={vehicle.plate} subtitle={`Last reading: ${kilometres(vehicle.odometerKm)}`}>
         <NumberField {...form.field('km', 'Odometer (km)')} />
       </Section>
     </FormScreen>

@@ -6,6 +6,7 @@ import { ALL, Filters } from '../../components/Chips';
 import { TableScreen } from '../../components/TableScreen';
 import { StatusTag } from '../../components/Tag';
 import { useAccount } from '../../hooks/useAccount';
+import { useTitleFor } from '../../hooks/useVehicle';
 import { go, useParams } from '../../navigation/go';
 import { PlanCard, PlanProgress } from './PlanCard';
 
@@ -14,7 +15,7 @@ export function PlansScreen(): ReactNode {
   const { manager } = useAccount();
   return (
     <TableScreen
-      title="Maintenance"
+      title={useTitleFor('Maintenance', vehicleId)}
       icon="speedometer"
       pages={usePages(maintenancePlanEndpoints.list, { vehicleId, needsRequest: show && true })}
       filtered={show}

@@ -9,6 +9,7 @@ import { ListScreen } from '../../components/ListScreen';
 import { RecordCard } from '../../components/RecordCard';
 import { StatusTag } from '../../components/Tag';
 import { useAccount } from '../../hooks/useAccount';
+import { useTitleFor } from '../../hooks/useVehicle';
 import { go, useParams } from '../../navigation/go';
 
 function ReadingCard({ reading }: { reading: OdometerReading }): ReactNode {
@@ -55,7 +56,7 @@ export function ReadingsScreen(): ReactNode {
   const held = usePages(odometerEndpoints.listHeld, vehicleId ? null : {});
   return (
     <ListScreen
-      title={vehicleId ? 'Odometer readings' : 'Held readings'}
+      title={useTitleFor(vehicleId ? 'Odometer' : 'Held readings', vehicleId)}
       width="form"
       pages={vehicleId ? log : held}
       render={(reading) => <ReadingCard reading={reading} />}

@@ -15,6 +15,7 @@ import { RecordCard } from '../../components/RecordCard';
 import { RemoveButton } from '../../components/RemoveButton';
 import { PendingScreen, Screen } from '../../components/Screen';
 import { ShareLink } from '../../components/ShareLink';
+import { PendingPart } from '../../components/States';
 import { StatusTag } from '../../components/Tag';
 import { showFailure } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
@@ -26,7 +27,7 @@ export function MemberScreen(): ReactNode {
   const [{ id: userId }] = useParams('Member');
   const { user } = useAccount();
   const reading = useRead(memberEndpoints.get, { userId });
-  const vehicles = useRead(vehicleEndpoints.list, { driverId: userId }).data?.items;
+  const vehicles = useRead(vehicleEndpoints.list, { driverId: userId });
   const [invite, setInvite] = useState<Invite>();
   const [reset, setReset] = useState<ResultOf<typeof memberEndpoints.issueResetCode>>();
   const member = reading.data;
@@ -73,13 +74,14 @@ export function MemberScreen(): ReactNode {
         )}
         <Call who={role} phone={member.phone} />
       </Row>
-      {vehicles?.map((vehicle) => (
+      <PendingPart reading={vehicles} name="Their vehicles" />
+      {vehicles.data?.items.map((vehicle) => (
         <VehicleCard key={vehicle.id} vehicle={vehicle} onPress={() => go('Vehicle', { id: vehicle.id })} />
       ))}
       {email && mayAdminister(user.role, role) && (
         <Section icon="key" title="Access">
           {user.role === 'admin' && status === 'active' && (
-            <Filters label="Role" choices={choicesOf(ROLES)} value={role} onChange={changeRole} />
+            <Filters wrap label="Role" choices={choicesOf(ROLES)} value={role} onChange={changeRole} />
           )}
           <Row wrap>
             {status === 'active' ? (

@@ -11,6 +11,7 @@ import { Toggle } from '../../components/form/ChoiceFields';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { ShareLink } from '../../components/ShareLink';
+import { PendingPart } from '../../components/States';
 import { Hint } from '../../components/Text';
 import { showFailure } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
@@ -19,7 +20,8 @@ import { askToNotify, mayNotify } from '../../services/deviceNotifications';
 import { CATEGORIES } from './categories';
 
 function CalendarFeed(): ReactNode {
-  const enabled = useRead(reminderEndpoints.feedStatus, undefined).data?.enabled;
+  const feed = useRead(reminderEndpoints.feedStatus, undefined);
+  const enabled = feed.data?.enabled;
   const [url, setUrl] = useState<string>();
   return (
     <Section
@@ -36,19 +38,22 @@ function CalendarFeed(): ReactNode {
           <ShareLink url={url} />
         </>
       )}
-      <Row wrap>
-        <SmallButton
-          label={enabled ? 'Get a new address' : 'Turn on'}
-          onPress={async () => setUrl((await write(reminderEndpoints.startFeed, undefined)).url)}
-        />
-        {enabled && (
+      <PendingPart reading={feed} name="The feed’s setting" />
+      {feed.data && (
+        <Row wrap>
           <SmallButton
-            label="Turn off"
-            danger
-            onPress={() => write(reminderEndpoints.stopFeed, undefined).then(() => setUrl(undefined))}
+            label={enabled ? 'Get a new address' : 'Turn on'}
+            onPress={async () => setUrl((await write(reminderEndpoints.startFeed, undefined)).url)}
           />
-        )}
-      </Row>
+          {enabled && (
+            <SmallButton
+              label="Turn off"
+              danger
+              onPress={() => write(reminderEndpoints.stopFeed, undefined).then(() => setUrl(undefined))}
+            />
+          )}
+        </Row>
+      )}
     </Section>
   );
 }

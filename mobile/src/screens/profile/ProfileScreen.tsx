@@ -12,6 +12,7 @@ import { TextField } from '../../components/form/TextFields';
 import { useForm, valuesOf } from '../../components/form/useForm';
 import { RecordCard } from '../../components/RecordCard';
 import { Screen } from '../../components/Screen';
+import { PendingPart } from '../../components/States';
 import { showDone } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
@@ -28,7 +29,8 @@ async function requestDeletion(): Promise<void> {
 export function ProfileScreen(): ReactNode {
   const { user, company } = useAccount();
   const unsent = useSession((session) => session.queue.length);
-  const [deletion] = useRead(deletionRequestEndpoints.list, { userId: user.id }).data?.items ?? [];
+  const deletions = useRead(deletionRequestEndpoints.list, { userId: user.id });
+  const deletion = deletions.data?.items[0];
   const form = useForm({
     defaults: valuesOf(user, 'displayName', 'phone'),
     save: async (values, { send }) => {
@@ -69,10 +71,11 @@ export function ProfileScreen(): ReactNode {
         />
       )}
       <Button label="Sign out" icon="log-out-outline" look="outline" onPress={leave} />
+      <PendingPart reading={deletions} name="Your data deletion status" />
       {deletion ? (
         <DeletionCard request={deletion} title="Data deletion requested" />
       ) : (
-        <Button label="Request data deletion" look="plain" danger small onPress={requestDeletion} />
+        deletions.data && <Button label="Request data deletion" look="plain" danger small onPress={requestDeletion} />
       )}
     </Screen>
   );

@@ -10,23 +10,20 @@ import { useRead } from '../../api/reading';
 import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Card';
 import { choicesOf } from '../../components/Chips';
+import { AboutVehicle, type VehicleFormProps } from '../../components/form/AboutVehicle';
 import { ChoiceField, FileField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateFields';
 import { finish, FormScreen } from '../../components/form/FormScreen';
 import { VehicleField } from '../../components/form/RecordFields';
 import { NumberField, TextField } from '../../components/form/TextFields';
-import { checked, useForm, valuesOf, type Form } from '../../components/form/useForm';
-import { PendingScreen } from '../../components/Screen';
+import { checked, orBlank, useForm, valuesOf, type Fields } from '../../components/form/useForm';
+import { PendingPart } from '../../components/States';
 import { useAccount } from '../../hooks/useAccount';
-import { useDraft, type Draft } from '../../hooks/useDraft';
-import { useHome } from '../../hooks/useHome';
 import { useVehicle } from '../../hooks/useVehicle';
 import { go, goOnTo, useParams } from '../../navigation/go';
 import { discardQueued, sendOrQueue } from '../../offline/outbox';
 
-export function RequestFields({
-  field,
-}: Pick<Form<Record<'type' | 'description' | 'preferredDate', unknown>>, 'field'>): ReactNode {
+export function RequestFields({ field }: Fields<'type' | 'description' | 'preferredDate'>): ReactNode {
   return (
     <>
       <ChoiceField {...field('type', 'Type')} choices={choicesOf(['maintenance', 'repair'])} />
@@ -36,7 +33,7 @@ export function RequestFields({
   );
 }
 
-function NewRequest({ draft, ownCar }: { draft: Draft<'request'> | null; ownCar?: string }): ReactNode {
+function NewRequest({ draft, ownCar }: VehicleFormProps<'request'>): ReactNode {
   const [{ vehicleId = ownCar, planId, documentId, text }] = useParams('NewRequest');
   const { today, manager, user } = useAccount();
   const start = {
@@ -67,16 +64,20 @@ function NewRequest({ draft, ownCar }: { draft: Draft<'request'> | null; ownCar?
     },
   });
 
-  const vehicle = useVehicle(form.values.vehicleId).data;
-  const open =
-    useRead(serviceRequestEndpoints.list, vehicle ? { vehicleId: vehicle.id, open: true } : null).data?.items ?? [];
-  const prefill = useEffectEvent(
+  const chosenId = form.values.vehicleId;
+  const chosen = useVehicle(chosenId);
+  const vehicle = chosen.data;
+  const open = useRead(serviceRequestEndpoints.list, vehicle ? { vehicleId: vehicle.id, open: true } : null);
+  // One car's odometer and driver never stay on for another, and a late answer never replaces a typed figure.
+  const startOver = useEffectEvent(
     () =>
-      vehicle &&
-      vehicle.id !== draft?.args.vehicleId &&
-      form.prefill({ odometerKm: vehicle.odometerKm, driverId: null }),
+      chosenId !== draft?.args.vehicleId && form.prefill({ odometerKm: orBlank(vehicle?.odometerKm), driverId: null }),
   );
-  useEffect(() => void prefill(), [vehicle?.id]);
+  const fillBlank = useEffectEvent(
+    () => vehicle && form.values.odometerKm === null && form.prefill({ odometerKm: vehicle.odometerKm }),
+  );
+  useEffect(() => void startOver(), [chosenId]);
+  useEffect(() => void fillBlank(), [vehicle?.id]);
   const others =
     vehicle?.drivers
       .filter(({ id }) => id !== user.id)
@@ -84,7 +85,8 @@ function NewRequest({ draft, ownCar }: { draft: Draft<'request'> | null; ownCar?
 
   return (
     <FormScreen title="Request service" form={form} action="Send request">
-      {open.slice(0, 3).map(({ id, number, description }) => (
+      <PendingPart reading={open} name="This car’s open requests" quiet />
+      {open.data?.items.slice(0, 3).map(({ id, number, description }) => (
         <Banner
           key={id}
           tone="sky"
@@ -96,6 +98,7 @@ function NewRequest({ draft, ownCar }: { draft: Draft<'request'> | null; ownCar?
       ))}
       <Section icon="construct" title="What is needed">
         <VehicleField {...form.field('vehicleId', 'Vehicle')} />
+        <PendingPart reading={chosen} name="Its drivers and odometer" quiet />
         {manager && others.length > 0 && (
           <ChoiceField {...form.field('driverId', 'For')} choices={[{ value: null, label: 'Me' }, ...others]} />
         )}
@@ -107,11 +110,6 @@ function NewRequest({ draft, ownCar }: { draft: Draft<'request'> | null; ownCar?
   );
 }
 
-export function NewRequestScreen(): ReactNode {
-  const [home, draft] = [useHome(), useDraft('request', useParams('NewRequest')[0].draft)];
-  return home.data && draft !== undefined ? (
-    <NewRequest draft={draft} ownCar={home.data.vehicles[0]?.id} />
-  ) : (
-    <PendingScreen title="Request service" reading={home} />
-  );
-}
+export const NewRequestScreen = (): ReactNode => (
+  <AboutVehicle kind="request" title="Request service" form={NewRequest} />
+);

@@ -12,6 +12,7 @@ import { useRead } from '../../api/reading';
 import { Button, SmallButton, type Action } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { RemoveButton } from '../../components/RemoveButton';
+import { PendingPart } from '../../components/States';
 import { useAccount } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 import type { ParamsOf } from '../../navigation/routes';
@@ -21,10 +22,11 @@ export function RequestActions({ request }: { request: ServiceRequestDetail }): 
   const { user, today, dayOf } = useAccount();
   const { id, version, status, slotAt, askedDate, documentId } = request;
   const { manager, author, answerer } = partsIn(request, user);
-  const card = useRead(
+  const inspected = useRead(
     documentEndpoints.get,
     manager && documentId && status === 'done' ? { id: documentId } : null,
-  ).data;
+  );
+  const card = inspected.data;
   const may = (action: RequestAction): boolean => requestAllows(status, action);
   const step = (label: string, to: ParamsOf<'RequestStep'>['step']): Action => ({
     label,
@@ -67,6 +69,7 @@ export function RequestActions({ request }: { request: ServiceRequestDetail }): 
   return (
     <>
       {main && <Button {...main} />}
+      <PendingPart reading={inspected} name="The diagnostic card" quiet />
       {others.length > 0 && (
         <Row wrap>
           {others.map((action) => (

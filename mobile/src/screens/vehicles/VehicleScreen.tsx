@@ -11,6 +11,7 @@ import { Split } from '../../components/Layout';
 import { RecordCard } from '../../components/RecordCard';
 import { RemoveButton } from '../../components/RemoveButton';
 import { PendingScreen, Screen } from '../../components/Screen';
+import { PendingPart } from '../../components/States';
 import { useAccount } from '../../hooks/useAccount';
 import { useVehicle } from '../../hooks/useVehicle';
 import { go, useParams } from '../../navigation/go';
@@ -22,8 +23,9 @@ export function VehicleScreen(): ReactNode {
   const [{ id }] = useParams('Vehicle');
   const { manager } = useAccount();
   const reading = useVehicle(id);
-  const requests = useRead(serviceRequestEndpoints.list, { vehicleId: id, open: true }).data?.items ?? [];
-  const [standing] = useRead(overviewEndpoint, { ownerId: id }).data?.items ?? [];
+  const requests = useRead(serviceRequestEndpoints.list, { vehicleId: id, open: true });
+  const overview = useRead(overviewEndpoint, { ownerId: id });
+  const standing = overview.data?.items[0];
   const vehicle = reading.data;
   if (!vehicle) return <PendingScreen title="Vehicle" reading={reading} />;
 
@@ -36,6 +38,7 @@ export function VehicleScreen(): ReactNode {
         tag={standing && <CoverTag standing={standing} />}
         onPress={() => go('OwnerDocuments', { ownerType: 'vehicle', ownerId: id })}
       />
+      <PendingPart reading={overview} name="The state of its documents" quiet />
       <RecordCard icon="build" title="Maintenance plans" onPress={() => go('Plans', { vehicleId: id })} />
       <RecordCard
         icon="speedometer"
@@ -68,7 +71,8 @@ export function VehicleScreen(): ReactNode {
     >
       <Split side={links}>
         <VehicleCard vehicle={vehicle}>{vehicle.vin && <Facts facts={{ VIN: vehicle.vin }} />}</VehicleCard>
-        {requests.map((request) => (
+        <PendingPart reading={requests} name="Its open requests" />
+        {requests.data?.items.map((request) => (
           <VisitCard key={request.id} request={request} />
         ))}
         {!vehicle.archived && (

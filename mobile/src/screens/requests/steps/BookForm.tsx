@@ -16,6 +16,7 @@ import { TextField } from '../../../components/form/TextFields';
 import { orBlank, useForm } from '../../../components/form/useForm';
 import { Hairline } from '../../../components/Layout';
 import { PendingScreen } from '../../../components/Screen';
+import { PendingPart } from '../../../components/States';
 import { useAccount } from '../../../hooks/useAccount';
 import { go } from '../../../navigation/go';
 import { describeDuration, headingOf } from '../words';
@@ -49,8 +50,8 @@ function Booking({ request, workshops }: StepProps & { workshops: Workshop[] }):
   const check = useRead(
     serviceRequestEndpoints.checkSlot,
     slotAt && field.instantInput.safeParse(slotAt).success ? { id, slotAt, ...place } : null,
-  ).data;
-  const clashes = check?.clashes ?? [];
+  );
+  const clashes = check.data?.clashes ?? [];
   const title = request.slotAt ? 'Move visit' : 'Book visit';
 
   return (
@@ -83,6 +84,7 @@ function Booking({ request, workshops }: StepProps & { workshops: Workshop[] }):
         <Hairline />
         <WallTimeField {...form.field('slotAt', 'Slot')} />
       </Section>
+      <PendingPart reading={check} name="The check for clashes and expiring documents" quiet />
       {clashes.map(({ kind, requestId, message, canOverbook }) => (
         <Banner
           key={kind + requestId}
@@ -93,7 +95,7 @@ function Booking({ request, workshops }: StepProps & { workshops: Workshop[] }):
           onPress={() => go('Request', { id: requestId })}
         />
       ))}
-      {check?.warnings.map((warning) => (
+      {check.data?.warnings.map((warning) => (
         <Banner key={warning} tone="caution" icon="warning" title={warning} />
       ))}
       {(overbook || (clashes.length > 0 && clashes.every((clash) => clash.canOverbook))) && (

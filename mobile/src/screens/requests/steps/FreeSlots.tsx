@@ -7,7 +7,7 @@ import { Button } from '../../../components/Button';
 import { Chip } from '../../../components/Chips';
 import { Field } from '../../../components/form/Field';
 import { Row } from '../../../components/Layout';
-import { Pending } from '../../../components/States';
+import { PendingPart } from '../../../components/States';
 import { Hint } from '../../../components/Text';
 import { useAccount } from '../../../hooks/useAccount';
 
@@ -23,7 +23,7 @@ export function FreeSlots({ query, chosen, onChoose }: Props): ReactNode {
   const { timeZone } = useAccount().company;
   const reading = useRead(serviceRequestEndpoints.freeSlots, query);
   const [opened, setOpened] = useState<string>();
-  if (!reading.data) return <Pending reading={reading} />;
+  if (!reading.data) return <PendingPart reading={reading} name="The free slots" />;
   if (reading.data.days.length === 0)
     return <Hint>No free slot fits this visit inside the opening hours. Enter a time below.</Hint>;
   return reading.data.days.map(({ day, slots }) => (
