@@ -1,6 +1,6 @@
 import { DESK, expect, photoFile, test } from './support/app';
 import { day, newFleet } from './support/fleet';
-import { PASSWORD } from './support/server';
+import { PASSWORD } from './support/member';
 
 test('checks 1 to 5: from a fresh install to a completed visit and an expiry reminder', async ({
   ownServer: server,

@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { csvFile, DESK, expect, PHONE, photoFile, test } from './support/app';
 import { day, newFleet } from './support/fleet';
+import { isApi, savedOnDevice } from './support/network';
 
 async function downloaded(app, button) {
   const [download] = await Promise.all([app.page.waitForEvent('download'), app.tap(button)]);
@@ -77,12 +78,9 @@ test('the glovebox shows the renewal and its scan weeks later, with the API unre
   await driver.tap('Glovebox');
   await driver.sees('P1');
   await driver.lacks('P2');
-  await driver.page.waitForFunction(() => Object.values(localStorage).join().includes('"/glovebox"'));
+  await savedOnDevice(driver, ['/glovebox']);
 
-  await driver.page.route(
-    (url) => url.protocol === 'http:' && !url.pathname.startsWith('/app'),
-    (route) => route.abort(),
-  );
+  await driver.page.route(isApi, (route) => route.abort());
   await driver.page.clock.setSystemTime(`${day(35)}T12:00Z`);
   await driver.goTo('/');
   await driver.tap('Glovebox');
@@ -136,4 +134,12 @@ test('an import asks which way its dates go', async ({ fleet, open }) => {
   await manager.sees('issued 3 Apr 2026');
   await manager.tap('Import 1 row');
   await manager.sees('1 row imported');
+});
+
+test('a fleet policy that has already run out can still be renewed in one go', async ({ fleet, open }) => {
+  await fleet.document({ expiresOn: day(-40) });
+  const manager = await open(fleet.manager);
+  await manager.menu('Documents');
+  for (const name of ['Renew many', 'Renew 1 document']) await manager.tap(name);
+  await manager.sees('Valid until');
 });

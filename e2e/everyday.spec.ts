@@ -1,6 +1,6 @@
 import { DESK, expect, PHONE, photoFile, test } from './support/app';
 import { day } from './support/fleet';
-import { PASSWORD } from './support/server';
+import { PASSWORD } from './support/member';
 
 test('a problem reported with GPS is resolved with a note', async ({ fleet, open }) => {
   const [manager, driver] = [

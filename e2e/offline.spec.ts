@@ -1,7 +1,7 @@
 import { anotherTab, expect, photoFile, test } from './support/app';
 import { newFleet } from './support/fleet';
+import { isApi } from './support/network';
 
-const api = (url) => url.protocol === 'http:' && !url.pathname.startsWith('/app');
 const stored = (member, list) => expect.poll(async () => (await member.api(list)).items, { timeout: 60_000 });
 
 test('a request written offline arrives once with its photos, though the app restarts and a reply is lost', async ({
@@ -33,13 +33,13 @@ test('a request written offline arrives once with its photos, though the app res
 test('an unsent accident says so, and stays its author’s alone when someone else signs in', async ({ fleet, open }) => {
   const app = await open(fleet.d1);
   await app.tap('Report accident');
-  await app.page.route(api, (route) => route.abort());
+  await app.page.route(isApi, (route) => route.abort());
   await app.tap('Camera');
   await expect(app.page.getByRole('dialog')).toContainText('The camera is not available');
   await app.answer('Close');
   await app.attach('Gallery', photoFile());
   await app.save({ Description: 'Hit a post' }, 'Send report');
-  await app.sees(/Accident: not sent.*Call manager · \+49 30 23125 100/);
+  await app.sees(/Accident: not sent.*Call manager · \+49\s30\s23125\s100/);
   await app.goTo('/profile');
   await app.tap('Sign out');
   await app.answer('Keep and sign out');

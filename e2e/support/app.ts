@@ -1,10 +1,14 @@
 import { test as base, expect } from '@playwright/test';
 import sharp from 'sharp';
 import { newFleet } from './fleet';
-import { PASSWORD, Server } from './server';
+import { PASSWORD } from './member';
+import { Server } from './server';
 
+export const SMALL = { viewport: { width: 360, height: 740 } };
 export const PHONE = { viewport: { width: 390, height: 844 } };
 export const DESK = { viewport: { width: 1280, height: 860 } };
+export const DARK = { colorScheme: 'dark' };
+export const LARGE_TEXT = { fontSize: 30 };
 
 export const picture = (width = 800, height = 600) =>
   sharp({ create: { width, height, channels: 3, background: 'teal' } }).jpeg();
@@ -34,6 +38,16 @@ class App {
   toast = (text) => expect(this.page.getByRole('status')).toContainText(text);
   goTo = (path) => this.page.goto(`/app${path}`);
   setOffline = (offline) => this.page.context().setOffline(offline);
+
+  /** Changes the address as the browser's Back and Forward do, which is much quicker than loading the page. */
+  moveTo = async (path) => {
+    const before = await this.screen.elementHandle();
+    await this.page.evaluate((address) => {
+      history.replaceState(null, '', address);
+      dispatchEvent(new PopStateEvent('popstate'));
+    }, `/app${path}`);
+    await before.waitForElementState('hidden');
+  };
 
   async fill(values) {
     for (const [label, value] of Object.entries(values)) await this.field(label).fill(String(value));
@@ -78,7 +92,7 @@ export const test = base.extend({
   /** Opens a window, signed in if `who` has an e-mail. A console error or a request to another host fails the test. */
   open: async ({ browser }, use) => {
     const [contexts, faults] = [[], []];
-    await use(async (who, options = PHONE) => {
+    await use(async (who, { fontSize, ...options } = PHONE) => {
       const baseURL = who.server.url;
       const context = await browser.newContext({ baseURL, locale: 'en-GB', timezoneId: 'Europe/Berlin', ...options });
       contexts.push(context);
@@ -96,6 +110,8 @@ export const test = base.extend({
         (request) => /^http/.test(request.url()) && !request.url().startsWith(baseURL) && faults.push(request.url()),
       );
       const app = new App(await context.newPage());
+      if (fontSize)
+        await (await context.newCDPSession(app.page)).send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
       await app.goTo('/');
       if (who.email) await app.signIn(who);
       return app;

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { member } from './member';
 
 /** The date so many days from the company's today. */
 export const day = (offset) =>
@@ -6,10 +7,10 @@ export const day = (offset) =>
     .toISOString()
     .slice(0, 10);
 
-/** A new company with an admin, a manager, and two drivers who share a car. */
-export async function newFleet(server) {
+/** A company with only its admin. `server` gives its `url` and a `setupCode()`. */
+export async function newCompany(server) {
   const email = () => `${randomUUID().slice(0, 8)}@example.com`;
-  const admin = await server.member('/companies', {
+  const admin = await member(server, '/companies', {
     name: 'Test fleet',
     currency: 'EUR',
     timeZone: 'Europe/Berlin',
@@ -18,10 +19,16 @@ export async function newFleet(server) {
     setupCode: await server.setupCode(),
   });
   const join = async (role, displayName) =>
-    server.member('/auth/invite', {
+    member(server, '/auth/invite', {
       displayName,
       code: (await admin.api('/members', { email: email(), role })).inviteCode,
     });
+  return { admin, join };
+}
+
+/** A new company with an admin, a manager, and two drivers who share a car. */
+export async function newFleet(server) {
+  const { admin, join } = await newCompany(server);
   const [manager, d1, d2] = await Promise.all([
     join('manager', 'Manager'),
     join('driver', 'Driver One'),

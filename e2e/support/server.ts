@@ -6,8 +6,7 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { freePort } from '../../scripts/lib/ports.js';
 import { ROOT } from '../../scripts/lib/run.js';
-
-export const PASSWORD = 'a long password';
+import { member, PASSWORD } from './member';
 
 /** What `npm start` runs, on a data folder of its own. */
 export class Server {
@@ -47,19 +46,6 @@ export class Server {
   setupCode = () => this.node(this.folder, join(ROOT, 'dist/server/cli.js'), 'setup-code');
   seedDemo = () => this.node(ROOT, '--import', 'tsx', 'e2e/support/seedDemo.ts', PASSWORD);
 
-  async call(session, path, body?, method = body ? 'POST' : 'GET') {
-    const response = await fetch(this.url + path, {
-      method,
-      body: JSON.stringify(body),
-      headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${session?.accessToken}` },
-    });
-    if (!response.ok) throw new Error(`${path}: ${await response.text()}`);
-    return response.status === 204 ? undefined : response.json();
-  }
-
-  /** Signs in by the API, for setting a scene and for checking what was stored. */
-  async member(path, body) {
-    const session = await this.call(null, path, { password: PASSWORD, ...body });
-    return { ...session.user, server: this, api: (...args) => this.call(session, ...args) };
-  }
+  member = (path, body) => member(this, path, body);
+  demoMember = (role) => this.member('/auth/login', { email: `${role}@example.com` });
 }

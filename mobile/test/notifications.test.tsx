@@ -13,8 +13,8 @@ async function runInBackground() {
 }
 
 test('each sync replaces the phone’s own reminders, a tap on one opens its record, and sign-out clears them', async () => {
-  const { admin, driver, insure } = await newFleet();
-  const { id } = await insure(40);
+  const { admin, d1: driver, document } = await newFleet();
+  const { id } = await document({ expiresOn: day(40) });
   let app = await launch(driver);
   await app.waitFor(() => expect(scheduledFor()).toEqual(mornings(10, 33, 40)));
   await admin.api(`/documents/${id}`, { expiresOn: day(50) }, 'PATCH');
@@ -31,28 +31,32 @@ test('each sync replaces the phone’s own reminders, a tap on one opens its rec
 
 test('with notifications denied, an accident push still shows in the app and fills its list', async () => {
   device.mayNotify = false;
-  const { admin, driver, vehicleId, insure } = await newFleet();
-  await insure(40);
+  const { admin, d1: driver, vehicleId, document } = await newFleet();
+  await document({ expiresOn: day(40) });
   const app = await launch(admin);
   await app.waitFor(() => expect(device.values.has('notices:seen')).toBe(true));
   await driver.api('/incidents', accidentIn(vehicleId));
-  await app.sees('Member: Hit a post');
+  await app.sees('Driver One: Hit a post');
   await app.tap('Alerts, 1');
   await app.sees(/Unread/);
   expect([device.scheduled, device.shown]).toEqual([[], []]);
 });
 
 test('the background fetch shows each new notice once, a group as one, and none that the phone has shown itself', async () => {
-  const { admin, driver, vehicleId, insure } = await newFleet();
+  const { admin, d1: driver, vehicleId, document } = await newFleet();
   const app = await launch(admin);
   await app.waitFor(() => expect(device.values.has('notices:seen')).toBe(true));
   await kill();
 
-  await Promise.all([insure(3), insure(4), driver.api('/incidents', accidentIn(vehicleId))]);
+  await Promise.all([
+    document({ expiresOn: day(3) }),
+    document({ expiresOn: day(4) }),
+    driver.api('/incidents', accidentIn(vehicleId)),
+  ]);
   await admin.api('/jobs/reminders', {});
   expect((await runInBackground()).sort()).toEqual(['Accident: AB 123 C', 'Documents need renewing']);
 
-  const { id } = await insure(7);
+  const { id } = await document({ expiresOn: day(7) });
   device.values.set(
     'notices:scheduled',
     JSON.stringify([{ at: new Date(Date.now() - 1000), keys: [`document:${id}:${day(7)}:7`] }]),

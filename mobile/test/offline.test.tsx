@@ -5,7 +5,7 @@ const stored = (prefix) => [...device.values.keys(), ...device.files.keys()].fil
 const cached = (app, url) => app.waitFor(() => expect([...device.values.values()].join()).toContain(url));
 
 test('two messages and an accident with a photo, written offline, each arrive once after the app is killed', async () => {
-  const { admin, driver } = await newFleet();
+  const { admin, d1: driver } = await newFleet();
   let app = await launch(driver);
   await cached(app, '"/home"');
   noSignal();
@@ -34,7 +34,7 @@ test('two messages and an accident with a photo, written offline, each arrive on
 });
 
 test('a queue saved by release 1.0.0 is sent whole', async () => {
-  const { admin, driver, vehicleId } = await newFleet();
+  const { admin, d1: driver, vehicleId } = await newFleet();
   const { id } = await driver.api('/service-requests', {
     vehicleId,
     type: 'repair',
@@ -63,11 +63,11 @@ test('a queue saved by release 1.0.0 is sent whole', async () => {
 });
 
 test('the glovebox opens from a cold start with no signal and a dead token, and its scans go when the car does', async () => {
-  const { admin, driver, vehicleId, insure } = await newFleet();
+  const { admin, d1: driver, vehicleId, document } = await newFleet();
   await require('../src/store/account').startSession(SERVER_URL, admin.session);
   device.files.set('file:///cache/scan.png', PICTURE);
   await admin.api(
-    `/documents/${(await insure(90)).id}`,
+    `/documents/${(await document({ expiresOn: day(90) })).id}`,
     { scanPath: await require('../src/api/http').upload('file:///cache/scan.png') },
     'PATCH',
   );

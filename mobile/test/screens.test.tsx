@@ -2,7 +2,7 @@ import { Platform } from 'react-native';
 import { day, kill, launch, newFleet, PASSWORD, SERVER_URL } from './support/phone';
 
 test('a member types the server’s address, signs in, and is still signed in after a relaunch', async () => {
-  const { driver } = await newFleet();
+  const { d1: driver } = await newFleet();
   const app = await launch();
   await app.type('E-mail', driver.email);
   await app.type('Password', PASSWORD);
@@ -28,7 +28,7 @@ test('an invite link brings its server and code along', async () => {
 });
 
 test('a request starts with the car and its odometer, and takes its date from the phone’s own picker', async () => {
-  const { admin, driver } = await newFleet();
+  const { admin, d1: driver } = await newFleet();
   const app = await launch(driver);
   const chosen = new Date(`${day(5)}T23:30`);
   await app.tap('Request service');
@@ -48,18 +48,9 @@ test('a request starts with the car and its odometer, and takes its date from th
 });
 
 test('a fine’s payment page opens inside the app', async () => {
-  const { admin, driver, vehicleId } = await newFleet();
+  const { d1: driver, fine } = await newFleet();
   const paymentUrl = 'https://example.com/pay';
-  await admin.api('/fines', {
-    vehicleId,
-    driverId: driver.id,
-    externalRef: 'F',
-    violation: 'Speeding',
-    issuedAt: `${day(-1)}T09:00`,
-    amountMinor: 5000,
-    dueDate: day(9),
-    paymentUrl,
-  });
+  await fine({ paymentUrl });
   const app = await launch(driver);
   for (const name of ['1 unpaid fine', /Speeding/, 'Open payment page']) await app.tap(name);
   expect(app.screen.UNSAFE_getByType('WebView').props.source).toEqual({ uri: paymentUrl });

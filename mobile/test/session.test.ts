@@ -5,18 +5,18 @@ import { newFleet, SERVER_URL, signalBack } from './support/phone';
 async function withExpiredToken() {
   const fleet = await newFleet();
   const { startSession, currentAccount } = require('../src/store/account');
-  await startSession(SERVER_URL, { ...fleet.driver.session, accessToken: 'expired' });
+  await startSession(SERVER_URL, { ...fleet.d1.session, accessToken: 'expired' });
   return { ...fleet, currentAccount, me: () => require('../src/api/http').call(accountEndpoints.me) };
 }
 
 test('five 401s at once make one refresh and five successes', async () => {
-  const { me, driver } = await withExpiredToken();
+  const { me, d1: driver } = await withExpiredToken();
   expect(await Promise.all([me(), me(), me(), me(), me()])).toMatchObject(Array(5).fill({ id: driver.id }));
   expect(device.requests.filter(({ path }) => path === '/auth/refresh')).toHaveLength(1);
 });
 
 test('a refresh that times out, or a keychain that cannot be read, signs nobody out', async () => {
-  const { me, driver } = await withExpiredToken();
+  const { me, d1: driver } = await withExpiredToken();
   device.network = (request, send) => (request.path === '/auth/refresh' ? request.ontimeout() : send());
   await expect(me()).rejects.toMatchObject({ code: 'offline' });
   signalBack();
@@ -27,7 +27,7 @@ test('a refresh that times out, or a keychain that cannot be read, signs nobody 
 });
 
 test('a refused refresh does', async () => {
-  const { me, admin, driver, currentAccount } = await withExpiredToken();
+  const { me, admin, d1: driver, currentAccount } = await withExpiredToken();
   await admin.api(`/members/${driver.id}`, undefined, 'DELETE');
   await expect(me()).rejects.toMatchObject({ status: 401 });
   await require('@testing-library/react-native/pure').waitFor(() => expect(currentAccount()).toBeNull());

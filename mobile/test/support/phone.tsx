@@ -1,73 +1,16 @@
 import { execFileSync } from 'node:child_process';
-import { randomUUID } from 'node:crypto';
-import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
-import { request } from 'node:http';
-import { text } from 'node:stream/consumers';
+import { newFleet as newFleetOn } from '../../../e2e/support/fleet';
+
+export { day } from '../../../e2e/support/fleet';
+export { PASSWORD } from '../../../e2e/support/member';
 
 export const { SERVER_URL, SERVER_FOLDER, SERVER_CLI } = process.env;
-export const PASSWORD = 'a long password';
 export const PICTURE = readFileSync(`${__dirname}/../../assets/notification.png`);
 
-export const day = (offset) =>
-  new Date(Date.parse(new Date().toLocaleDateString('sv', { timeZone: 'Europe/Berlin' })) + offset * 86_400_000)
-    .toISOString()
-    .slice(0, 10);
-
-async function call(token, path, body?, method = body ? 'POST' : 'GET') {
-  const [response] = await once(
-    request(SERVER_URL + path, {
-      method,
-      agent: false,
-      headers: { 'Content-Type': 'application/json', Authorization: `Bearer ${token}` },
-    }).end(JSON.stringify(body)),
-    'response',
-  );
-  const answer = await text(response);
-  if (response.statusCode >= 300) throw new Error(answer);
-  return answer && JSON.parse(answer);
-}
-
-export async function newFleet() {
-  const email = () => `${randomUUID()}@example.com`;
-  const member = async (path, body) => {
-    const session = await call('', path, { ...body, displayName: 'Member', password: PASSWORD });
-    return { ...session.user, session, api: (...args) => call(session.accessToken, ...args) };
-  };
-  const setupCode = execFileSync(process.execPath, [SERVER_CLI, 'setup-code'], {
-    cwd: SERVER_FOLDER,
-    env: {},
-    stdio: 'pipe',
-  }).toString();
-  const admin = await member('/companies', {
-    name: 'Test fleet',
-    currency: 'EUR',
-    timeZone: 'Europe/Berlin',
-    email: email(),
-    setupCode,
-  });
-  const driver = await member('/auth/invite', {
-    code: (await admin.api('/members', { email: email(), role: 'driver' })).inviteCode,
-  });
-  const { id: vehicleId } = await admin.api('/vehicles', {
-    plate: 'AB 123 C',
-    make: 'Skoda',
-    model: 'Octavia',
-    year: 2024,
-    odometerKm: 45_000,
-    driverIds: [driver.id],
-  });
-  const insure = (daysLeft) =>
-    admin.api('/documents', {
-      ownerType: 'vehicle',
-      ownerId: vehicleId,
-      type: 'insurance',
-      number: 'P1',
-      issuedOn: day(-300),
-      expiresOn: day(daysLeft),
-    });
-  return { admin, driver, vehicleId, insure };
-}
+const setupCode = () =>
+  execFileSync(process.execPath, [SERVER_CLI, 'setup-code'], { cwd: SERVER_FOLDER, env: {}, stdio: 'pipe' }).toString();
+export const newFleet = () => newFleetOn({ url: SERVER_URL, setupCode });
 
 const timers = new Set();
 const { setTimeout: startTimer } = globalThis;
