@@ -1,7 +1,7 @@
 import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
 import { useController, type UseControllerProps } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
-import { RADIUS, TYPE, useTheme } from '../../theme';
+import { RADIUS, TYPE, useTextScale, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Hint, Text } from '../Text';
@@ -60,7 +60,7 @@ export function Field({
   );
 }
 
-/** The box of an input, with its icon at the left. */
+/** The box of an input, with its icon at the left unless large text needs the room. */
 export function Well({
   icon,
   invalid,
@@ -71,6 +71,7 @@ export function Well({
   children: ReactNode;
 }): ReactNode {
   const theme = useTheme();
+  const roomy = useTextScale() < 1.5;
   const [focused, setFocused] = useState(false);
   const borderColor = invalid ? theme.tones.bad.ink : focused ? theme.brand : theme.fieldLine;
   return (
@@ -84,7 +85,7 @@ export function Well({
         focused && { boxShadow: `0 0 0 2px ${borderColor}` },
       ]}
     >
-      {icon && (
+      {icon && roomy && (
         <View style={[styles.icon, { backgroundColor: theme.tones.neutral.wash }]}>
           <Icon name={icon} color={theme.brand} />
         </View>
