@@ -14,7 +14,7 @@ const agendaCellSchema = z.object({
   visits: z
     .array(
       serviceRequestSchema
-        .pick({ id: true, number: true, plate: true, status: true })
+        .pick({ id: true, number: true, plate: true, status: true, slotPassed: true })
         .extend({ slotAt: field.instant }),
     )
     .describe('The first eight'),

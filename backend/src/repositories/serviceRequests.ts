@@ -33,7 +33,7 @@ export const isOpen = sql`r.status IN ('new', 'scheduled', 'in_progress')`;
 export const isBooked = sql`r.status IN ('scheduled', 'in_progress')`;
 export const plate = sql`(SELECT plate FROM vehicles WHERE id = r.vehicle_id) AS plate`;
 
-const slotPassed = ({ now }: Scope): Sql =>
+export const slotPassed = ({ now }: Scope): Sql =>
   sql`r.status = 'scheduled' AND r.slot_at <= ${new Date(now.getTime() - SLOT_PASSES_AFTER_MS)}`;
 const fromDay = ({ company }: Scope, day: string): Sql => sql`r.slot_at >= ${startOfDay(day, company.timeZone)}`;
 const toDay = ({ company }: Scope, day: string): Sql =>

@@ -5,7 +5,7 @@ import { VISIT_NOTICE_MS, type BookedVisit } from '@corporate-car/domain/reminde
 import sql from 'sql-template-tag';
 import type { Context, Scope } from '../context';
 import { among } from '../db/fragments';
-import { isBooked, plate } from './serviceRequests';
+import { isBooked, plate, slotPassed } from './serviceRequests';
 import { visible } from './visibility';
 
 const visitColumns = sql`r.id, r.number, ${plate}, r.workshop, iso(r.slot_at) AS "slotAt", r.vehicle_id AS "vehicleId"`;
@@ -37,14 +37,12 @@ export function hasOpenVisits({ db, company }: Scope, workshopId: string): Promi
   );
 }
 
-export function agendaCells(
-  { db, company }: Scope,
-  days: { day: string; starts: Date; ends: Date }[],
-): Promise<AgendaCell[]> {
+export function agendaCells(scope: Scope, days: { day: string; starts: Date; ends: Date }[]): Promise<AgendaCell[]> {
+  const { db, company } = scope;
   return db.rows(sql`
     SELECT d.day, cell.workshop_id AS "workshopId", cell.count, (
         SELECT json_agg(visit ORDER BY visit."slotAt", visit.number) FROM (
-          SELECT r.id, r.number, ${plate}, r.status, iso(r.slot_at) AS "slotAt"
+          SELECT r.id, r.number, ${plate}, r.status, iso(r.slot_at) AS "slotAt", ${slotPassed(scope)} AS "slotPassed"
           FROM service_requests r WHERE r.id = ANY (cell.first_ids)) visit) AS visits
     FROM json_to_recordset(${JSON.stringify(days)}) AS d (day date, starts timestamptz, ends timestamptz),
       LATERAL (

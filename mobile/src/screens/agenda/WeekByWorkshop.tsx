@@ -1,4 +1,4 @@
-import { weekFrom, type agendaEndpoint } from '@corporate-car/domain/agenda';
+import { weekFrom, type AgendaCell, type agendaEndpoint } from '@corporate-car/domain/agenda';
 import type { ResultOf } from '@corporate-car/domain/endpoint';
 import { counted, sentenceCase } from '@corporate-car/domain/words';
 import type { ReactNode } from 'react';
@@ -10,10 +10,25 @@ import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
 import { RADIUS, useTheme } from '../../theme';
+import { shownStatus } from '../requests/words';
 
 export const WORKSHOP_COLUMN = 130;
 
 const MOST_VISITS_DRAWN = 170;
+
+function Visit({ visit }: { visit: AgendaCell['visits'][number] }): ReactNode {
+  const [theme, { timeOf }] = [useTheme(), useAccount()];
+  const status = shownStatus(visit);
+  return (
+    <Touchable
+      onPress={() => go('Request', { id: visit.id })}
+      style={{ padding: 6, borderRadius: RADIUS.tag, backgroundColor: theme.tones[toneOf(status)].wash }}
+    >
+      <Text type="label">{visit.plate}</Text>
+      <Text type="tag" tone={toneOf(status)}>{`${timeOf(visit.slotAt)} ${sentenceCase(status)}`}</Text>
+    </Touchable>
+  );
+}
 
 interface Props {
   monday: string;
@@ -22,7 +37,7 @@ interface Props {
 }
 
 export function WeekByWorkshop({ monday, agenda: { workshops, cells }, onMore }: Props): ReactNode {
-  const [theme, { timeOf }] = [useTheme(), useAccount()];
+  const theme = useTheme();
   // A very busy week shows counts, and the list below has each day's visits.
   const crowded = cells.flatMap((cell) => cell.visits).length > MOST_VISITS_DRAWN;
   const elsewhere = cells.some((cell) => !cell.workshopId) ? [{ id: null, name: 'Elsewhere' }] : [];
@@ -42,15 +57,8 @@ export function WeekByWorkshop({ monday, agenda: { workshops, cells }, onMore }:
         const visits = crowded ? [] : first;
         return (
           <Column key={day} gap={4} grow style={{ paddingHorizontal: 2 }}>
-            {visits.map(({ id, slotAt, plate, status }) => (
-              <Touchable
-                key={id}
-                onPress={() => go('Request', { id })}
-                style={{ padding: 6, borderRadius: RADIUS.tag, backgroundColor: theme.tones[toneOf(status)].wash }}
-              >
-                <Text type="label">{plate}</Text>
-                <Text type="tag" tone={toneOf(status)}>{`${timeOf(slotAt)} ${sentenceCase(status)}`}</Text>
-              </Touchable>
+            {visits.map((visit) => (
+              <Visit key={visit.id} visit={visit} />
             ))}
             {count > visits.length && (
               <Button

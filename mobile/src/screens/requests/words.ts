@@ -16,7 +16,8 @@ export const QUEUE_NAMES: Record<WorkQueue, string> = {
   upcoming: 'Upcoming',
 };
 
-export const shownStatus = ({ status, slotPassed }: ServiceRequest): Status => (slotPassed ? 'slot_passed' : status);
+export const shownStatus = ({ status, slotPassed }: Pick<ServiceRequest, 'status' | 'slotPassed'>): Status =>
+  slotPassed ? 'slot_passed' : status;
 
 /** What the request is waiting for. */
 export function outlookOf(request: ServiceRequest, { when }: AccountView): Line {
