@@ -1,6 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { csvFile, DESK, expect, PHONE, photoFile, test } from './support/app';
 import { day, newFleet } from './support/fleet';
+import { inspect } from './support/inspect';
 import { isApi, savedOnDevice } from './support/network';
 
 async function downloaded(app, button) {
@@ -26,6 +27,7 @@ test('120 cars and their documents move in from a spreadsheet, and one renewal m
   );
   await manager.choose('plate');
   await manager.sees(/Line 122.*plate/);
+  await inspect(manager, 'import preview');
   await manager.tap('Import 120 rows');
   expect(await downloaded(manager, 'Download invite links')).toHaveLength(121);
 
@@ -132,8 +134,10 @@ test('an import asks which way its dates go', async ({ fleet, open }) => {
   await manager.attach('Choose file', '../backend/test/fixtures/fines-ambiguous.csv');
   await manager.choose('Day first');
   await manager.sees('issued 3 Apr 2026');
+  await inspect(manager, 'import preview');
   await manager.tap('Import 1 row');
   await manager.sees('1 row imported');
+  await inspect(manager, 'import result');
 });
 
 test('a fleet policy that has already run out can still be renewed in one go', async ({ fleet, open }) => {
@@ -142,4 +146,18 @@ test('a fleet policy that has already run out can still be renewed in one go', a
   await manager.menu('Documents');
   for (const name of ['Renew many', 'Renew 1 document']) await manager.tap(name);
   await manager.sees('Valid until');
+});
+
+test('Renew many asks before a change of type drops what was typed', async ({ fleet, open }) => {
+  await fleet.document();
+  const manager = await open(fleet.manager);
+  await manager.menu('Documents');
+  await manager.tap('Renew many');
+  await manager.fill({ Number: 'FLEET-2' });
+  await manager.choose('Diagnostic card');
+  await manager.answer('Keep editing');
+  await expect(manager.field('Number')).toHaveValue('FLEET-2');
+  await manager.choose('Diagnostic card');
+  await manager.answer('Discard');
+  await manager.sees('Nothing to renew');
 });

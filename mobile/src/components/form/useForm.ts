@@ -7,7 +7,7 @@ import { upload, write } from '../../api/calls';
 import { asFailure, refusal, type Failure } from '../../api/failure';
 import { isUploaded } from '../../offline/media';
 import { reportError } from '../../services/crashReports';
-import { useLeaveGuard } from './useLeaveGuard';
+import { agreesToDiscard, useLeaveGuard } from './useLeaveGuard';
 
 /** An endpoint's arguments as a form holds them, where anything may still be blank. */
 export type Unchecked<E extends Endpoint> = { [Name in keyof ArgsOf<E>]: ArgsOf<E>[Name] | null };
@@ -51,6 +51,8 @@ export interface Form<Values = unknown> {
   set: (changes: Partial<Values>) => void;
   /** Sets values that do not count as the user's unsaved typing. */
   prefill: (values: Partial<Values>) => void;
+  /** Asks first if something typed would be lost. */
+  mayDiscard: () => Promise<boolean>;
   submit: () => Promise<void>;
   failure?: Failure;
 }
@@ -76,7 +78,8 @@ export function useForm<Values extends FieldValues>({ defaults, record, file, sa
     uploads: new Map<string, string>(),
     preparing: undefined as unknown,
   });
-  useLeaveGuard(() => Object.keys(changesIn(getValues())).length > 0 && !attempt.current.saving);
+  const hasUnsaved = (): boolean => Object.keys(changesIn(getValues())).length > 0 && !attempt.current.saving;
+  useLeaveGuard(hasUnsaved);
 
   async function uploaded(name: string): Promise<FieldValues> {
     const [uri, { uploads }] = [getValues(name) as string | null, attempt.current];
@@ -127,6 +130,7 @@ export function useForm<Values extends FieldValues>({ defaults, record, file, sa
     submit,
     field: (name, label) => ({ control, name, label, submit, waitFor: (work) => (attempt.current.preparing = work) }),
     set,
+    mayDiscard: async () => !hasUnsaved() || agreesToDiscard(),
     prefill: (given) => {
       Object.assign(untouched.current, given);
       set(given);

@@ -51,14 +51,18 @@ function DocumentsField({ candidates, ...props }: FieldProps & { candidates: Doc
   );
 }
 
+function TypeFilter(props: { value: DocumentType; onChange: (type: DocumentType) => void }): ReactNode {
+  return <Filters label="Type" choices={choicesOf(USUAL_TYPES.vehicle, DOCUMENT_NAMES)} {...props} />;
+}
+
 function RenewMany({
   candidates,
   first,
-  filter,
+  onType,
 }: {
   candidates: Document[];
   first: Document;
-  filter: ReactNode;
+  onType: (type: DocumentType) => void;
 }): ReactNode {
   const form = useForm({
     file: 'scanPath',
@@ -78,9 +82,12 @@ function RenewMany({
   const gaps = candidates.filter(
     (document) => chosen.has(document.id) && gapAfter({ ...document, successorFrom: validFrom ?? issuedOn }),
   ).length;
+  async function changeType(type: DocumentType): Promise<void> {
+    if (type !== first.type && (await form.mayDiscard())) onType(type);
+  }
   return (
     <FormScreen title="Renew many" form={form} action={`Renew ${counted(chosen.size, 'document')}`}>
-      {filter}
+      <TypeFilter value={first.type} onChange={changeType} />
       <Section icon="copy" title="What to renew">
         <DocumentsField
           {...form.field('documentIds', 'Vehicles')}
@@ -110,18 +117,11 @@ export function RenewManyScreen(): ReactNode {
         (error: unknown) => ({ failure: asFailure(error) }),
       ),
     ) ?? {};
-  const filter = (
-    <Filters
-      label="Type"
-      choices={choicesOf(USUAL_TYPES.vehicle, DOCUMENT_NAMES)}
-      value={asked.type}
-      onChange={(type) => ask({ type })}
-    />
-  );
-  if (candidates?.[0]) return <RenewMany candidates={candidates} first={candidates[0]} filter={filter} />;
+  const onType = (type: DocumentType): void => ask({ type });
+  if (candidates?.[0]) return <RenewMany candidates={candidates} first={candidates[0]} onType={onType} />;
   return (
     <Screen title="Renew many">
-      {filter}
+      <TypeFilter value={asked.type} onChange={onType} />
       {candidates ? (
         <EmptyState
           icon="document-text-outline"
