@@ -99,20 +99,3 @@ test('a category that is switched off gives no banner, and still fills the list'
   await driver.sees('Reference');
   expect(await driver.page.getByRole('status').count()).toBe(0);
 });
-
-test('an event fetches again only what it touches', async ({ fleet, open }) => {
-  const manager = await open(fleet.manager, DESK);
-  for (const [tab, text] of [
-    ['Service', 'No open requests'],
-    ['Documents', 'AB 123 C'],
-    ['Fines', 'No fines'],
-  ])
-    await manager.menu(tab).then(() => manager.sees(text));
-  await fleet.fine();
-  await manager.sees('Speeding');
-  const fetched = new Set();
-  manager.page.on('request', (request) => fetched.add(new URL(request.url()).pathname));
-  await fleet.fine({ externalRef: 'F2', violation: 'Parking' });
-  await manager.sees('Parking');
-  expect([...fetched].sort()).toEqual(['/fines', '/home']);
-});

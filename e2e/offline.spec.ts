@@ -1,5 +1,6 @@
 import { anotherTab, expect, photoFile, test } from './support/app';
 import { newFleet } from './support/fleet';
+import { inspect } from './support/inspect';
 import { isApi } from './support/network';
 
 const stored = (member, list) => expect.poll(async () => (await member.api(list)).items, { timeout: 60_000 });
@@ -36,10 +37,12 @@ test('an unsent accident says so, and stays its author’s alone when someone el
   await app.page.route(isApi, (route) => route.abort());
   await app.tap('Camera');
   await expect(app.page.getByRole('dialog')).toContainText('The camera is not available');
+  await inspect(app, 'no camera');
   await app.answer('Close');
   await app.attach('Gallery', photoFile());
   await app.save({ Description: 'Hit a post' }, 'Send report');
   await app.sees(/Accident: not sent.*Call manager · \+49\s30\s23125\s100/);
+  await inspect(app, 'unsent accident');
   await app.goTo('/profile');
   await app.tap('Sign out');
   await app.answer('Keep and sign out');
@@ -76,6 +79,7 @@ test('a refused item stays with its message, and can be edited and sent', async 
   await assign([]);
   await driver.setOffline(false);
   await driver.sees(/Failed.*Access denied/);
+  await inspect(driver, 'refused item');
   await assign([fleet.d1.id]);
   await driver.tap('Edit');
   await driver.tap('Send request');

@@ -1,6 +1,7 @@
 import sharp from 'sharp';
 import { DESK, expect, PHONE, photoFile, picture, test } from './support/app';
 import { day } from './support/fleet';
+import { inspect } from './support/inspect';
 
 test('a visit goes from a due plan through booking, a move, confirmation and completion to the plan’s next due date', async ({
   fleet,
@@ -106,6 +107,7 @@ test('photos are turned upright and made smaller, and one that cannot be read do
   expect([width, height, exif]).toEqual([1200, 1600, undefined]);
   await driver.tap('Camera');
   await driver.page.waitForFunction(() => document.querySelector('video')?.readyState === 4);
+  await inspect(driver, 'camera');
   await driver.answer('Take photo');
   await driver.save({ Description: 'Scratch on the door' }, 'Send request');
   await expect.poll(async () => (await fleet.admin.api('/service-requests')).items[0]?.photoPaths.length).toBe(2);
