@@ -80,6 +80,9 @@ test('a refused item stays with its message, and can be edited and sent', async 
   await driver.setOffline(false);
   await driver.sees(/Failed.*Access denied/);
   await inspect(driver, 'refused item');
+  await driver.tap('Review');
+  await expect(driver.button('Review')).toBeHidden();
+  await inspect(driver, 'refused item in the outbox');
   await assign([fleet.d1.id]);
   await driver.tap('Edit');
   await driver.tap('Send request');

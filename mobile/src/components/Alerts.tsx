@@ -1,5 +1,6 @@
 import { incidentEndpoints } from '@corporate-car/domain/incidents';
 import { counted } from '@corporate-car/domain/words';
+import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { write } from '../api/calls';
 import { useAccount } from '../hooks/useAccount';
@@ -62,7 +63,7 @@ export function Alerts(): ReactNode {
   const stale = useStale();
   const unsentAccident = queue.some(isUnsentAccident);
   const failed = queue.filter((item) => item.failure).length;
-  const review = [{ label: 'Review', onPress: () => go('Outbox') }];
+  const review = useRoute().name === 'Outbox' ? [] : [{ label: 'Review', onPress: () => go('Outbox') }];
 
   return (
     <>

@@ -100,6 +100,7 @@ export function DriverHome({ home }: { home: Home }): ReactNode {
     serviceRequests: { visits },
     maintenance,
   } = home;
+  const unsent = useQueued('request');
   const plans = maintenance.plans.filter((plan, index) => !plan.openRequestId && (index === 0 || plan.state !== 'ok'));
   return (
     <Split side={<Glance home={home} />}>
@@ -121,10 +122,10 @@ export function DriverHome({ home }: { home: Home }): ReactNode {
       <Heading
         icon="construct"
         title="Open requests"
-        subtitle={visits.length === 0 ? 'None' : undefined}
+        subtitle={visits.length + unsent.length === 0 ? 'None' : undefined}
         action={{ label: 'See all', onPress: () => go('Requests') }}
       />
-      {useQueued('request').map((item) => (
+      {unsent.map((item) => (
         <Queued key={item.clientId} item={item} />
       ))}
       {visits.map((visit) => (
