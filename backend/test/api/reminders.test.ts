@@ -1,5 +1,7 @@
-import ICAL from 'ical.js';
+import fc from 'fast-check';
+import ical from 'node-ical';
 import { expect, test } from 'vitest';
+import { insertNotifications } from '../../src/repositories/notifications';
 import { newFleet } from '../support/fleet';
 import { ownServer, useServer } from '../support/server';
 
@@ -93,6 +95,26 @@ test('a day’s many reminders fold into one row, which is read once they all ar
   ]);
 });
 
+test('groups that lie among each other and among single notices fold alike at any page size', async () => {
+  const keys = fc.array(fc.constantFrom('a', 'a', 'b', 'c', undefined), { minLength: 6, maxLength: 16 });
+  for (const groupKeys of fc.sample(keys, { seed: 7, numRuns: 8 })) {
+    const { manager } = await newFleet(server);
+    const notice = { category: 'document', body: '', refPath: '/documents', userIds: [manager.id] };
+    await insertNotifications(
+      { ...server.work, company: await manager.get('/company') },
+      groupKeys.map((groupKey, at) => ({ ...notice, groupKey, title: String(at) })),
+    );
+    const all = await manager.list('/notifications');
+    expect(all).toHaveLength(groupKeys.length);
+    const expected = all.flatMap((row) => {
+      const group = all.filter(({ groupKey }) => groupKey && groupKey === row.groupKey);
+      if (group.length < 3) return [row];
+      return group[0] === row ? [{ ...row, groupSize: group.length }] : [];
+    });
+    for (const size of [1, 2, 50]) expect(await manager.list('/notifications?folded=true', size)).toEqual(expected);
+  }
+});
+
 test('the moments that a phone schedules carry the keys of the notices that the server sends', async () => {
   const { d1, document, visit } = await newFleet(server);
   await Promise.all([document({ expiresOn: '2027-07-11' }), visit()]);
@@ -113,27 +135,28 @@ test('the moments that a phone schedules carry the keys of the notices that the 
 test('the calendar feed reads back in another parser, keeps a moved visit’s UID, and can be revoked', async () => {
   const { manager, d1, document, visit } = await newFleet(server);
   await document({ number: 'SECRET-77' });
-  const workshop = 'Garage; A, B\nEND:VEVENT';
+  const workshop = `Garage; A, B\nEND:VEVENT\r${'ü'.repeat(70)}`;
   const { path } = await visit('2027-06-03T09:00', { workshop });
   const { url } = await d1.post('/calendar-feed');
   const read = async () => {
     const text = await (await fetch(url)).text();
     expect(text).not.toContain('SECRET-77');
-    return new ICAL.Component(ICAL.parse(text)).getAllSubcomponents('vevent').map((component) => {
-      const { uid, startDate, location } = new ICAL.Event(component);
-      const hoursBefore = component
-        .getAllSubcomponents('valarm')
-        .map((alarm) => -alarm.getFirstPropertyValue('trigger').toSeconds() / 3600);
-      return { uid, start: startDate.toString(), location, hoursBefore };
-    });
+    expect(text.split('\r\n').filter((line) => /[\r\n]/.test(line) || Buffer.byteLength(line) > 75)).toEqual([]);
+    return Object.values(ical.parseICS(text)).filter(({ type }) => type === 'VEVENT');
   };
   const before = await read();
+  const alarms = (...triggers) => triggers.map((trigger) => ({ action: 'DISPLAY', trigger }));
   expect(before).toMatchObject([
-    { start: '2027-06-03T07:00:00Z', location: workshop, hoursBefore: [24] },
-    { start: '2027-06-30', hoursBefore: [712, 160, -8] },
+    {
+      start: new Date('2027-06-03T07:00Z'),
+      end: new Date('2027-06-03T08:00Z'),
+      location: workshop.replace('\r', '\n'),
+      alarms: alarms('-P1D'),
+    },
+    { start: new Date(2027, 5, 30), datetype: 'date', alarms: alarms('-P29DT16H', '-P6DT16H', 'PT8H') },
   ]);
   await manager.post(`${path}/schedule`, { slotAt: '2027-06-10T09:00' });
-  expect((await read())[0]).toMatchObject({ uid: before[0].uid, start: '2027-06-10T07:00:00Z' });
+  expect((await read())[0]).toMatchObject({ uid: before[0].uid, start: new Date('2027-06-10T07:00Z') });
 
   const second = await d1.post('/calendar-feed');
   expect([(await fetch(url)).status, (await fetch(second.url)).status]).toEqual([404, 200]);
