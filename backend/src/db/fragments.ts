@@ -1,3 +1,4 @@
+import pg from 'pg';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 
 // Column names come from keys that the code or a zod schema chose, never from a caller.
@@ -41,6 +42,9 @@ export const anyOf = (...conditions: Condition[]): Sql => join([raw('false'), ..
 /** `= ANY ($1)`, or `= $1` for a single value: given a short array, the database would plan the statement anew each time. */
 export const among = (wanted: readonly unknown[]): Sql =>
   wanted.length === 1 ? sql`= ${wanted[0]}` : sql`= ANY (${wanted})`;
+
+/** One of a few fixed words, written into the statement so that a rare one gets a plan of its own. */
+export const spelledOut = (word: string): Sql => raw(pg.escapeLiteral(word));
 
 /** An array whose size the planner cannot see, so that one plan serves every size. */
 export const idArray = (ids: readonly string[]): Sql =>

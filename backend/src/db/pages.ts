@@ -20,7 +20,7 @@ export interface Listing {
   descending?: boolean;
 }
 
-function after({ order, descending }: Listing, cursor: string): Sql {
+export function after({ order, descending }: Pick<Listing, 'order' | 'descending'>, cursor: string): Sql {
   const position = Buffer.from(cursor, 'base64url').toString();
   const bounds = Object.values(order).map((type, at) => sql`(${position}::json ->> ${raw(`${at})::${type}`)}`);
   return sql`(${raw(Object.keys(order).join())}) ${raw(descending ? '<' : '>')} (${join(bounds)})`;

@@ -3,7 +3,7 @@ import type { Member, memberEndpoints } from '@corporate-car/domain/members';
 import type { NotifPrefs } from '@corporate-car/domain/notifications';
 import sql from 'sql-template-tag';
 import type { Context, Scope, Work } from '../context';
-import { among, anyOf, matching, whether } from '../db/fragments';
+import { among, anyOf, matching, spelledOut, whether } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { membersMatching } from './search';
@@ -29,7 +29,8 @@ export async function pageOfMembers(
   const { role, status, q } = query;
   const where = [
     visible(context, 'users', 'u'),
-    ...matching('u', { role, status }),
+    ...matching('u', { role }),
+    status && sql`u.status = ${spelledOut(status)}`,
     whether(query.assignable, assignable),
     q && anyOf(await membersMatching(context, q, 'u.id')),
   ];

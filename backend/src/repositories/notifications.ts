@@ -2,10 +2,10 @@ import type { DocumentDetail } from '@corporate-car/domain/documents';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import type { Role } from '@corporate-car/domain/members';
 import type { Notification, notificationEndpoints } from '@corporate-car/domain/notifications';
-import sql from 'sql-template-tag';
+import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { allOf, matching, whether } from '../db/fragments';
-import { selectPage, type JsonPage } from '../db/pages';
+import { allOf, matching, whether, type Condition } from '../db/fragments';
+import { after, selectPage, type JsonPage } from '../db/pages';
 import { visible } from './visibility';
 
 /** Members by role, by a vehicle that they drive, and by name. */
@@ -31,8 +31,7 @@ const columns = sql`${ownColumns}, n.read_at IS NOT NULL AS read, 1 AS "groupSiz
 
 const itsGroup = sql`FROM notifications WHERE user_id = n.user_id AND group_key = n.group_key`;
 const whenFolded = sql`HAVING count(*) >= 3`;
-const headsItsGroup = sql`n.group_key IS NULL OR n.seq = coalesce(
-  (SELECT max(seq) FROM (SELECT seq ${itsGroup} ORDER BY seq DESC LIMIT 3) newest ${whenFolded}), n.seq)`;
+const headOfItsGroup = sql`SELECT max(seq) FROM (SELECT seq ${itsGroup} ORDER BY seq DESC LIMIT 3) newest ${whenFolded}`;
 const foldedColumns = sql`
   ${ownColumns}, coalesce((SELECT count(*) ${itsGroup} ${whenFolded}), 1) AS "groupSize",
   coalesce((SELECT bool_and(read_at IS NOT NULL) ${itsGroup} ${whenFolded}), n.read_at IS NOT NULL) AS read`;
@@ -62,27 +61,37 @@ export function insertNotifications(
     SELECT user_id AS "userId", count(*) FROM sent GROUP BY user_id`);
 }
 
+/** Goes down the list, and looks each folded group up once instead of once for every notice in it. */
+const firstShown = (count: number, where: Condition[]): Sql => sql`
+  WITH RECURSIVE walk (seq, head, passed) AS (
+    SELECT ${Number.MAX_SAFE_INTEGER}::bigint, 0::bigint, '{}'::text[]
+    UNION ALL
+    SELECT next.seq, next.head, CASE WHEN next.head IS NULL THEN passed ELSE passed || next.group_key END
+    FROM walk, LATERAL (
+      SELECT n.seq, n.group_key, (${headOfItsGroup}) AS head FROM notifications n
+      WHERE ${allOf(...where)} AND n.seq < walk.seq AND (n.group_key = ANY (passed)) IS NOT TRUE
+      ORDER BY n.seq DESC LIMIT 1) next)
+  SELECT seq FROM walk WHERE seq = coalesce(head, seq) LIMIT ${raw(count.toFixed())}`;
+
+const NEWEST_FIRST = { order: { 'n.seq': 'bigint' }, descending: true } as const;
+
 export function pageOfNotifications(
   context: Context,
   query: InputOf<typeof notificationEndpoints.list>,
 ): Promise<JsonPage<Notification>> {
-  const where = [
-    visible(context, 'notifications', 'n'),
-    ...matching('n', { category: query.category, groupKey: query.groupKey }),
-    query.folded && headsItsGroup,
-    whether(query.read, sql`n.read_at IS NOT NULL`),
-  ];
-  return selectPage(
-    context.db,
-    {
-      columns: query.folded ? foldedColumns : columns,
-      from: sql`notifications n`,
-      where,
-      order: { 'n.seq': 'bigint' },
-      descending: true,
-    },
-    query,
-  );
+  const { category, groupKey, folded, limit, cursor } = query;
+  const own = visible(context, 'notifications', 'n');
+  const where = [own, ...matching('n', { category, groupKey }), whether(query.read, sql`n.read_at IS NOT NULL`)];
+  const listing = folded
+    ? {
+        columns: foldedColumns,
+        where: [
+          own,
+          sql`n.seq = ANY (ARRAY(${firstShown(limit + 1, [...where, cursor && after(NEWEST_FIRST, cursor)])}))`,
+        ],
+      }
+    : { columns, where };
+  return selectPage(context.db, { ...listing, ...NEWEST_FIRST, from: sql`notifications n` }, query);
 }
 
 export function findNotification({ db, actor }: Context, id: string): Promise<Notification | undefined> {
