@@ -15,3 +15,6 @@ CREATE INDEX documents_of_drivers ON documents (company_id, ends_on, id) WHERE v
 -- Each odometer reading looks for the open requests of the car's plans.
 CREATE INDEX service_requests_for_plans ON service_requests (vehicle_id, number)
   WHERE plan_ids <> '{}' AND status IN ('new', 'scheduled', 'in_progress');
+
+-- Deleting a vehicle looks for its documents.
+CREATE INDEX documents_by_vehicle ON documents (vehicle_id);
