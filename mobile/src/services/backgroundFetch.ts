@@ -1,3 +1,4 @@
+import { FLEET } from '@corporate-car/domain/members';
 import { reminderEndpoints } from '@corporate-car/domain/reminders';
 import * as BackgroundTask from 'expo-background-task';
 import * as TaskManager from 'expo-task-manager';
@@ -16,7 +17,7 @@ async function fetchNotices(): Promise<void> {
   if (!user) return;
   flushOutbox();
   for (const push of await takeNewNotices(user.notifPrefs)) await showOnDevice(push);
-  if (user.role !== 'support') await scheduleReminders((await call(reminderEndpoints.coming, undefined)).items);
+  if (FLEET.includes(user.role)) await scheduleReminders((await call(reminderEndpoints.coming, undefined)).items);
 }
 
 TaskManager.defineTask(TASK, () =>

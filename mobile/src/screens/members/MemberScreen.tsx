@@ -1,5 +1,5 @@
 import type { ResultOf } from '@corporate-car/domain/endpoint';
-import { mayAdminister, memberEndpoints, ROLES, type Invite, type Role } from '@corporate-car/domain/members';
+import { FLEET, mayAdminister, memberEndpoints, ROLES, type Invite, type Role } from '@corporate-car/domain/members';
 import { vehicleEndpoints } from '@corporate-car/domain/vehicles';
 import { sentenceCase } from '@corporate-car/domain/words';
 import { useState, type ReactNode } from 'react';
@@ -65,7 +65,7 @@ export function MemberScreen(): ReactNode {
             onPress={() => go('Thread', { id: userId })}
           />
         )}
-        {role !== 'support' && email && (
+        {FLEET.includes(role) && email && (
           <SmallButton
             label="Documents"
             icon="document-text-outline"

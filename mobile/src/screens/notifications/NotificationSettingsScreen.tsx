@@ -1,4 +1,5 @@
 import { accountEndpoints } from '@corporate-car/domain/accounts';
+import { FLEET } from '@corporate-car/domain/members';
 import type { NotificationCategory } from '@corporate-car/domain/notifications';
 import { reminderEndpoints } from '@corporate-car/domain/reminders';
 import { useState, type ReactNode } from 'react';
@@ -62,7 +63,7 @@ export function NotificationSettingsScreen(): ReactNode {
   const { user, manager } = useAccount();
   const [asked, setAsked] = useState(false);
   const allowed = useResolved(asked, mayNotify);
-  const inFleet = user.role !== 'support';
+  const inFleet = FLEET.includes(user.role);
   const categories = (Object.keys(CATEGORIES) as NotificationCategory[]).filter(
     (category) => inFleet || category === 'chat',
   );
