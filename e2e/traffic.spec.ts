@@ -1,4 +1,5 @@
-import { DESK, expect, test } from './support/app';
+import { DESK, expect, photoFile, test } from './support/app';
+import { controlNetwork, pathOf, savedOnDevice } from './support/network';
 
 /** The first page of a list of 161 vehicles, the last of them "Z 259". */
 async function longList({ fleet, open }) {
@@ -46,11 +47,9 @@ test('a screen that was seen before draws at a new start while the server is sti
   const app = await open(fleet.d1);
   await app.menu('Service');
   await app.sees(/Open.*Brakes squeal/);
-  await app.page.waitForFunction(() => JSON.stringify(localStorage).includes('/service-requests?open=true'));
-  await app.page.route(
-    ({ pathname }) => !pathname.startsWith('/app'),
-    () => {},
-  );
+  await savedOnDevice(app, ['/service-requests?open=true']);
+  const network = await controlNetwork(app);
+  await network('slow');
   await app.page.reload();
   await app.sees(/Open.*Brakes squeal/);
   await app.lacks('Offline');
@@ -71,4 +70,21 @@ test('an event fetches again only what it touches', async ({ fleet, open }) => {
   await fleet.fine({ externalRef: 'F2', violation: 'Parking' });
   await manager.sees('Parking');
   expect([...fetched].sort()).toEqual(['/fines', '/home']);
+});
+
+test('a photo is fetched as a thumbnail, and in full only once it is opened', async ({ fleet, open }) => {
+  const [driver, manager] = [await open(fleet.d1), await open(fleet.manager, DESK)];
+  const sizes = new Set();
+  manager.page.on('request', (request) => {
+    if (pathOf(request).startsWith('/media/')) sizes.add(new URL(request.url()).searchParams.get('size'));
+  });
+  await driver.tap('Request service');
+  await driver.attach('Gallery', photoFile());
+  await driver.save({ Description: 'Scratch on the door' }, 'Send request');
+  await manager.menu('Service');
+  await manager.tap(/Scratch on the door/);
+  await expect(manager.screen.getByAltText('Photo 1')).toHaveJSProperty('naturalWidth', 320);
+  expect([...sizes]).toEqual(['thumb']);
+  await manager.tap('Open Photo 1');
+  await expect.poll(() => [...sizes]).toEqual(['thumb', 'full']);
 });
