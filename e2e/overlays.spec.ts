@@ -10,7 +10,7 @@ for (const [look, options] of [
   test(`sheets, dialogs, toasts and marked fields: ${look}`, async ({ fleet, open }) => {
     const app = await open(fleet.admin, options);
     const network = await controlNetwork(app);
-    const [dialog, toast] = ['dialog', 'status'].map((role) => app.page.getByRole(role));
+    const dialog = app.page.getByRole('dialog');
     async function shows(place, text) {
       await expect(place).toContainText(text);
       await inspect(app, text);
@@ -45,17 +45,21 @@ for (const [look, options] of [
 
     await app.goTo('/company');
     await app.tap('Run reminders now');
-    await shows(toast, 'Nothing was due');
+    await app.toast('Nothing was due');
+    await inspect(app, 'a toast that confirms');
     await network('failing', (path) => path.startsWith('/jobs'));
     await app.tap('Run reminders now');
-    await shows(toast, 'The server is busy');
+    await app.toast('The server is busy');
     await fleet.d1.api('/incidents', {
       vehicleId: fleet.vehicleId,
       kind: 'accident',
       injuries: true,
       description: 'Hit a post',
     });
+    await app.toast('The server is busy', 'Hit a post');
+    await fleet.request();
+    await app.toast('Hit a post', 'New repair request');
+    await inspect(app, 'a failure, an accident and news together');
     await app.sees('Accident with injuries');
-    await shows(toast, 'Hit a post');
   });
 }

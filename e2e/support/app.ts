@@ -35,7 +35,7 @@ class App {
   menu = (name) => this.page.getByRole('navigation').getByRole('button', { name }).click();
   sees = (text) => expect(this.screen).toContainText(text);
   lacks = (text) => expect(this.screen).not.toContainText(text);
-  toast = (text) => expect(this.page.getByRole('status')).toContainText(text);
+  toast = (...texts) => expect(this.page.getByRole('status')).toContainText(texts);
   goTo = (path) => this.page.goto(`/app${path}`);
   setOffline = (offline) => this.page.context().setOffline(offline);
 

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { asFailure } from '../api/failure';
@@ -9,35 +9,60 @@ import { Column, Row } from './Layout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-export const showDone = (text1: string): void => Toast.show({ type: 'success', text1, visibilityTime: 2500 });
+interface Message {
+  /** A message replaces only one of its own kind, so news hides neither an answer to the user nor an accident. */
+  kind: 'answer' | 'news' | 'alarm';
+  tone: Tone;
+  icon: IconName;
+  seconds: number;
+  title: string;
+  body?: string;
+  onPress?: () => void;
+}
+
+// The library shows one toast at a time, so that toast holds all the messages.
+const shown = new Map<Message['kind'], Message>();
+
+const redraw = (): void => (shown.size > 0 ? Toast.show({ props: [...shown.values()] }) : Toast.hide());
+
+function show(message: Message): void {
+  shown.set(message.kind, message);
+  redraw();
+}
+
+function dismiss(message: Message): void {
+  if (shown.get(message.kind) === message) shown.delete(message.kind);
+  redraw();
+}
+
+export const showDone = (title: string): void =>
+  show({ kind: 'answer', tone: 'good', icon: 'checkmark-circle', seconds: 2.5, title });
 
 export function showFailure(error: unknown): void {
   reportError(error);
-  Toast.show({ type: 'error', text1: asFailure(error).message, visibilityTime: 8000 });
+  show({ kind: 'answer', tone: 'bad', icon: 'alert-circle', seconds: 8, title: asFailure(error).message });
 }
 
-export const showNews = (text1: string, text2: string, onPress: () => void): void =>
-  Toast.show({ type: 'info', text1, text2, onPress, visibilityTime: 5000 });
+export const showNews = (title: string, body: string, onPress: () => void): void =>
+  show({ kind: 'news', tone: 'sky', icon: 'notifications', seconds: 5, title, body, onPress });
 
-function Message({
-  text1,
-  text2,
-  isVisible,
-  onPress,
-  hide,
-  tone,
-  icon,
-}: ToastConfigParams<unknown> & { tone: Tone; icon: IconName }): ReactNode {
+export const showAlarm = (title: string, body: string, onPress: () => void): void =>
+  show({ kind: 'alarm', tone: 'bad', icon: 'warning', seconds: 8, title, body, onPress });
+
+function MessageBox({ message }: { message: Message }): ReactNode {
   const theme = useTheme();
-  const { ink, wash } = theme.tones[tone];
-  if (!isVisible) return null;
+  const { ink, wash } = theme.tones[message.tone];
+  useEffect(() => {
+    const timer = setTimeout(() => dismiss(message), message.seconds * 1000);
+    return () => clearTimeout(timer);
+  }, [message]);
   const press = (): void => {
-    hide();
-    onPress();
+    dismiss(message);
+    message.onPress?.();
   };
   // Narrow enough to leave the bar's Back button in reach.
   return (
-    <Touchable onPress={press} style={{ width: '72%', maxWidth: 440 }}>
+    <Touchable onPress={press} style={{ width: '72%', maxWidth: 440, marginBottom: 6 }}>
       <Row
         role="status"
         style={{
@@ -49,12 +74,12 @@ function Message({
           boxShadow: theme.buttonShadow,
         }}
       >
-        <Icon name={icon} color={ink} />
+        <Icon name={message.icon} color={ink} />
         <Column gap={0} grow>
-          <Text type="label">{text1}</Text>
-          {text2 && (
+          <Text type="label">{message.title}</Text>
+          {!!message.body && (
             <Text type="small" muted numberOfLines={1}>
-              {text2}
+              {message.body}
             </Text>
           )}
         </Column>
@@ -64,9 +89,16 @@ function Message({
 }
 
 const config: ToastConfig = {
-  success: (toast) => <Message {...toast} tone="good" icon="checkmark-circle" />,
-  error: (toast) => <Message {...toast} tone="bad" icon="alert-circle" />,
-  info: (toast) => <Message {...toast} tone="sky" icon="notifications" />,
+  messages: ({ isVisible, props }: ToastConfigParams<Message[]>) =>
+    isVisible && props.map((message) => <MessageBox key={message.kind} message={message} />),
 };
 
-export const ToastHost = (): ReactNode => <Toast config={config} topOffset={useSafeAreaInsets().top + 6} />;
+export const ToastHost = (): ReactNode => (
+  <Toast
+    config={config}
+    type="messages"
+    autoHide={false}
+    onHide={() => shown.clear()}
+    topOffset={useSafeAreaInsets().top + 6}
+  />
+);

@@ -2,7 +2,7 @@ import { NotificationFeedbackType, notificationAsync } from 'expo-haptics';
 import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import { refetch } from '../api/calls';
-import { showNews } from '../components/Toasts';
+import { showAlarm, showNews } from '../components/Toasts';
 import type { Push } from '../offline/notices';
 import { startBackgroundFetch } from '../services/backgroundFetch';
 import { reportError } from '../services/crashReports';
@@ -12,7 +12,8 @@ import { openPath } from './go';
 
 async function announce(push: Push): Promise<void> {
   if (AppState.currentState === 'background') return showOnDevice(push);
-  showNews(push.title, push.body, () => openPath(push.refPath));
+  const show = push.urgent ? showAlarm : showNews;
+  show(push.title, push.body, () => openPath(push.refPath));
   if (push.urgent) await notificationAsync(NotificationFeedbackType.Warning);
 }
 

@@ -48,7 +48,7 @@ export async function takeNewNotices(prefs: NotifPrefs): Promise<Push[]> {
       (notice) =>
         !seen.includes(notice.id) && !notice.read && !shown.has(notice.key ?? '') && shouldAnnounce(notice, prefs),
     );
-  // Oldest first and accidents last, since each banner takes the place of the one before.
+  // Oldest first and accidents last, since a phone puts the last that it was given on top.
   fresh.reverse().sort((a, b) => Number(a.urgent) - Number(b.urgent));
   return [...groupBy(fresh, (notice) => notice.groupKey ?? notice.id).values()].map(([first, second]) =>
     second
