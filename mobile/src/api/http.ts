@@ -28,6 +28,9 @@ interface Line {
 let current: Line | undefined;
 export const connect = (line: Line | undefined): void => void (current = line);
 
+/** False from the moment that a sign-out begins. */
+export const isConnected = (): boolean => current !== undefined;
+
 async function exchange<T>(server: string, request: AxiosRequestConfig): Promise<T> {
   const response = await client.request({ ...request, baseURL: server }).catch(() => undefined);
   // A hotel's Wi-Fi page or a proxy's error page is not the server.

@@ -7,7 +7,7 @@ import {
 } from '@corporate-car/domain/notifications';
 import type { ReminderMoment } from '@corporate-car/domain/reminders';
 import { call } from '../api/http';
-import { scheduleOnDevice } from '../services/deviceNotifications';
+import { clearDeviceNotifications, scheduleOnDevice } from '../services/deviceNotifications';
 import { readValue, removeValuesUnder, writeValue } from '../storage/values';
 
 const PREFIX = 'notices:';
@@ -24,13 +24,19 @@ async function shownByDevice(): Promise<Scheduled[]> {
   return ((await readValue<Scheduled[]>(SCHEDULED)) ?? []).filter(({ at }) => Date.parse(at) <= Date.now()).slice(-60);
 }
 
+let lastChange: Promise<unknown> = Promise.resolve();
+
+/** The phone's reminders change one set at a time, so that a sign-out also clears a set that was still being made. */
+const inTurn = <T>(change: () => Promise<T>): Promise<T> => (lastChange = lastChange.then(change, change));
+
 /** Replaces what the phone will show by itself, and remembers it so that the server's notice is not shown as well. */
-export async function scheduleReminders(moments: ReminderMoment[]): Promise<void> {
-  const shown = await shownByDevice();
-  const coming = moments.filter(({ at }) => Date.parse(at) > Date.now());
-  const scheduled = (await scheduleOnDevice(coming)) ? coming.map(({ at, keys }) => ({ at, keys })) : [];
-  await writeValue(SCHEDULED, [...shown, ...scheduled]);
-}
+export const scheduleReminders = (moments: ReminderMoment[]): Promise<void> =>
+  inTurn(async () => {
+    const shown = await shownByDevice();
+    const coming = moments.filter(({ at }) => Date.parse(at) > Date.now());
+    const scheduled = (await scheduleOnDevice(coming)) ? coming.map(({ at, keys }) => ({ at, keys })) : [];
+    await writeValue(SCHEDULED, [...shown, ...scheduled]);
+  });
 
 /** The notices that have come since the last look and deserve a banner. A group makes one. */
 export async function takeNewNotices(prefs: NotifPrefs): Promise<Push[]> {
@@ -60,7 +66,7 @@ export async function takeNewNotices(prefs: NotifPrefs): Promise<Push[]> {
 export const groupTitle = ({ category }: Notification): string =>
   category === 'document' ? 'Documents need renewing' : 'Maintenance is due';
 
-export function forgetNotices(): Promise<void> {
+export async function forgetNotices(): Promise<void> {
   seenHere = undefined;
-  return removeValuesUnder(PREFIX);
+  await inTurn(() => Promise.all([removeValuesUnder(PREFIX), clearDeviceNotifications()]));
 }

@@ -8,6 +8,7 @@ import { skipToken } from '@reduxjs/toolkit/query/react';
 import { useEffect, useEffectEvent } from 'react';
 import { api } from '../api/api';
 import { refetch } from '../api/calls';
+import { isConnected } from '../api/http';
 import { openStream } from '../api/stream';
 import { tagsForChange, type CacheTag } from '../api/topics';
 import { reportError } from '../services/crashReports';
@@ -52,10 +53,12 @@ function followServer(): () => void {
   };
 }
 
-/** Acts on each answer that comes from the server, and never on a cached one. */
+/** Acts on each answer that comes from the server, never on a cached one, and on none once a sign-out has begun. */
 function useEachAnswer<E extends Endpoint>(endpoint: E | false, act: (answer: ResultOf<E>) => Promise<void>): void {
   const { currentData, fulfilledTimeStamp } = api.useReadQuery(endpoint ? endpoint.path : skipToken);
-  const onAnswer = useEffectEvent(() => void (currentData && act(currentData as ResultOf<E>).catch(reportError)));
+  const onAnswer = useEffectEvent(() => {
+    if (currentData && isConnected()) act(currentData as ResultOf<E>).catch(reportError);
+  });
   useEffect(() => onAnswer(), [fulfilledTimeStamp]);
 }
 

@@ -33,23 +33,17 @@ export async function askToNotify(_when: 'at start' | 'on request'): Promise<boo
 
 export const CAN_SCHEDULE: boolean = true;
 
-let scheduling: Promise<unknown> = Promise.resolve();
-
-/** Replaces the earlier set. Resolves to whether the phone will show them. */
-export function scheduleOnDevice(moments: ReminderMoment[]): Promise<boolean> {
-  const replaced = scheduling.then(async () => {
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    if (!(await mayNotify())) return false;
-    for (const moment of moments) {
-      await Notifications.scheduleNotificationAsync({
-        content: contentOf(moment),
-        trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(moment.at), channelId },
-      });
-    }
-    return true;
-  });
-  scheduling = replaced.catch(() => {});
-  return replaced;
+/** Replaces the earlier set, so calls must not overlap. Resolves to whether the phone will show them. */
+export async function scheduleOnDevice(moments: ReminderMoment[]): Promise<boolean> {
+  await Notifications.cancelAllScheduledNotificationsAsync();
+  if (!(await mayNotify())) return false;
+  for (const moment of moments) {
+    await Notifications.scheduleNotificationAsync({
+      content: contentOf(moment),
+      trigger: { type: Notifications.SchedulableTriggerInputTypes.DATE, date: new Date(moment.at), channelId },
+    });
+  }
+  return true;
 }
 
 export async function showOnDevice(banner: DeviceNotice): Promise<void> {

@@ -6,7 +6,6 @@ import { wipeMedia } from '../offline/media';
 import { forgetNotices } from '../offline/notices';
 import { closeOutbox, openOutbox } from '../offline/outbox';
 import { reportError } from '../services/crashReports';
-import { clearDeviceNotifications } from '../services/deviceNotifications';
 import { readValue, removeValue, writeValue } from '../storage/values';
 import { accountChanged, reachChanged, signedOut, type Account } from './session';
 import { store } from './store';
@@ -65,7 +64,7 @@ export async function signOut(): Promise<void> {
     await hangUp();
     // Another tab may already have signed someone else in.
     if (((await readValue<Account>(ACCOUNT)) ?? account).user.id !== account.user.id) return;
-    await Promise.all([removeValue(ACCOUNT), wipeCache(), wipeMedia(), forgetNotices(), clearDeviceNotifications()]);
+    await Promise.all([removeValue(ACCOUNT), wipeCache(), wipeMedia(), forgetNotices()]);
   } finally {
     store.dispatch(signedOut(account.server));
     store.dispatch(api.util.resetApiState());

@@ -64,7 +64,10 @@ jest.mock('expo-notifications', () => {
     scheduleNotificationAsync: async (request) =>
       global.device[request.trigger.date ? 'scheduled' : 'shown'].push(request),
     cancelAllScheduledNotificationsAsync: async () => void global.device.scheduled.splice(0),
-    dismissAllNotificationsAsync: async () => void global.device.shown.splice(0),
+    dismissAllNotificationsAsync: async () => {
+      global.device.shown.splice(0);
+      await global.device.whileDismissing?.();
+    },
     getLastNotificationResponse: () => global.device.launchedBy ?? null,
     clearLastNotificationResponse: () => delete global.device.launchedBy,
     addNotificationResponseReceivedListener: () => ({ remove() {} }),
