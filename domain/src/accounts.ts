@@ -35,7 +35,7 @@ export const accountEndpoints = {
     path: '/companies',
     summary: 'Create a company and its first admin, with a setup code from the server’s operator',
     body: companySettings
-      .pick({ name: true, currency: true, timeZone: true })
+      .pick({ name: true, currency: true, timeZone: true, dutyNumber: true })
       .extend({ displayName, email: field.email, password: newPassword, setupCode: code }),
     response: signInSchema,
     creates: true,

@@ -15,6 +15,7 @@ export const companySettings = z.object({
     .regex(/^[A-Z]{3}$/, 'Enter a three-letter ISO code, such as EUR.'),
   timeZone: field.text(1, 64).refine(isTimeZone, 'Enter a time zone, such as Europe/Berlin.'),
   emergencyNumber: field.phone,
+  dutyNumber: field.phone.nullish().describe('Whom a driver calls or texts when no manager answers an accident report'),
   requiredVehicleDocuments: requiredTypes,
   requiredDriverDocuments: requiredTypes,
 });
@@ -27,6 +28,7 @@ export const companySchema = z
     minorDigits: z.number(),
     timeZone: z.string(),
     emergencyNumber: z.string(),
+    dutyNumber: z.string().nullable(),
     requiredVehicleDocuments: requiredTypes,
     requiredDriverDocuments: requiredTypes,
     createdAt: field.instant,

@@ -5,7 +5,8 @@ import { assignments, values } from '../db/fragments';
 
 export const companyColumns = sql`
   c.id, c.name, c.currency, c.minor_digits AS "minorDigits", c.time_zone AS "timeZone",
-  c.emergency_number AS "emergencyNumber", c.required_vehicle_documents AS "requiredVehicleDocuments",
+  c.emergency_number AS "emergencyNumber", c.duty_number AS "dutyNumber",
+  c.required_vehicle_documents AS "requiredVehicleDocuments",
   c.required_driver_documents AS "requiredDriverDocuments", iso(c.created_at) AS "createdAt"`;
 
 export const allCompanies = ({ db }: Work): Promise<Company[]> =>
@@ -16,7 +17,7 @@ export const anyCompanyExists = ({ db }: Work): Promise<boolean> =>
 
 export function insertCompany(
   { db, now }: Work,
-  company: Pick<Company, 'id' | 'name' | 'currency' | 'minorDigits' | 'timeZone'>,
+  company: Pick<Company, 'id' | 'name' | 'currency' | 'minorDigits' | 'timeZone' | 'dutyNumber'>,
 ): Promise<Company> {
   return db.one(sql`INSERT INTO companies AS c ${values({ ...company, createdAt: now })} RETURNING ${companyColumns}`);
 }

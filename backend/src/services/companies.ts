@@ -23,7 +23,7 @@ function minorDigitsOf(currency: string): number {
 }
 
 export const createCompany: Service<typeof accountEndpoints.createCompany, Work> = async (outer, input) => {
-  const { name, currency, timeZone, displayName, email } = input;
+  const { name, currency, timeZone, dutyNumber = null, displayName, email } = input;
   const minorDigits = minorDigitsOf(currency);
   const passwordHash = await hashPassword(outer, input.password);
   return atomically(outer, async (work) => {
@@ -33,7 +33,7 @@ export const createCompany: Service<typeof accountEndpoints.createCompany, Work>
       throw new Refusal(403, 'bad_setup_code', message, { setupCode: message });
     }
     await deleteFirstSetupCodes(work);
-    const company = await insertCompany(work, { id: randomUUID(), name, currency, minorDigits, timeZone });
+    const company = await insertCompany(work, { id: randomUUID(), name, currency, minorDigits, timeZone, dutyNumber });
     const id = randomUUID();
     await users.insert(scopeOf(work, company), {
       id,

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { TextField } from '../../components/form/TextFields';
 import type { Fields } from '../../components/form/useForm';
 
-export function CompanyFields({ field }: Fields<'name' | 'currency' | 'timeZone'>): ReactNode {
+export function CompanyFields({ field }: Fields<'name' | 'currency' | 'timeZone' | 'dutyNumber'>): ReactNode {
   return (
     <>
       <TextField {...field('name', 'Company name')} icon="business-outline" />
@@ -13,6 +13,11 @@ export function CompanyFields({ field }: Fields<'name' | 'currency' | 'timeZone'
         hint="Its ISO code, such as EUR. It is fixed once an amount has been recorded."
       />
       <TextField {...field('timeZone', 'Time zone')} kind="url" icon="globe-outline" />
+      <TextField
+        {...field('dutyNumber', 'Duty number')}
+        kind="phone"
+        hint="A phone that someone always answers. Drivers call or text it when nobody has seen their accident report."
+      />
     </>
   );
 }

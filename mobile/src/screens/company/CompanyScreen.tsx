@@ -26,6 +26,7 @@ export function CompanyScreen(): ReactNode {
       'name',
       'currency',
       'timeZone',
+      'dutyNumber',
       'emergencyNumber',
       'requiredVehicleDocuments',
       'requiredDriverDocuments',

@@ -65,6 +65,7 @@ export function CreateCompanyForm({ code, enter }: Props): ReactNode {
       name: blank,
       currency: getLocales()[0]?.currencyCode ?? 'EUR',
       timeZone: deviceZone(),
+      dutyNumber: blank,
       displayName: blank,
       email: blank,
       password: blank,
