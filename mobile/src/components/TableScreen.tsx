@@ -1,21 +1,13 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { RADIUS, useTheme, useWide, type Gradient } from '../theme';
+import { RADIUS, useTheme, type Gradient } from '../theme';
 import type { IconName } from './Icon';
-import { Row } from './Layout';
+import { Column, Row } from './Layout';
 import { ListScreen, type ListProps } from './ListScreen';
 import { RecordCard } from './RecordCard';
+import { CELL_GAP, ROW_PADDING, useTableLayout, type TableColumn } from './tableLayout';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
-
-/** On a phone, the first column is a card's title, one with an icon is a detail line, and `tag` sits by the title. */
-interface TableColumn<Item> {
-  label: string;
-  text?: (item: Item) => string | null | undefined | false;
-  tag?: (item: Item) => ReactNode;
-  icon?: IconName;
-  flex?: number;
-}
 
 interface Props<Item> extends ListProps<Item> {
   columns: TableColumn<Item>[];
@@ -26,9 +18,23 @@ interface Props<Item> extends ListProps<Item> {
   card?: (item: Item, index: number) => ReactNode;
 }
 
-/** A table on a wide window, and cards on a phone. */
+/** What follows a line break has room of its own, so a long first line never pushes it out. */
+function Lines({ text, title }: { text: string; title: boolean }): ReactNode {
+  const [first, ...others] = text.split('\n');
+  return [first, others.join(' ')].map(
+    (line, index) =>
+      Boolean(line) && (
+        <Text key={index} type={title ? 'label' : 'small'} muted={!title} numberOfLines={3}>
+          {line}
+        </Text>
+      ),
+  );
+}
+
+/** A table where its columns fit, and otherwise cards. */
 export function TableScreen<Item>({ columns, icon, gradient, open, card, header, ...rest }: Props<Item>): ReactNode {
   const theme = useTheme();
+  const stacks = useTableLayout(columns);
   const list = { ...rest, empty: { action: rest.add, ...rest.empty } };
   const count = list.pages.data?.length ?? 0;
 
@@ -42,34 +48,40 @@ export function TableScreen<Item>({ columns, icon, gradient, open, card, header,
       onPress={() => open(item)}
     />
   );
-  if (!useWide()) return <ListScreen {...list} header={header} render={card ?? asCard} />;
+  if (!stacks) return <ListScreen {...list} header={header} render={card ?? asCard} />;
 
-  const cells = (cell: (column: TableColumn<Item>, index: number) => ReactNode): ReactNode =>
-    columns.map((column, index) => (
-      <Row key={column.label} wrap gap={4} style={{ flex: column.flex ?? 1 }}>
-        {cell(column, index)}
-      </Row>
+  const cells = (cell: (stack: TableColumn<Item>[], index: number) => ReactNode): ReactNode =>
+    stacks.map(({ columns, least, flex }, index) => (
+      <Column key={index} gap={2} style={{ width: least, flexGrow: flex }}>
+        {cell(columns, index)}
+      </Column>
     ));
   const asRow = (item: Item, row: number): ReactNode => (
     <Touchable
       onPress={() => open(item)}
       style={[styles.row, row === count - 1 && styles.last, { borderColor: theme.line, backgroundColor: theme.card }]}
     >
-      {cells(
-        ({ text, tag }, index) =>
-          tag?.(item) ?? (
-            <Text type={index === 0 ? 'label' : 'small'} muted={index > 0} numberOfLines={2}>
-              {text?.(item) || '–'}
-            </Text>
+      {cells((stack, index) =>
+        stack.map(({ label, text, tag }, place) =>
+          tag ? (
+            <Row key={label} wrap gap={4}>
+              {tag(item)}
+            </Row>
+          ) : (
+            <Lines key={label} text={text?.(item) || (place === 0 ? '–' : '')} title={index + place === 0} />
           ),
+        ),
       )}
     </Touchable>
   );
   const head = count > 0 && (
-    <Row gap={12} style={[styles.row, styles.head, { borderColor: theme.line, backgroundColor: theme.inset }]}>
-      {cells(({ label }) => (
+    <Row
+      testID="table-head"
+      style={[styles.row, styles.head, { borderColor: theme.line, backgroundColor: theme.inset }]}
+    >
+      {cells(([column]) => (
         <Text type="overline" muted>
-          {label}
+          {column?.label}
         </Text>
       ))}
     </Row>
@@ -93,9 +105,9 @@ const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 12,
+    gap: CELL_GAP,
     minHeight: 54,
-    paddingHorizontal: 18,
+    paddingHorizontal: ROW_PADDING,
     paddingVertical: 8,
     borderWidth: 1,
     borderTopWidth: 0,

@@ -1,11 +1,11 @@
-import { dayIn, formatInstant, MINUTE_MS, timeIn, wallTime } from '@corporate-car/domain/dates';
+import { dayIn, formatInstant, timeIn, wallTime } from '@corporate-car/domain/dates';
 import { isManager } from '@corporate-car/domain/members';
 import { moneyFormatter } from '@corporate-car/domain/money';
 import { lruMemoize } from '@reduxjs/toolkit';
 import { getCalendars, getLocales } from 'expo-localization';
-import { createContext, useContext, useEffect, useState } from 'react';
-import { AppState } from 'react-native';
+import { createContext, useContext } from 'react';
 import type { Account } from '../store/session';
+import { useNow } from './useNow';
 
 export const deviceZone = (): string => getCalendars()[0]?.timeZone ?? 'UTC';
 
@@ -39,15 +39,7 @@ const viewOf = lruMemoize((account: Account, today: string, abroad: boolean): Ac
 
 /** Follows the company's midnight, with or without a connection. */
 export function useAccountView(account: Account): AccountView {
-  const [now, setNow] = useState(Date.now);
-  useEffect(() => {
-    const tick = (): void => setNow(Date.now());
-    const [timer, app] = [setInterval(tick, MINUTE_MS), AppState.addEventListener('change', tick)];
-    return () => {
-      clearInterval(timer);
-      app.remove();
-    };
-  }, []);
+  const now = useNow();
   const { timeZone } = account.company;
   return viewOf(account, dayIn(now, timeZone), wallTime(now, timeZone) !== wallTime(now, deviceZone()));
 }

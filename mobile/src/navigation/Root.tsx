@@ -7,6 +7,7 @@ import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { showNews } from '../components/Toasts';
 import { AccountContext, useAccountView } from '../hooks/useAccount';
+import { useTurnOfDay } from '../hooks/useTurnOfDay';
 import { useSync } from '../offline/sync';
 import { WelcomeScreen } from '../screens/welcome/WelcomeScreen';
 import { pushChannel } from '../services/pushChannel';
@@ -15,6 +16,7 @@ import type { Account } from '../store/session';
 import { useSession } from '../store/store';
 import { useTheme, useWide } from '../theme';
 import { go, linking, navigator } from './go';
+import { guarded } from './Guard';
 import type { RouteName } from './routes';
 import { STACK_SCREENS, TAB_SCREENS } from './screens';
 import { SideMenu } from './SideMenu';
@@ -26,7 +28,11 @@ const [Stack, Tab] = [createStackNavigator(), createBottomTabNavigator()];
 function Tabs(): ReactNode {
   const wide = useWide();
   return (
-    <Tab.Navigator screenOptions={{ headerShown: false }} tabBar={(props) => !wide && <TabBar {...props} />}>
+    <Tab.Navigator
+      screenLayout={guarded}
+      screenOptions={{ headerShown: false }}
+      tabBar={(props) => !wide && <TabBar {...props} />}
+    >
       {Object.entries(TAB_SCREENS).map(([name, screen]) => (
         <Tab.Screen key={name} name={name} component={screen} />
       ))}
@@ -38,7 +44,7 @@ const screens = (
   <Stack.Navigator screenOptions={{ headerShown: false, cardStyle: { flex: 1 } }}>
     <Stack.Screen name="Tabs" component={Tabs} />
     {Object.entries(STACK_SCREENS).map(([name, screen]) => (
-      <Stack.Screen key={name} name={name} component={screen} />
+      <Stack.Screen key={name} name={name} component={screen} layout={guarded} />
     ))}
   </Stack.Navigator>
 );
@@ -46,6 +52,7 @@ const screens = (
 /** A part of its own, so that what it fetches draws nothing else again. */
 function Sync({ inFleet }: { inFleet: boolean }): ReactNode {
   useSync(inFleet);
+  useTurnOfDay();
   return null;
 }
 

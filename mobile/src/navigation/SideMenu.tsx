@@ -8,10 +8,10 @@ import { Count } from '../components/Tag';
 import { Hint, Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useAccount } from '../hooks/useAccount';
-import { RADIUS, useTextScale, useTheme } from '../theme';
+import { MENU_WIDTH, RADIUS, useTextScale, useTheme } from '../theme';
 import { go, navigator } from './go';
 import { outlined, useModules, type Module } from './modules';
-import { STACK_ROUTES, TAB_ROUTES, type RouteName } from './routes';
+import { ROUTES, type RouteName } from './routes';
 
 /** A module starts a fresh trail over the tabs. */
 function open({ name, isTab }: Module): void {
@@ -22,8 +22,7 @@ function open({ name, isTab }: Module): void {
     );
 }
 
-const subjectOf = (name: RouteName): string | undefined =>
-  ({ ...TAB_ROUTES, ...STACK_ROUTES })[name].path.split('/')[0];
+const subjectOf = (name: RouteName): string | undefined => ROUTES[name].path.split('/')[0];
 
 /** Marks the module that the last screen of the trail belongs to. */
 export function SideMenu({ trail }: { trail: RouteName[] }): ReactNode {
@@ -35,7 +34,12 @@ export function SideMenu({ trail }: { trail: RouteName[] }): ReactNode {
     <SafeAreaView
       role="navigation"
       edges={['top', 'left', 'bottom']}
-      style={{ width: 232 * useTextScale(), borderRightWidth: 1, borderColor: theme.line, backgroundColor: theme.card }}
+      style={{
+        width: MENU_WIDTH * useTextScale(),
+        borderRightWidth: 1,
+        borderColor: theme.line,
+        backgroundColor: theme.card,
+      }}
     >
       <Row gap={10} style={{ minHeight: 64, paddingHorizontal: 16 }}>
         <IconSquare name="car-sport" />

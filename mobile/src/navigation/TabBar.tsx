@@ -1,19 +1,24 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { TabActions } from '@react-navigation/native';
+import { sumBy } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Icon } from '../components/Icon';
 import { Row } from '../components/Layout';
 import { Count } from '../components/Tag';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
-import { useTextScale, useTheme } from '../theme';
+import { TOUCH, useTextScale, useTheme } from '../theme';
 import { outlined, useModules } from './modules';
+
+const LETTER_WIDTH = 9;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const theme = useTheme();
-  const labelled = useTextScale() < 1.25;
   const tabs = useModules().filter((module) => module.isTab);
+  const [{ width }, scale] = [useWindowDimensions(), useTextScale()];
+  // Each tab is as wide as its name needs. Where the names do not fit, the icons grow in their place.
+  const labelled = sumBy(tabs, ({ label }) => Math.max(TOUCH, label.length * LETTER_WIDTH * scale + 8)) <= width;
   return (
     <Row
       role="navigation"
@@ -49,6 +54,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  tab: { flex: 1, height: 64, gap: 2, alignItems: 'center', justifyContent: 'center' },
+  tab: { flexGrow: 1, minWidth: TOUCH, height: 64, gap: 2, alignItems: 'center', justifyContent: 'center' },
   count: { position: 'absolute', top: 4, left: '56%' },
 });

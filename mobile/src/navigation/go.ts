@@ -10,16 +10,20 @@ import {
   type NavigationProp,
   type ParamListBase,
 } from '@react-navigation/native';
+import { mapValues } from 'es-toolkit';
 import { STACK_ROUTES, TAB_ROUTES, type ParamsOf, type RouteName } from './routes';
 
 export const navigator = createNavigationContainerRef<ParamListBase>();
+
+const pathsOf = (routes: Record<string, { path: string }>): Record<string, string> =>
+  mapValues(routes, ({ path }) => path);
 
 export const linking: LinkingOptions<ParamListBase> = {
   prefixes: ['corporatecar://'],
   config: {
     path: 'app',
     initialRouteName: 'Tabs',
-    screens: { Tabs: { screens: TAB_ROUTES } as object, ...STACK_ROUTES },
+    screens: { Tabs: { screens: pathsOf(TAB_ROUTES) } as object, ...pathsOf(STACK_ROUTES) },
   },
   getStateFromPath: (path, config) => getStateFromPath(path.replace(/\?setupCode=.*/, ''), config),
 };

@@ -29,4 +29,5 @@ export const TYPE = {
 export const RADIUS = { tag: 8, row: 12, control: 14, card: 18, hero: 28, pill: 999 };
 export const GUTTER = 16;
 export const TOUCH = 44;
+export const MENU_WIDTH = 232;
 export const WIDTH = { form: 720, page: 1160 };

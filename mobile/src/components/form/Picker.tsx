@@ -83,7 +83,7 @@ function Options({
 
   return (
     <Sheet title={frame.label} size="tall" onClose={close}>
-      <SearchField label="Search" onSearch={setSearch} />
+      <SearchField label="Search" value={search} onSearch={(text) => setSearch(text ?? '')} />
       <Hint>{options.failure && options.data && 'Showing only what is saved on this device.'}</Hint>
       {many && everyId && Boolean(options.data?.length) && (
         <Button

@@ -3,7 +3,7 @@ import { DOCUMENT_NAMES, DOCUMENT_TYPES, documentEndpoints } from '@corporate-ca
 import { CONCERNS, overviewEndpoint, type CoverCell, type Standing } from '@corporate-car/domain/standings';
 import { describeExpiry, describeGap } from '@corporate-car/domain/validity';
 import { sentenceCase } from '@corporate-car/domain/words';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api/reading';
 import { ALL, Filters, withCount } from '../../components/Chips';
 import { Column } from '../../components/Layout';
@@ -58,8 +58,7 @@ function CoverMark({ cell: { state, expiresOn, gap } }: { cell: CoverCell }): Re
 }
 
 export function FleetOverview(): ReactNode {
-  const [{ concern }, setParams] = useParams('Documents');
-  const [q, setQ] = useState('');
+  const [{ concern, q }, setParams] = useParams('Documents');
   const pages = usePages(overviewEndpoint, { concern, q });
   const { counts, expiriesByMonth } = usePages(overviewEndpoint, {}).firstPage ?? {};
   const concerns = CONCERNS.map((value) => ({
@@ -84,7 +83,7 @@ export function FleetOverview(): ReactNode {
       header={
         <>
           {expiriesByMonth && <ExpiryChart months={expiriesByMonth} anyExpired={Boolean(counts?.expired)} />}
-          <SearchField label="Search by plate or driver" onSearch={setQ} />
+          <SearchField label="Search by plate or driver" value={q} onSearch={(text) => setParams({ q: text })} />
           <Filters choices={[ALL, ...concerns]} value={concern} onChange={(chosen) => setParams({ concern: chosen })} />
         </>
       }
@@ -93,9 +92,10 @@ export function FleetOverview(): ReactNode {
         { label: 'Vehicle or driver', text: ({ ownerName }) => ownerName, flex: 1.3 },
         ...DOCUMENT_TYPES.map((type) => ({
           label: DOCUMENT_NAMES[type],
+          least: 112,
           tag: ({ cells }: Standing) => cells.map((cell) => cell.type === type && <CoverMark key={type} cell={cell} />),
         })),
-        { label: 'In force', tag: (standing) => <CoverTag standing={standing} />, flex: 0.8 },
+        { label: 'In force', tag: (standing) => <CoverTag standing={standing} />, least: 104, flex: 0.3 },
       ]}
     />
   );

@@ -47,7 +47,7 @@ export function FinesScreen(): ReactNode {
           text: (fine) => `${formatDay(account.dayOf(fine.issuedAt))}\nDue ${formatDay(fine.dueDate)}`,
           flex: 1.1,
         },
-        { label: 'Discount', text: (fine) => describeDiscount(fine, account), flex: 1.2 },
+        { label: 'Discount', text: (fine) => describeDiscount(fine, account), flex: 1.2, under: 'Amount' },
         { label: 'Status', tag: fineTag, flex: 1.4 },
       ]}
     />

@@ -39,8 +39,8 @@ export function PlansScreen(): ReactNode {
         { label: 'Vehicle', text: ({ plate }) => plate, flex: 0.8 },
         { label: 'Due', text: describeDue, flex: 1.5 },
         { label: 'Progress', tag: (plan) => <PlanProgress plan={plan} />, flex: 1.8 },
-        { label: 'Estimate', text: ({ forecastOn }) => forecastOn && formatDay(forecastOn), flex: 0.9 },
-        { label: 'State', tag: ({ state }) => <StatusTag status={state} />, flex: 0.9 },
+        { label: 'Estimate', text: ({ forecastOn }) => forecastOn && `About ${formatDay(forecastOn)}`, under: 'Due' },
+        { label: 'State', tag: ({ state }) => <StatusTag status={state} />, least: 104, flex: 0.3 },
       ]}
     />
   );

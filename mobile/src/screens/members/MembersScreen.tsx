@@ -8,10 +8,10 @@ import { NO_MATCHES } from '../../components/States';
 import { TableScreen } from '../../components/TableScreen';
 import { StatusTag } from '../../components/Tag';
 import { useAccount } from '../../hooks/useAccount';
-import { go } from '../../navigation/go';
+import { go, useParams } from '../../navigation/go';
 
 export function MembersScreen(): ReactNode {
-  const [q, setQ] = useState('');
+  const [{ q }, setParams] = useParams('Members');
   const [status, setStatus] = useState<Member['status']>();
   return (
     <TableScreen
@@ -30,7 +30,7 @@ export function MembersScreen(): ReactNode {
       ]}
       header={
         <>
-          <SearchField label="Search by name or e-mail" onSearch={setQ} />
+          <SearchField label="Search by name or e-mail" value={q} onSearch={(text) => setParams({ q: text })} />
           <Filters
             choices={[ALL, ...choicesOf(['active', 'pending', 'removed'])]}
             value={status}

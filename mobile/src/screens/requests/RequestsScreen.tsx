@@ -1,5 +1,5 @@
 import { REQUEST_STATUSES, serviceRequestEndpoints, WORK_QUEUES } from '@corporate-car/domain/serviceRequests';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api/reading';
 import { choicesOf, Filters, withCount, type Choice } from '../../components/Chips';
 import { Queued } from '../../components/Queued';
@@ -12,19 +12,19 @@ import { RequestTable } from './RequestTable';
 import { QUEUE_NAMES } from './words';
 
 export function RequestsScreen(): ReactNode {
-  const [{ show }, setParams] = useParams('Requests');
+  const [{ q, ...params }, setParams] = useParams('Requests');
   const { manager } = useAccount();
   const counts = useHome().data?.serviceRequests.counts;
-  const [q, setQ] = useState('');
-  // A search looks through finished requests too.
+  // Until a filter is chosen, a search looks through finished requests too.
+  const show = params.show ?? (q ? 'all' : 'open');
   const pages = usePages(serviceRequestEndpoints.list, {
     queue: WORK_QUEUES.find((each) => each === show),
     status: REQUEST_STATUSES.find((each) => each === show),
-    open: (!show && !q) || undefined,
+    open: show === 'open' || undefined,
     q,
   });
   const choices: Choice<typeof show>[] = [
-    { value: undefined, label: 'Open' },
+    { value: 'open', label: 'Open' },
     ...(manager ? WORK_QUEUES.map((value) => ({ value, label: withCount(QUEUE_NAMES[value], counts?.[value]) })) : []),
     ...choicesOf(manager ? (['scheduled', 'done', 'cancelled'] as const) : REQUEST_STATUSES),
     { value: 'all', label: 'All' },
@@ -33,8 +33,8 @@ export function RequestsScreen(): ReactNode {
     <RequestTable
       title="Service"
       pages={pages}
-      filtered={q || show}
-      byStage={!q && !show}
+      filtered={q || show !== 'open'}
+      byStage={!q && show === 'open'}
       add={{ label: 'Request service', onPress: () => go('NewRequest') }}
       actions={[manager && { label: 'Agenda', icon: 'calendar-outline', onPress: () => go('Agenda') }]}
       empty={{
@@ -44,12 +44,14 @@ export function RequestsScreen(): ReactNode {
       }}
       header={
         <>
-          {manager && <SearchField label="Search by number, plate or driver" onSearch={setQ} />}
-          <Filters
-            choices={choices}
-            value={show ?? (q ? 'all' : undefined)}
-            onChange={(chosen) => setParams({ show: chosen })}
-          />
+          {manager && (
+            <SearchField
+              label="Search by number, plate or driver"
+              value={q}
+              onSearch={(text) => setParams({ q: text })}
+            />
+          )}
+          <Filters choices={choices} value={show} onChange={(chosen) => setParams({ show: chosen })} />
           {useQueued('request').map((item) => (
             <Queued key={item.clientId} item={item} />
           ))}

@@ -6,7 +6,7 @@ import { Filters } from '../../components/Chips';
 import { SearchField } from '../../components/SearchField';
 import { TableScreen } from '../../components/TableScreen';
 import { useAccount } from '../../hooks/useAccount';
-import { go } from '../../navigation/go';
+import { go, useParams } from '../../navigation/go';
 import { exportAction, importAction } from '../imports/actions';
 import { driverNames, VehicleCard } from './VehicleCard';
 
@@ -14,7 +14,7 @@ const open = ({ id }: Vehicle): void => go('Vehicle', { id });
 
 export function VehiclesScreen(): ReactNode {
   const { manager } = useAccount();
-  const [q, setQ] = useState('');
+  const [{ q }, setParams] = useParams('Vehicles');
   const [archived, setArchived] = useState<true>();
   const add = manager && { label: 'Add vehicle', onPress: () => go('VehicleForm') };
   return (
@@ -31,7 +31,7 @@ export function VehiclesScreen(): ReactNode {
       ]}
       header={
         <>
-          <SearchField label="Search by plate, make or model" onSearch={setQ} />
+          <SearchField label="Search by plate, make or model" value={q} onSearch={(text) => setParams({ q: text })} />
           <Filters
             choices={[
               { value: undefined, label: 'Active' },
