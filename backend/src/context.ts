@@ -5,6 +5,8 @@ import { dayIn } from '@corporate-car/domain/dates';
 import type { Config } from './config/config';
 import type { Bus } from './db/bus';
 import type { Database, Db } from './db/database';
+import type { Addressee } from './repositories/notices';
+import { holdSession } from './repositories/sessions';
 
 /** What one server process holds. */
 export interface Runtime {
@@ -25,6 +27,8 @@ export interface Work {
 export interface Scope extends Work {
   company: Company;
   today: string;
+  /** Gathers whom a write's notices were meant for, so that its answer can say who was told. */
+  addressees?: Map<string, Addressee>;
 }
 
 export interface Actor extends User {
@@ -47,6 +51,11 @@ export const scopeOf = (work: Work, company: Company): Scope => ({
   today: dayIn(work.now, company.timeZone),
 });
 
-export function atomically<W extends Work, T>(work: W, run: (work: W) => Promise<T>): Promise<T> {
-  return work.db.transaction((db) => run({ ...work, db }));
+/** One transaction. On a member's behalf, it fails with 401 if they have lost their sign-in or role meanwhile. */
+export function atomically<W extends Work & { actor?: Actor }, T>(work: W, run: (work: W) => Promise<T>): Promise<T> {
+  if (work.db.inTransaction) return run(work);
+  return work.db.transaction(async (db) => {
+    if (work.actor?.sessionId) await holdSession(db, work.actor.sessionId, work.actor.role);
+    return run({ ...work, db });
+  });
 }

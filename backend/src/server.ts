@@ -6,12 +6,13 @@ import type { AddressInfo } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { createApp, messageClassesOf } from './app';
 import { addressOf, isLoopback, type Config } from './config/config';
-import type { Runtime } from './context';
+import { workOf, type Runtime } from './context';
 import { startRelay } from './db/relay';
 import { cannotRun, codeOf } from './errors';
 import { startJobs } from './jobs/scheduler';
 import { openOperatorChannel } from './operator/channel';
 import { openRuntime } from './runtime';
+import { catchUp } from './services/catchUp';
 
 const SHUTDOWN_GRACE_MS = 25_000;
 
@@ -79,6 +80,7 @@ export async function startServer(settings: Config): Promise<Server> {
     for (const close of closers.splice(0).reverse()) await close();
   };
   try {
+    await catchUp(workOf(runtime));
     if (config.databaseUrl) closers.push(await startRelay(config.databaseUrl, runtime.bus));
     else closers.push(await openOperatorChannel(runtime));
     if (config.runJobs) closers.push(startJobs(runtime));

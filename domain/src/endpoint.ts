@@ -1,5 +1,6 @@
 import * as z from 'zod';
 import { id, queryNumber, text } from './fields';
+import type { Told } from './told';
 
 /** One declaration feeds the server's validation, the OpenAPI page and the app's types. */
 export interface Endpoint {
@@ -18,6 +19,8 @@ export interface Endpoint {
   produces?: string;
   /** Answers 201, or 200 for a repeated `clientId`. */
   creates?: true;
+  /** Its answer also has `told`: whom the write notified, and whom it could not. */
+  tells?: true;
 }
 
 export function endpoint<const E extends Endpoint>(declaration: E): E {
@@ -77,7 +80,9 @@ type Flat<E extends Endpoint, Side extends 'input' | 'output'> = PathParams<E['p
 /** Path, query and body in one object: as a caller writes it, and as a service receives it. */
 export type ArgsOf<E extends Endpoint> = unknown extends Flat<E, 'input'> ? void : Flat<E, 'input'>;
 export type InputOf<E extends Endpoint> = Flat<E, 'output'>;
-export type ResultOf<E extends Endpoint> = E extends { response: z.ZodType } ? z.output<E['response']> : void;
+/** What a service gives, and what its caller is answered. */
+export type RecordOf<E extends Endpoint> = E extends { response: z.ZodType } ? z.output<E['response']> : void;
+export type ResultOf<E extends Endpoint> = E extends { tells: true } ? RecordOf<E> & { told: Told } : RecordOf<E>;
 
 export const MAX_PAGE_SIZE = 200;
 export const pageQuery = z.object({

@@ -1,6 +1,8 @@
 import { OpenApiGeneratorV31, OpenAPIRegistry, type RouteConfig } from '@asteasolutions/zod-to-openapi';
 import { paramsOf, type Endpoint } from '@corporate-car/domain/endpoint';
 import { problemSchema } from '@corporate-car/domain/errors';
+import { toldSchema } from '@corporate-car/domain/told';
+import * as z from 'zod';
 import { RELEASE } from '../paths';
 import { ANYBODY, type Route } from '../routes/route';
 
@@ -18,10 +20,11 @@ function bodyOf({ body, consumes }: Endpoint): Body {
   );
 }
 
-function successOf({ response, produces, creates }: Endpoint): RouteConfig['responses'] {
+function successOf({ response, produces, creates, tells }: Endpoint): RouteConfig['responses'] {
   if (produces) return { 200: { description: 'Success', content: { [produces]: { schema: { type: 'string' } } } } };
   if (!response) return { 204: { description: 'Done' } };
-  return { [creates ? 201 : 200]: { description: 'Success', content: { 'application/json': { schema: response } } } };
+  const schema = tells ? response.and(z.object({ told: toldSchema })) : response;
+  return { [creates ? 201 : 200]: { description: 'Success', content: { 'application/json': { schema } } } };
 }
 
 export function describeApi(routes: Route[]): object {

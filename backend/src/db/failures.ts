@@ -1,5 +1,5 @@
 import pg from 'pg';
-import { conflict, Refusal } from '../errors';
+import { conflict, Refusal, unauthorized } from '../errors';
 
 const TAKEN: Record<string, [field: string, message: string]> = {
   users_email_key: ['email', 'This e-mail address already has an account.'],
@@ -7,6 +7,9 @@ const TAKEN: Record<string, [field: string, message: string]> = {
   workshops_name: ['name', 'Another workshop already has this name.'],
   fines_external_ref: ['externalRef', 'A fine with this reference is already on file.'],
 };
+
+/** Raised by `hold_session`. */
+const SIGNED_OUT = 'CC401';
 
 export function unreachable(cause: unknown): Refusal {
   return Object.assign(
@@ -21,6 +24,7 @@ export const isDeadlock = (error: unknown): boolean => error instanceof pg.Datab
 export function explainFailure(error: unknown): unknown {
   // Classes 08, 53 and 57: the connection, the server's resources, or a shutdown.
   if (!(error instanceof pg.DatabaseError) || /^(08|53|57)/.test(error.code ?? '')) return unreachable(error);
+  if (error.code === SIGNED_OUT) return unauthorized();
   const taken = TAKEN[error.constraint ?? ''];
   if (taken) return conflict('duplicate', taken[1], taken[0]);
   if (error.code === '23503' || error.code === '23505')

@@ -2,7 +2,7 @@ import type pg from 'pg';
 import type { Sql } from 'sql-template-tag';
 import { isDeadlock, unreachable } from './failures';
 import { send } from './statements';
-import { Transaction } from './transaction';
+import { Transaction, type DeferredWork } from './transaction';
 
 export async function withClient<T>(pool: pg.Pool, work: (client: pg.PoolClient) => Promise<T>): Promise<T> {
   const client = await pool.connect().catch((error: unknown) => Promise.reject(unreachable(error)));
@@ -64,6 +64,21 @@ export class Db {
   afterCommit(hook: () => void): void {
     if (this.open) this.open.afterCommit.push(hook);
     else hook();
+  }
+
+  /** Gathers ids by subject, for one run before the commit. Services use it through `consequence`. */
+  defer(subject: unknown, ids: readonly string[], run: DeferredWork): void {
+    if (!this.open) throw new Error('Facts change only inside a transaction');
+    this.open.defer(subject, ids, run);
+  }
+
+  /** Call before reading what follows from this transaction's own changes. */
+  async workOutConsequences(): Promise<void> {
+    await this.open?.runDeferred();
+  }
+
+  get inTransaction(): boolean {
+    return this.open !== undefined;
   }
 
   /** Inside a transaction, joins it. The loser of a deadlock runs again, so `work` must act on the database alone. */

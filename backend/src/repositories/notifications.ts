@@ -1,6 +1,5 @@
 import type { DocumentDetail } from '@corporate-car/domain/documents';
 import type { InputOf } from '@corporate-car/domain/endpoint';
-import type { Role } from '@corporate-car/domain/members';
 import type { Notification, notificationEndpoints } from '@corporate-car/domain/notifications';
 import sql, { raw, type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
@@ -8,58 +7,19 @@ import { allOf, matching, whether, type Condition } from '../db/fragments';
 import { after, selectPage, type JsonPage } from '../db/pages';
 import { visible } from './visibility';
 
-/** Members by role, by a vehicle that they drive, and by name. */
-export interface Audience {
-  roles?: Role[];
-  vehicleIds?: string[];
-  userIds?: string[];
-}
-
-export interface Notice extends Pick<Notification, 'category' | 'title' | 'body' | 'refPath'>, Audience {
-  exceptUserId?: string;
-  /** Whom it names or quotes. It is deleted with that person's data. */
-  aboutUserId?: string;
-  urgent?: boolean;
-  groupKey?: string;
-  key?: string;
-}
+const standing = sql`n.withdrawn_at IS NULL`;
 
 const ownColumns = sql`
   n.id, n.user_id AS "userId", n.category, n.title, n.body, n.ref_path AS "refPath", iso(n.created_at) AS "createdAt",
   n.urgent, n.group_key AS "groupKey", n.key`;
 const columns = sql`${ownColumns}, n.read_at IS NOT NULL AS read, 1 AS "groupSize"`;
 
-const itsGroup = sql`FROM notifications WHERE user_id = n.user_id AND group_key = n.group_key`;
+const itsGroup = sql`FROM notifications WHERE user_id = n.user_id AND group_key = n.group_key AND withdrawn_at IS NULL`;
 const whenFolded = sql`HAVING count(*) >= 3`;
 const headOfItsGroup = sql`SELECT max(seq) FROM (SELECT seq ${itsGroup} ORDER BY seq DESC LIMIT 3) newest ${whenFolded}`;
 const foldedColumns = sql`
   ${ownColumns}, coalesce((SELECT count(*) ${itsGroup} ${whenFolded}), 1) AS "groupSize",
   coalesce((SELECT bool_and(read_at IS NOT NULL) ${itsGroup} ${whenFolded}), n.read_at IS NOT NULL) AS read`;
-
-/** Gives each active member of each notice's audience one notification. */
-export function insertNotifications(
-  { db, company, now }: Scope,
-  notices: Notice[],
-): Promise<{ userId: string; count: number }[]> {
-  return db.rows(sql`
-    WITH sent AS (
-      INSERT INTO notifications (company_id, user_id, category, title, body, ref_path, urgent, group_key, key, about_user_id, created_at)
-      SELECT ${company.id}, recipient.id, n.category, n.title, n.body, n."refPath", n.urgent IS TRUE, n."groupKey", n.key,
-        n."aboutUserId", ${now}
-      FROM json_to_recordset(${JSON.stringify(notices)}) AS n (
-          category text, title text, body text, "refPath" text, urgent boolean, "groupKey" text, key text,
-          "aboutUserId" uuid, "exceptUserId" uuid, roles text[], "vehicleIds" uuid[], "userIds" uuid[]),
-        LATERAL (
-          SELECT unnest(ARRAY(SELECT id FROM users WHERE company_id = ${company.id} AND status = 'active' AND role = wanted)) AS id
-          FROM unnest(n.roles) wanted
-          UNION
-          SELECT (SELECT id FROM users WHERE id = named AND status = 'active')
-          FROM unnest(n."userIds" || ARRAY(SELECT user_id FROM vehicle_drivers WHERE vehicle_id = ANY (n."vehicleIds"))) named
-        ) recipient
-      WHERE recipient.id IS NOT NULL AND recipient.id IS DISTINCT FROM n."exceptUserId"
-      RETURNING user_id)
-    SELECT user_id AS "userId", count(*) FROM sent GROUP BY user_id`);
-}
 
 /** Goes down the list, and looks each folded group up once instead of once for every notice in it. */
 const firstShown = (count: number, where: Condition[]): Sql => sql`
@@ -81,7 +41,12 @@ export function pageOfNotifications(
 ): Promise<JsonPage<Notification>> {
   const { category, groupKey, folded, limit, cursor } = query;
   const own = visible(context, 'notifications', 'n');
-  const where = [own, ...matching('n', { category, groupKey }), whether(query.read, sql`n.read_at IS NOT NULL`)];
+  const where = [
+    own,
+    standing,
+    ...matching('n', { category, groupKey }),
+    whether(query.read, sql`n.read_at IS NOT NULL`),
+  ];
   const listing = folded
     ? {
         columns: foldedColumns,
@@ -95,7 +60,9 @@ export function pageOfNotifications(
 }
 
 export function findNotification({ db, actor }: Context, id: string): Promise<Notification | undefined> {
-  return db.maybe(sql`SELECT ${columns} FROM notifications n WHERE n.id = ${id} AND n.user_id = ${actor.id}`);
+  return db.maybe(
+    sql`SELECT ${columns} FROM notifications n WHERE n.id = ${id} AND n.user_id = ${actor.id} AND ${standing}`,
+  );
 }
 
 export function setRead({ db, actor, now }: Context, id: string, read: boolean): Promise<Notification> {
@@ -109,28 +76,19 @@ export function setAllRead({ db, actor, now }: Context, refPath?: string): Promi
   return db.column(sql`
     WITH seen AS (
       UPDATE notifications n SET read_at = ${now}
-      WHERE ${allOf(sql`n.read_at IS NULL`, ...matching('n', { userId: actor.id, refPath }))} RETURNING ref_path)
+      WHERE ${allOf(sql`n.read_at IS NULL`, standing, ...matching('n', { userId: actor.id, refPath }))} RETURNING ref_path)
     SELECT DISTINCT ref_path FROM seen`);
 }
 
 export function countUnread({ db, actor }: Context): Promise<number> {
   return db.value(sql`
-    SELECT count(*) FROM (SELECT FROM notifications WHERE user_id = ${actor.id} AND read_at IS NULL ORDER BY seq LIMIT 100) unread`);
+    SELECT count(*) FROM (SELECT FROM notifications n WHERE user_id = ${actor.id} AND read_at IS NULL AND ${standing} ORDER BY seq LIMIT 100) unread`);
 }
 
+/** Withdrawn notices too: that somebody was told stays true. */
 export function whoWasTold({ db, company }: Scope, refPath: string): Promise<DocumentDetail['reminders']> {
   return db.rows(sql`
     SELECT u.id AS "userId", u.display_name AS name, iso(n.created_at) AS "sentAt", iso(n.read_at) AS "seenAt"
     FROM notifications n JOIN users u ON u.id = n.user_id
     WHERE n.ref_path = ${refPath} AND n.company_id = ${company.id} ORDER BY n.created_at DESC, u.display_name`);
-}
-
-/** Returns who had them. */
-export function deleteNotifications(
-  { db, company }: Scope,
-  about: { refPath: string; key?: string; userId?: string },
-): Promise<string[]> {
-  return db.column(
-    sql`DELETE FROM notifications n WHERE ${allOf(...matching('n', { ...about, companyId: company.id }))} RETURNING user_id`,
-  );
 }

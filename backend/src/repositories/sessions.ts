@@ -50,6 +50,9 @@ export async function identityByCalendar({ db }: Work, hash: string): Promise<Id
   )[0];
 }
 
+export const holdSession = (db: Db, id: string, role: Actor['role']): Promise<void> =>
+  db.run(sql`SELECT hold_session(${id}, ${role})`);
+
 export function findCredentials(
   { db }: Work,
   email: string,
@@ -96,7 +99,7 @@ export function lockSessionByToken(
     SELECT s.id, s.user_id AS "userId",
       s.last_used_hash IS DISTINCT FROM t.hash AND s.last_used_hash IS DISTINCT FROM t.parent_hash AS replayed
     FROM refresh_tokens t JOIN sessions s ON s.id = t.session_id
-    WHERE t.hash = ${hash} AND t.expires_at > ${now} FOR UPDATE OF s`);
+    WHERE t.hash = ${hash} AND t.expires_at > ${now} FOR NO KEY UPDATE OF s`);
 }
 
 export function markTokenUsed({ db }: Work, sessionId: string, hash: string): Promise<void> {

@@ -12,6 +12,7 @@ export const BACKED_UP_TABLES = [
   ...['service_requests', 'expenses', 'odometer_readings', 'maintenance_plans'],
   ...['plan_completions', 'fines', 'incidents', 'threads', 'messages', 'thread_reads', 'support_tickets'],
   ...['ticket_messages', 'policies', 'policy_acks', 'deletion_requests', 'erasures'],
+  ...['outdated', 'attempts'],
 ];
 
 /** Without the generated columns, which the database works out again. */

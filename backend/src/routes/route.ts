@@ -3,7 +3,9 @@ import type { Role } from '@corporate-car/domain/members';
 import type { Request, Response } from 'express';
 import { atomically, type Context, type Work } from '../context';
 import { sendAnswer } from '../controllers/answers';
+import type { Addressee } from '../repositories/notices';
 import type { Service } from '../services/shared/service';
+import { toldOf } from '../services/shared/told';
 
 /** Needs no sign-in. */
 export const ANYBODY = 'anybody';
@@ -47,11 +49,16 @@ export function route<E extends Endpoint, W extends Who>(
   options?: Options,
 ): Route {
   const direct = endpoint.method === 'GET' || options?.ownTransactions;
-  const controller: Controller<E, Caller<W>> = async (caller, input, { response }) =>
-    sendAnswer(
-      response,
-      endpoint,
-      await (direct ? service(caller, input) : atomically(caller, (work) => service(work, input))),
+  const controller: Controller<E, Caller<W>> = async (caller, input, { response }) => {
+    if (direct) return sendAnswer(response, endpoint, await service(caller, input));
+    const { answer, addressees } = await atomically<Caller<W>, { answer: unknown; addressees: Map<string, Addressee> }>(
+      caller,
+      async (work) => {
+        const addressees = new Map<string, Addressee>();
+        return { answer: await service({ ...work, addressees }, input), addressees };
+      },
     );
+    sendAnswer(response, endpoint, answer, endpoint.tells && toldOf([...addressees.values()]));
+  };
   return rawRoute(endpoint, who, controller, options);
 }

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import ical from 'node-ical';
 import { expect, test } from 'vitest';
-import { insertNotifications } from '../../src/repositories/notifications';
+import { insertNotifications } from '../../src/repositories/notices';
 import { newFleet } from '../support/fleet';
 import { ownServer, useServer } from '../support/server';
 

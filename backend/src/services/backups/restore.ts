@@ -18,6 +18,7 @@ import {
   withoutIndexes,
 } from '../../repositories/snapshots';
 import { analyzeGrownTables } from '../../repositories/upkeep';
+import { catchUp } from '../catchUp';
 import { eraseMember } from '../deletion/erasure';
 import { emptyTrash } from '../media/attachments';
 import { BACKUP_FORMAT, backupsDir, manifestSchema, withScratch, writeBackup, type Manifest } from './backup';
@@ -82,6 +83,7 @@ export async function restoreBackup(work: Work, file: string): Promise<{ created
       await stage(work, scratch, manifest);
       await atomically(work, promote);
     });
+    await catchUp(work);
     await emptyTrash(work.runtime);
     return { createdAt: manifest.createdAt, safetyCopy };
   });

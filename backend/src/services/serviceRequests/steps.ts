@@ -14,7 +14,7 @@ import { shortened } from '@corporate-car/domain/words';
 import type { Context, Scope } from '../../context';
 import { conflict, forbidden, requireVersion } from '../../errors';
 import { documentsOf } from '../../repositories/documents';
-import type { Audience } from '../../repositories/notifications';
+import type { Audience } from '../../repositories/notices';
 import {
   findRequest,
   serviceRequests,

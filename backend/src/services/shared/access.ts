@@ -1,6 +1,7 @@
 import { unique } from '@corporate-car/domain/lists';
 import type { Context, Scope } from '../../context';
 import { conflict, forbidden, found, invalid, notFound } from '../../errors';
+import { keepRemains } from '../../repositories/clientWrites';
 import { assignableAmong } from '../../repositories/members';
 import { holdVehicles, type VehicleBrief } from '../../repositories/vehicles';
 import { maySee, type Table } from '../../repositories/visibility';
@@ -14,7 +15,9 @@ export interface Access<T> {
   get: Reading<T>;
   /** The same, and holds it against other changes until the commit. */
   lock: Reading<T>;
-  /** Reads it again after a change. */
+  /** The same, before deleting it: a repeat of its create will be answered with the record as it is now. */
+  lockToDelete: Reading<T>;
+  /** Reads it again after a change, with all that follows from the change. */
   reread: Reading<T>;
 }
 
@@ -23,14 +26,23 @@ export function accessTo<T>(
   what: string,
   find: (context: Context, id: string) => Promise<T | undefined>,
 ): Access<T> {
-  const reread: Reading<T> = async (context, { id }) => found(await find(context, id), what);
+  const reread: Reading<T> = async (context, { id }) => {
+    await context.db.workOutConsequences();
+    return found(await find(context, id), what);
+  };
   const checked =
     (lock: boolean): Reading<T> =>
     async (context, { id }) => {
       if (!found(await maySee(context, table, id, lock), what)) throw denied(what);
-      return reread(context, { id });
+      return found(await find(context, id), what);
     };
-  return { get: checked(false), lock: checked(true), reread };
+  const lock = checked(true);
+  const lockToDelete: Reading<T> = async (context, which) => {
+    const record = await lock(context, which);
+    await keepRemains(context, { ...record, id: which.id });
+    return record;
+  };
+  return { get: checked(false), lock, lockToDelete, reread };
 }
 
 /** The vehicles that something is being added to. Only late fines and expenses may name archived ones. */

@@ -3,7 +3,14 @@ import { unique } from '@corporate-car/domain/lists';
 import { MANAGERS } from '@corporate-car/domain/members';
 import type { Actor, Scope, Work } from '../../context';
 import type { Signal } from '../../db/bus';
-import { deleteNotifications, insertNotifications, type Audience, type Notice } from '../../repositories/notifications';
+import {
+  deleteNotifications,
+  insertNotifications,
+  markWithdrawn,
+  type Audience,
+  type Notice,
+  type RecordState,
+} from '../../repositories/notices';
 
 export const userChannel = (userId: string): string => `user:${userId}`;
 
@@ -41,14 +48,21 @@ export async function notify(scope: Scope, what: Notice | Notice[]): Promise<num
   const notices = [what].flat();
   const [first] = notices;
   if (!first) return 0;
-  const sent = await insertNotifications(scope, notices);
+  const addressees = await insertNotifications(scope, notices);
+  for (const addressee of addressees) scope.addressees?.set(addressee.id, addressee);
+  const sent = addressees.filter(({ status }) => status === 'active');
   const refPath = notices.length === 1 ? first.refPath : undefined;
   publish(
     scope,
-    sent.map(({ userId }) => userChannel(userId)),
+    sent.map(({ id }) => userChannel(id)),
     { type: 'notification', category: first.category, refPath },
   );
   return sent.reduce((sum, { count }) => sum + count, 0);
+}
+
+/** Hides the notices about these records that no longer apply, and shows those again that do. None is deleted or marked seen. */
+export async function reviewNotices(scope: Scope, records: RecordState[]): Promise<void> {
+  if (records.length > 0) changed(scope, 'notifications', { roles: [], userIds: await markWithdrawn(scope, records) });
 }
 
 export async function withdrawNotices(scope: Scope, about: Parameters<typeof deleteNotifications>[1]): Promise<void> {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import type { Endpoint, InputOf, ResultOf } from '@corporate-car/domain/endpoint';
+import type { Endpoint, InputOf, RecordOf } from '@corporate-car/domain/endpoint';
 import type { Context } from '../../context';
 import type { Json } from '../../db/json';
-import { conflict } from '../../errors';
+import { conflict, found, goneSince } from '../../errors';
 import { claimClientId } from '../../repositories/clientWrites';
 
 /** The answer to a create that had already been carried out. */
@@ -14,7 +14,7 @@ export class Repeat<T> {
 export type Service<E extends Endpoint, Caller = Context> = (
   context: Caller,
   input: InputOf<E>,
-) => Promise<ResultOf<E> | Json<ResultOf<E>> | Repeat<ResultOf<E>>>;
+) => Promise<RecordOf<E> | Json<RecordOf<E>> | Repeat<RecordOf<E>>>;
 
 interface Creation<T> {
   kind: string;
@@ -30,8 +30,14 @@ export async function once<T>(
 ): Promise<T | Repeat<T>> {
   const id = randomUUID();
   const first = clientId ? await claimClientId(context, clientId, kind, id) : undefined;
-  if (!first || first.recordId === id) return ((await create(id)) ?? (await find(context, id))) as T;
+  if (!first || first.recordId === id) {
+    const made = await create(id);
+    await context.db.workOutConsequences();
+    return made ?? found(await find(context, id), kind);
+  }
   if (first.kind !== kind)
     throw conflict('client_id_used', 'This clientId was used for something else. Send a new one.', 'clientId');
-  return new Repeat(((await find(context, first.recordId)) ?? first.remains ?? { id: first.recordId }) as T);
+  const original = (await find(context, first.recordId)) ?? (first.remains as T | null);
+  if (!original) throw goneSince();
+  return new Repeat(original);
 }
