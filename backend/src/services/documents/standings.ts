@@ -14,6 +14,7 @@ import {
   type Owner,
   type StandingRow,
 } from '../../repositories/standings';
+import { consequence } from '../shared/consequences';
 import { changed } from '../shared/live';
 import type { Service } from '../shared/service';
 
@@ -67,6 +68,9 @@ export async function refreshStandings(scope: Scope, ownerIds: string[]): Promis
     });
   }
 }
+
+/** Call after any change to these vehicles or members, or to their documents. */
+export const documentsChanged = consequence(refreshStandings);
 
 /** Call before reading standings: it works out again those that the passing of days has changed. */
 export const freshenStandings = async (scope: Scope): Promise<void> =>
