@@ -30,3 +30,6 @@ export const refusal = (message: string, fields?: Failure['fields']): Failure =>
 /** Whether sending the same thing again would be refused again. */
 export const isFinal = ({ status }: Failure): boolean =>
   status >= 400 && status < 500 && ![401, 408, 429].includes(status);
+
+/** Whether a write that failed so may have been stored all the same. */
+export const isUnanswered = ({ status }: Failure): boolean => status === 0 || status >= 500;

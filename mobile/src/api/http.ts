@@ -47,14 +47,23 @@ async function exchange<T>(server: string, request: AxiosRequestConfig): Promise
   throw { ...problem, status: response.status } satisfies Failure;
 }
 
-function requestFor(endpoint: Endpoint, args: unknown): AxiosRequestConfig {
-  const { body, ...request } = httpCall(endpoint, args);
-  return { ...request, data: body, ...(endpoint.consumes && SLOW) };
+function requestFor(endpoint: Endpoint, args: unknown, key?: string): AxiosRequestConfig {
+  const { body, headers, ...request } = httpCall(endpoint, args);
+  return {
+    ...request,
+    data: body,
+    headers: { ...headers, ...(key && { 'Idempotency-Key': key }) },
+    ...(endpoint.consumes && SLOW),
+  };
 }
 
 /** For the endpoints that need no sign-in. */
-export const callServer = <E extends Endpoint>(server: string, endpoint: E, args: ArgsOf<E>): Promise<ResultOf<E>> =>
-  exchange(server, requestFor(endpoint, args));
+export const callServer = <E extends Endpoint>(
+  server: string,
+  endpoint: E,
+  args: ArgsOf<E>,
+  key?: string,
+): Promise<ResultOf<E>> => exchange(server, requestFor(endpoint, args, key));
 
 export async function keepTokens({ accessToken, refreshToken, user }: SignIn): Promise<Tokens> {
   const tokens = { accessToken, refreshToken, userId: user.id };
@@ -102,8 +111,8 @@ export async function authorized<T>(request: AxiosRequestConfig, line = current)
   return answer;
 }
 
-export const call = <E extends Endpoint>(endpoint: E, args: ArgsOf<E>): Promise<ResultOf<E>> =>
-  authorized(requestFor(endpoint, args));
+export const call = <E extends Endpoint>(endpoint: E, args: ArgsOf<E>, key?: string): Promise<ResultOf<E>> =>
+  authorized(requestFor(endpoint, args, key));
 
 export async function upload(uri: string): Promise<string> {
   const [line, data] = [current, new FormData()];

@@ -66,11 +66,16 @@ export function Button({ label, icon, onPress, look = 'filled', danger, small, a
 /** A secondary action, usually one of a row. */
 export const SmallButton = (props: Props): ReactNode => <Button look="outline" small {...props} />;
 
-export function IconButton({ label, icon, onPress, color }: Required<Action> & { color?: string }): ReactNode {
+interface IconProps extends Required<Action> {
+  color?: string;
+  repeatable?: boolean;
+}
+
+export function IconButton({ label, icon, onPress, color, repeatable }: IconProps): ReactNode {
   const theme = useTheme();
   const [busy, press] = useBusy(onPress);
   return (
-    <Touchable aria-label={label} aria-busy={busy} onPress={press} style={styles.icon}>
+    <Touchable aria-label={label} aria-busy={busy} onPress={press} repeatable={repeatable} style={styles.icon}>
       {busy ? (
         <ActivityIndicator aria-hidden color={color ?? theme.brand} />
       ) : (

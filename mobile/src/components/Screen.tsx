@@ -69,7 +69,9 @@ export function Frame({ title, actions = [], add, bare, children }: FrameProps &
             gap={wide ? 8 : 0}
             style={{ minHeight: wide ? 64 : 56, paddingLeft: isTab ? GUTTER : 4, paddingRight: wide ? GUTTER : 4 }}
           >
-            {!isTab && <IconButton label="Back" icon="arrow-back" color={theme.onBar} onPress={navigation.goBack} />}
+            {!isTab && (
+              <IconButton label="Back" icon="arrow-back" color={theme.onBar} onPress={navigation.goBack} repeatable />
+            )}
             <Text type="heading" role="heading" color={theme.onBar} numberOfLines={2} style={{ flex: 1 }}>
               {title}
             </Text>

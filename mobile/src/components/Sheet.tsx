@@ -3,6 +3,7 @@ import { KeyboardAvoidingView, Modal, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, RADIUS, useTheme } from '../theme';
 import { IconButton } from './Button';
+import { isSecondClick } from './doubleClick';
 import { Column, Row } from './Layout';
 import { Text } from './Text';
 
@@ -32,7 +33,11 @@ export function Sheet({ title, onClose, size = 'fit', children }: Props): ReactN
         style={[styles.scrim, { paddingTop: top, backgroundColor: full ? theme.black : theme.scrim }]}
       >
         {!full && (
-          <View onStartShouldSetResponder={() => true} onResponderRelease={onClose} style={StyleSheet.absoluteFill} />
+          <View
+            onStartShouldSetResponder={() => true}
+            onResponderRelease={(event) => isSecondClick(event) || onClose()}
+            style={StyleSheet.absoluteFill}
+          />
         )}
         <Column
           style={[styles[size], { marginBottom: bottom + 12 }, !full && [styles.card, { backgroundColor: theme.card }]]}

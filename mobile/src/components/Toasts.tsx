@@ -2,6 +2,7 @@ import { useEffect, type ReactNode } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { asFailure } from '../api/failure';
+import { describeTold, toldIn } from '../api/told';
 import { reportError } from '../services/crashReports';
 import { RADIUS, useTheme, type Tone } from '../theme';
 import { Icon, type IconName } from './Icon';
@@ -35,8 +36,13 @@ function dismiss(message: Message): void {
   redraw();
 }
 
-export const showDone = (title: string): void =>
-  show({ kind: 'answer', tone: 'good', icon: 'checkmark-circle', seconds: 2.5, title });
+/** Given the server's answer, it adds whom that says were told. */
+export function showDone(title: string, answer?: unknown): void {
+  const body = describeTold(answer);
+  const tone = toldIn(answer)?.unreached.length ? 'caution' : 'good';
+  const seconds = tone === 'caution' ? 8 : body ? 4 : 2.5;
+  show({ kind: 'answer', tone, icon: 'checkmark-circle', seconds, title, body });
+}
 
 export function showFailure(error: unknown): void {
   reportError(error);
@@ -78,7 +84,7 @@ function MessageBox({ message }: { message: Message }): ReactNode {
         <Column gap={0} grow>
           <Text type="label">{message.title}</Text>
           {!!message.body && (
-            <Text type="small" muted numberOfLines={1}>
+            <Text type="small" muted numberOfLines={message.kind === 'answer' ? undefined : 1}>
               {message.body}
             </Text>
           )}

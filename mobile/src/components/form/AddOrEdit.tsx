@@ -1,8 +1,8 @@
 import type { ArgsOf, Endpoint, ResultOf } from '@corporate-car/domain/endpoint';
 import { useRoute } from '@react-navigation/native';
-import { Fragment, useState, type ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useRead } from '../../api/reading';
-import { useResolved } from '../../hooks/useResolved';
+import { useKept } from '../../hooks/useKept';
 import type { Action } from '../Button';
 import { PendingScreen } from '../Screen';
 
@@ -16,13 +16,9 @@ interface Props<E extends Endpoint> {
 export function AddOrEdit<E extends Endpoint>({ title, endpoint, form }: Props<E>): ReactNode {
   const { id }: { id?: string } = useRoute().params ?? {};
   const reading = useRead(endpoint, id ? ({ id } as ArgsOf<E>) : null);
-  // A form that opened on the device's copy starts again if the server's first answer differs, and never after that.
-  const answered = useResolved(id, async () => id && reading.reload()) !== undefined;
-  const latest = JSON.stringify(reading.data);
-  const [basis, setBasis] = useState({ record: latest, answered });
-  if (!basis.answered && (answered || basis.record !== latest)) setBasis({ record: latest, answered });
-  if (id && !reading.data) return <PendingScreen title={title} reading={reading} />;
-  return <Fragment key={basis.record}>{form(reading.data)}</Fragment>;
+  const record = useKept(reading.data, id);
+  if (id && !record) return <PendingScreen title={title} reading={reading} />;
+  return <Fragment key={id}>{form(record)}</Fragment>;
 }
 
 export const editAction = (onPress: () => void): Required<Action> => ({

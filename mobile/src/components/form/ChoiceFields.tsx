@@ -14,7 +14,17 @@ export const toggled = <T,>(values: T[], value: T): T[] =>
 
 /** One of a few, or any number of them when the field holds a list. */
 export function ChoiceField({ choices, ...props }: FieldProps & { choices: Choice<unknown>[] }): ReactNode {
-  const { value: held, change, frame } = useField<unknown>(props);
+  const {
+    value: held,
+    change,
+    frame,
+  } = useField<unknown>(props, {
+    describe: (other) =>
+      choices
+        .filter(({ value }) => [other as unknown].flat().includes(value))
+        .map(({ label }) => label)
+        .join(', ') || undefined,
+  });
   const many = Array.isArray(held);
   return (
     <Field {...frame}>
@@ -73,8 +83,8 @@ export function Toggle({
 }
 
 export function ToggleField(props: FieldProps): ReactNode {
-  const { value, change, frame } = useField<boolean>(props);
-  return <Toggle {...frame} on={value} onChange={change} />;
+  const { value, change, frame } = useField<boolean>(props, { describe: (on) => (on ? 'on' : 'off') });
+  return <Toggle label={frame.label} hint={frame.note ?? frame.hint} on={value} onChange={change} />;
 }
 
 /** Holds a list of photos when `most` is given, and otherwise one photo or PDF. */

@@ -1,3 +1,4 @@
+import { formatDay } from '@corporate-car/domain/dates';
 import type { ReactNode } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { IconButton } from '../Button';
@@ -7,7 +8,7 @@ import { Field, useField, Well } from './Field';
 import type { FieldProps } from './useForm';
 
 export function DateField({ clearable, ...props }: FieldProps & { clearable?: boolean }): ReactNode {
-  const { value, change, frame } = useField<string | null>(props);
+  const { value, change, frame } = useField<string | null>(props, { describe: (day) => formatDay(day) });
   return (
     <Field {...frame} error={frame.error && (value ? frame.error : 'Choose a date.')}>
       <Well icon="calendar-outline" invalid={frame.error}>
@@ -35,9 +36,14 @@ export function DatePair({ inputs }: { inputs: DateInputProps[] }): ReactNode {
   );
 }
 
+function describeWallTime(wall: string): string | undefined {
+  const [day, time] = wall.split('T');
+  return day && time ? `${formatDay(day)}, ${time}` : undefined;
+}
+
 /** Holds a wall time in the company's zone, which the server turns into an instant. */
 export function WallTimeField(props: FieldProps): ReactNode {
-  const { value, change, frame } = useField<string | null>(props);
+  const { value, change, frame } = useField<string | null>(props, { describe: describeWallTime });
   const { zoneNote } = useAccount();
   const [day, time] = value?.split('T') ?? [];
   const set = (...parts: (string | null | undefined)[]): void => change(parts.some(Boolean) ? parts.join('T') : null);

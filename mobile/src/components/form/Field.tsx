@@ -1,38 +1,58 @@
-import { useState, type ComponentProps, type ReactNode, type Ref } from 'react';
+import { useEffect, useState, type ComponentProps, type ReactNode, type Ref } from 'react';
 import { useController, type UseControllerProps } from 'react-hook-form';
 import { StyleSheet, TextInput, View } from 'react-native';
 import { RADIUS, TYPE, useTextScale, useTheme } from '../../theme';
 import { Icon, type IconName } from '../Icon';
 import { Column, Row } from '../Layout';
 import { Hint, Text } from '../Text';
+import type { Note } from './useBasis';
 import type { FieldProps } from './useForm';
 
 export interface FieldState<Value> {
   value: Value;
   change: (value: Value) => void;
   focusRef: Ref<TextInput>;
-  frame: { label: string; hint?: string; error?: string };
+  frame: { label: string; hint?: string; error?: string; note?: string };
+}
+
+interface FieldOptions<Value> {
+  rules?: UseControllerProps['rules'];
+  /** Words for a value, where a note names one that the field does not hold. */
+  describe?: (value: NonNullable<Value>) => string | undefined;
+}
+
+function wordsFor<Value>({ kind, value }: Note, describe: FieldOptions<Value>['describe']): string {
+  const words = value === null ? 'blank' : describe?.(value as NonNullable<Value>);
+  if (kind === 'stored') return `Saved as ${words ?? 'it was before you changed it'}.`;
+  if (kind === 'was') return `Changed meanwhile.${words ? ` It was ${words}.` : ''}`;
+  return `Changed meanwhile${words ? ` to ${words}` : ''}. Saving puts yours in its place.`;
 }
 
 /** An error shows until the user changes the value that it was about. */
 export function useField<Value>(
-  { control, name, label, hint }: FieldProps,
-  rules?: UseControllerProps['rules'],
+  { control, name, label, hint, note, labels, clearError }: FieldProps,
+  { rules, describe }: FieldOptions<Value> = {},
 ): FieldState<Value> {
   const {
     field,
     fieldState: { error },
   } = useController({ control, name, rules });
-  const [answered, setAnswered] = useState<unknown>();
+  useEffect(() => {
+    labels.set(name, label);
+    return () => {
+      labels.delete(name);
+      clearError(name);
+    };
+  }, [labels, name, label, clearError]);
   function change(value: Value): void {
-    setAnswered(error);
+    if (error) clearError(name);
     field.onChange(value);
   }
   return {
     value: field.value as Value,
     change,
     focusRef: field.ref,
-    frame: { label, hint, error: error === answered ? undefined : error?.message },
+    frame: { label, hint, error: error?.message, note: note && wordsFor(note, describe) },
   };
 }
 
@@ -47,6 +67,7 @@ export function Field({
   label,
   hint,
   error,
+  note,
   children,
 }: FieldState<unknown>['frame'] & { children: ReactNode }): ReactNode {
   return (
@@ -56,6 +77,11 @@ export function Field({
       </Text>
       {children}
       {error ? <FieldError message={error} /> : <Hint>{hint}</Hint>}
+      {note && (
+        <Text type="small" tone="caution">
+          {note}
+        </Text>
+      )}
     </Column>
   );
 }

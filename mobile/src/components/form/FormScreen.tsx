@@ -5,24 +5,47 @@ import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
 import { showDone } from '../Toasts';
-import type { Form } from './useForm';
+import { ALREADY_SAVED } from './attempts';
+import type { FormStatus } from './useForm';
 
 interface SubmitProps {
-  form: Pick<Form, 'submit' | 'failure'>;
+  form: FormStatus;
   action?: string;
   danger?: boolean;
 }
 
-export function Submit({ form: { submit, failure }, action = 'Save', danger }: SubmitProps): ReactNode {
+/** What became of the last attempt, and what has changed under the form. */
+export function FormBanners({ form: { failure, inDoubt, noted, keepSaved } }: { form: FormStatus }): ReactNode {
+  const fields = noted.map((label) => label.replace(/ \(.*\)$/, '')).join(', ');
+  if (failure === ALREADY_SAVED) {
+    return (
+      <Banner
+        tone="caution"
+        icon="alert-circle"
+        title={failure.message}
+        text={`What you changed since${fields && ` (${fields})`} is not saved, and cannot be corrected from this form.`}
+      >
+        <Button label="Keep what was saved" look="outline" small onPress={keepSaved} />
+      </Banner>
+    );
+  }
+  const changed = fields && `Changed meanwhile: ${fields}`;
+  if (!failure) return changed ? <Banner tone="caution" icon="git-compare" title={changed} /> : null;
+  return (
+    <Banner
+      tone="bad"
+      icon={failure.code === 'offline' ? 'cloud-offline' : 'alert-circle'}
+      title={failure.message}
+      text={inDoubt ? 'It may have arrived all the same. Retry stores it only once.' : changed}
+    />
+  );
+}
+
+export function Submit({ form, action = 'Save', danger }: SubmitProps): ReactNode {
+  const { submit, failure } = form;
   return (
     <>
-      {failure && (
-        <Banner
-          tone="bad"
-          icon={failure.code === 'offline' ? 'cloud-offline' : 'alert-circle'}
-          title={failure.message}
-        />
-      )}
+      <FormBanners form={form} />
       <Button
         label={failure && !isFinal(failure) && failure.status !== 401 ? 'Retry' : action}
         danger={danger}
@@ -47,8 +70,8 @@ export function FormScreen({
   );
 }
 
-/** Confirms, and leaves the form. */
-export function finish(message: string): void {
-  showDone(message);
+/** Confirms, with whom the answer says were told, and leaves the form. */
+export function finish(message: string, answer?: unknown): void {
+  showDone(message, answer);
   goBack();
 }

@@ -1,5 +1,6 @@
-import { parseAmount, plainAmount } from '@corporate-car/domain/money';
-import { useState, type ReactNode } from 'react';
+import { amountNotation, readWholeNumber } from '@corporate-car/domain/notation';
+import { getLocales } from 'expo-localization';
+import { useMemo, useState, type ReactNode } from 'react';
 import type { TextInputProps } from 'react-native';
 import { useAccount } from '../../hooks/useAccount';
 import { IconButton } from '../Button';
@@ -55,7 +56,12 @@ function Typed({
 
 /** Holds null while it is empty. */
 export function TextField({ kind = 'text', icon, ...props }: Props & { kind?: keyof typeof KINDS }): ReactNode {
-  const field = useField<string | null>(kind === 'newPassword' ? { ...props, hint: 'At least 10 characters.' } : props);
+  const field = useField<string | null>(
+    kind === 'newPassword' ? { ...props, hint: 'At least 10 characters.' } : props,
+    {
+      describe: (text) => ('secureTextEntry' in KINDS[kind] ? undefined : `“${text}”`),
+    },
+  );
   return (
     <Typed
       {...KINDS[kind]}
@@ -68,44 +74,57 @@ export function TextField({ kind = 'text', icon, ...props }: Props & { kind?: ke
   );
 }
 
-/** Holds a number. Any other text is kept as it is, for the endpoint's rules to refuse. */
+type Numeric = number | string | null;
+
+interface Notation {
+  read: (typed: string) => number | undefined;
+  write: (value: number) => string;
+}
+
+/** An input's text, which stays as typed for as long as it means the field's value. Text that is no number is held as it is. */
+function useNumeral({ value, change }: FieldState<Numeric>, { read, write }: Notation): TextInputProps {
+  const [typed, setTyped] = useState('');
+  const meaning = (text: string): Numeric => read(text) ?? (text.trim() || null);
+  const written = typeof value === 'number' ? write(value) : (value ?? '');
+  return {
+    value: meaning(typed) === value ? typed : written,
+    onChangeText: (text) => {
+      setTyped(text);
+      change(meaning(text));
+    },
+  };
+}
+
+const deviceLocale = (): string | undefined => getLocales()[0]?.languageTag;
+
+/** Holds a whole number. Any other text is left for the endpoint's rules to refuse. */
 export function NumberField({ icon = 'speedometer-outline', ...props }: Props): ReactNode {
-  const field = useField<number | string | null>(props);
-  return (
-    <Typed
-      icon={icon}
-      inputMode="numeric"
-      field={field}
-      value={String(field.value ?? '')}
-      onChangeText={(text) => field.change(/^\d{1,15}$/.test(text) ? Number(text) : text || null)}
-      onSubmitEditing={props.submit}
-    />
-  );
+  const field = useField<Numeric>(props, { describe: String });
+  const input = useNumeral(field, { read: (text) => readWholeNumber(text, deviceLocale()), write: String });
+  return <Typed {...input} icon={icon} inputMode="numeric" field={field} onSubmitEditing={props.submit} />;
 }
 
 /** Holds minor units. */
 export function MoneyField(props: FieldProps): ReactNode {
-  const { currency, minorDigits } = useAccount().company;
-  const read = (text: string): ReturnType<typeof parseAmount> => parseAmount(text, minorDigits);
-  const problemWith = (value: unknown): string | undefined =>
-    typeof value === 'string' ? Object.values(read(value)).join() : undefined;
-  const field = useField<number | string | null>(
-    { ...props, label: `${props.label} (${currency})` },
-    { validate: problemWith },
+  const { company, money } = useAccount();
+  const { read, write } = useMemo(() => amountNotation(company, deviceLocale()), [company]);
+  const outcomeOf = (text: string): { minor?: number; error?: string } => read(text);
+  const field = useField<Numeric>(
+    { ...props, label: `${props.label} (${company.currency})` },
+    {
+      rules: { validate: (value) => (typeof value === 'string' ? outcomeOf(value).error : undefined) },
+      describe: (value) => (typeof value === 'number' ? money(value) : value),
+    },
   );
-  const [text, setText] = useState(typeof field.value === 'number' ? plainAmount(field.value, minorDigits) : '');
-  function type(typed: string): void {
-    const amount = read(typed);
-    setText(typed);
-    field.change('minor' in amount ? amount.minor : typed.trim() || null);
-  }
+  const input = useNumeral(field, { read: (text) => outcomeOf(text).minor, write });
+  // The endpoint's own words for a missing amount are about minor units.
+  const error = field.frame.error && (field.value === null ? outcomeOf('').error : field.frame.error);
   return (
     <Typed
+      {...input}
       icon="cash-outline"
       inputMode="decimal"
-      field={field}
-      value={text}
-      onChangeText={type}
+      field={{ ...field, frame: { ...field.frame, error } }}
       onSubmitEditing={props.submit}
     />
   );

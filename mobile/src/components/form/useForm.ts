@@ -1,38 +1,25 @@
-import type { ArgsOf, Endpoint, ResultOf } from '@corporate-car/domain/endpoint';
-import { check, describeFields } from '@corporate-car/domain/errors';
+import { NavigationContext } from '@react-navigation/native';
+import { isEqual, mapValues, pickBy } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
-import { useRef, useState } from 'react';
+import { useContext, useRef, useState } from 'react';
 import { useForm as useHookForm, useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { upload, write } from '../../api/calls';
-import { asFailure, refusal, type Failure } from '../../api/failure';
+import { asFailure, isUnanswered, refusal, type Failure } from '../../api/failure';
 import { isUploaded } from '../../offline/media';
 import { reportError } from '../../services/crashReports';
+import { ALREADY_SAVED, Attempts, differences, type Handlers } from './attempts';
+import { useBasis, type Note, type Notes } from './useBasis';
 import { agreesToDiscard, useLeaveGuard } from './useLeaveGuard';
 
-/** An endpoint's arguments as a form holds them, where anything may still be blank. */
-export type Unchecked<E extends Endpoint> = { [Name in keyof ArgsOf<E>]: ArgsOf<E>[Name] | null };
+export { checked, type Send, type Unchecked } from './attempts';
 
-/** Applies the endpoint's own rules, so that a form says what the server would, with or without a connection. */
-export function checked<E extends Endpoint>(endpoint: E, args: Unchecked<E>): ArgsOf<E> {
-  const outcome = endpoint.body && check(endpoint.body, args);
-  if (outcome?.ok === false) throw refusal(describeFields(outcome.fields), outcome.fields);
-  return args as ArgsOf<E>;
-}
-
-interface Saving<Values> {
-  /** Only what the user changed, so that an edit leaves other people's changes alone. */
-  changes: Partial<Values>;
-  /** Checks and sends, with this form's clientId and the version of the record that the user saw. */
-  send: <E extends Endpoint>(endpoint: E, args: Unchecked<E>) => Promise<ResultOf<E>>;
-}
-
-interface Options<Values> {
+interface Options<Values> extends Handlers<NoInfer<Values>> {
+  /** From the latest record. When they change, the fields that the user has not touched follow. */
   defaults: Values;
-  /** Its latest version. The form holds on to the one that it opened with until it has told the user of a clash. */
+  /** Its latest version. The form holds on to the one that typing began on until it has told the user of a clash. */
   record?: { version: number };
   /** The field whose file is uploaded before `save` runs. */
   file?: keyof NoInfer<Values> & string;
-  save: (values: NoInfer<Values>, saving: Saving<NoInfer<Values>>) => Promise<unknown>;
 }
 
 export interface FieldProps {
@@ -40,99 +27,151 @@ export interface FieldProps {
   name: string;
   label: string;
   hint?: string;
+  note?: Note;
   submit: () => Promise<void>;
   /** Makes saving wait for something that the field is still preparing. */
   waitFor: (work: Promise<unknown>) => unknown;
+  clearError: (name: string) => void;
+  /** The labels of the fields that are on the screen, by name. */
+  labels: Map<string, string>;
 }
 
-export interface Form<Values = unknown> {
+/** What the form's button and the banners above it need. */
+export interface FormStatus {
+  submit: () => Promise<void>;
+  failure?: Failure;
+  /** The last attempt got no answer, so it may be stored. */
+  inDoubt: boolean;
+  /** The labels of the fields that have a note. */
+  noted: string[];
+  /** Gives up what was typed after an attempt that is stored and cannot be corrected. */
+  keepSaved: () => Promise<void>;
+}
+
+export interface Form<Values = unknown> extends FormStatus {
   values: Values;
   field: (name: keyof Values & string, label: string) => FieldProps;
   set: (changes: Partial<Values>) => void;
   /** Sets values that do not count as the user's unsaved typing. */
   prefill: (values: Partial<Values>) => void;
+  /** It holds typing or an unsettled attempt, so it must stay on the screen even if its step is no longer possible. */
+  unsaved: boolean;
   /** Asks first if something typed would be lost. */
   mayDiscard: () => Promise<boolean>;
-  submit: () => Promise<void>;
-  failure?: Failure;
 }
 
 /** The props of a group of fields that several forms share. */
 export type Fields<Name extends string> = Pick<Form<Record<Name, unknown>>, 'field'>;
 
-export function useForm<Values extends FieldValues>({ defaults, record, file, save }: Options<Values>): Form<Values> {
-  const { control, getValues, setValue, setError, trigger } = useHookForm<FieldValues>({ defaultValues: defaults });
-  const untouched = useRef<FieldValues>({ ...defaults });
-  const changesIn = (now: FieldValues): FieldValues =>
-    Object.fromEntries(
-      Object.entries(now).filter(([name, value]) => JSON.stringify(value) !== JSON.stringify(untouched.current[name])),
-    );
-  const set = (changes: Partial<Values>): void =>
-    Object.entries(changes).forEach(([name, value]) => setValue(name, value, { shouldValidate: true }));
-  const values = useWatch({ control }) as Values;
-  const [failure, setFailure] = useState<Failure>();
-  const attempt = useRef({
-    clientId: '',
-    version: record?.version,
-    saving: false,
-    uploads: new Map<string, string>(),
-    preparing: undefined as unknown,
+const MARKED = refusal('Check the marked fields.');
+
+export function useForm<Values extends FieldValues>(options: Options<Values>): Form<Values> {
+  const { defaults, record, file } = options;
+  const { control, getValues, setValue, setError, clearErrors, trigger, formState } = useHookForm<FieldValues>({
+    defaultValues: defaults,
   });
-  const hasUnsaved = (): boolean => Object.keys(changesIn(getValues())).length > 0 && !attempt.current.saving;
-  useLeaveGuard(hasUnsaved);
+  const values = useWatch({ control }) as Values;
+  const navigation = useContext(NavigationContext);
+  const [attempts] = useState(() => new Attempts<Values>({ write, newKey: randomUUID }));
+  const [labels] = useState(() => new Map<string, string>());
+  const [{ failure }, setOutcome] = useState<{ failure?: Failure }>({});
+  const [notes, setNotes] = useState<Notes>({});
+  const work = useRef({ saving: false, uploads: new Map<string, string>(), preparing: undefined as unknown });
+  const inDoubt = failure !== undefined && isUnanswered(failure) && attempts.mayBeStored;
+
+  function set(changes: FieldValues): void {
+    for (const [name, value] of Object.entries(changes)) {
+      setValue(name, value);
+      clearErrors(name);
+    }
+  }
+  const basis = useBasis({
+    defaults,
+    version: record?.version,
+    getValues,
+    set,
+    isWaiting: () => work.current.saving || inDoubt,
+    onNotes: (news) => setNotes((known) => ({ ...known, ...news })),
+  });
+  const isTouched = (now?: FieldValues): boolean => !isEqual(basis.touched(now), {});
+  const hasUnsaved = (): boolean => isTouched() && !work.current.saving;
+  useLeaveGuard(hasUnsaved, () => attempts.mayBeStored);
 
   async function uploaded(name: string): Promise<FieldValues> {
-    const [uri, { uploads }] = [getValues(name) as string | null, attempt.current];
+    const [uri, { uploads }] = [getValues(name) as string | null, work.current];
     if (!uri || isUploaded(uri)) return {};
     if (!uploads.has(uri)) uploads.set(uri, await upload(uri));
     return { [name]: uploads.get(uri) };
   }
 
   async function run(): Promise<void> {
-    await attempt.current.preparing;
-    if (!(await trigger(undefined, { shouldFocus: true }))) throw refusal('Check the marked fields.');
-    const ready = { ...getValues(), ...(file && (await uploaded(file))) } as Values;
-    const clientId = (attempt.current.clientId ||= randomUUID());
-    const version = attempt.current.version ?? record?.version;
-    await save(ready, {
-      changes: changesIn(ready) as Partial<Values>,
-      send: (endpoint, args) => write(endpoint, checked(endpoint, { clientId, version, ...args })),
+    await work.current.preparing;
+    if (!(await trigger(undefined, { shouldFocus: true }))) throw MARKED;
+    const typed = { ...getValues() };
+    const ready = { ...typed, ...(file && (await uploaded(file))) } as Values;
+    const draft = { values: ready, changes: basis.touched(ready) as Partial<Values>, version: basis.version() };
+    await attempts.save(draft, options).catch((error: unknown) => {
+      if (error === ALREADY_SAVED) {
+        const stored = differences<FieldValues>(ready, { ...attempts.stored });
+        setNotes(mapValues(stored, (value): Note => ({ kind: 'stored', value })));
+      }
+      throw error;
     });
-    attempt.current.clientId = '';
+    basis.accept(pickBy(typed, (value, name) => isEqual(value, getValues(name))));
+    basis.release();
+    setNotes({});
   }
 
-  function explain(error: unknown): void {
+  function explain(error: unknown): Failure {
     reportError(error);
     const cause = asFailure(error);
-    if (cause.code === 'stale') attempt.current.version = undefined;
-    if (cause.code === 'unknown_upload') attempt.current.uploads.clear();
+    if (cause.code === 'stale') basis.release();
+    if (cause.code === 'unknown_upload') work.current.uploads.clear();
     const problems = Object.entries(cause.fields ?? {});
-    const marked = problems.filter(([name]) => name in defaults);
+    const marked = problems.filter(([name]) => labels.has(name));
     marked.forEach(([name, message], index) => setError(name, { message }, { shouldFocus: index === 0 }));
-    setFailure(
-      marked.length > 0 && marked.length === problems.length
-        ? { ...cause, message: 'Check the marked fields.' }
-        : cause,
-    );
+    return marked.length > 0 && marked.length === problems.length ? MARKED : cause;
   }
 
   async function submit(): Promise<void> {
-    if (attempt.current.saving) return;
-    attempt.current.saving = true;
-    setFailure(undefined);
-    await run().catch(explain);
-    attempt.current.saving = false;
+    // A form that has been saved is still there while its screen slides away.
+    if (work.current.saving || navigation?.isFocused() === false) return;
+    work.current.saving = true;
+    setOutcome({});
+    const outcome = await run().then(
+      () => ({}),
+      (error: unknown) => ({ failure: explain(error) }),
+    );
+    work.current.saving = false;
+    setOutcome(outcome);
   }
 
+  const hasMarks = Object.keys(formState.errors).length > 0;
   return {
     values,
-    failure,
+    failure: failure === MARKED && !hasMarks ? undefined : failure,
+    inDoubt,
+    noted: [...labels].flatMap(([name, label]) => (notes[name] ? label : [])),
+    unsaved: isTouched(values) || attempts.mayBeStored,
     submit,
-    field: (name, label) => ({ control, name, label, submit, waitFor: (work) => (attempt.current.preparing = work) }),
+    keepSaved: () => {
+      set({ ...attempts.stored });
+      return submit();
+    },
+    field: (name, label) => ({
+      control,
+      name,
+      label,
+      labels,
+      submit,
+      note: notes[name],
+      clearError: clearErrors,
+      waitFor: (preparing) => (work.current.preparing = preparing),
+    }),
     set,
-    mayDiscard: async () => !hasUnsaved() || agreesToDiscard(),
+    mayDiscard: async () => !hasUnsaved() || agreesToDiscard(attempts.mayBeStored),
     prefill: (given) => {
-      Object.assign(untouched.current, given);
+      basis.accept(given);
       set(given);
     },
   };

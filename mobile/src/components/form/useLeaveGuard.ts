@@ -3,20 +3,28 @@ import { useContext, useEffect, useEffectEvent } from 'react';
 import { askBeforeClosing } from '../../services/outside';
 import { confirmed } from '../Dialog';
 
-export const agreesToDiscard = (): Promise<boolean> =>
-  confirmed({ title: 'Discard what you typed?', text: 'It has not been saved.', yes: 'Discard', no: 'Keep editing' });
+export const agreesToDiscard = (mayBeStored = false): Promise<boolean> =>
+  confirmed({
+    title: 'Discard what you typed?',
+    text: mayBeStored
+      ? 'An earlier try may have been saved. Look for it before you enter this again.'
+      : 'It has not been saved.',
+    yes: 'Discard',
+    no: 'Keep editing',
+  });
 
 /** Asks before leaving a screen on which something typed would be lost. */
-export function useLeaveGuard(hasUnsaved: () => boolean): void {
+export function useLeaveGuard(hasUnsaved: () => boolean, mayBeStored?: () => boolean): void {
   const navigation = useContext(NavigationContext);
   const mustAsk = useEffectEvent(hasUnsaved);
+  const ask = useEffectEvent(() => agreesToDiscard(mayBeStored?.()));
   useEffect(() => askBeforeClosing(() => mustAsk()), []);
   useEffect(
     () =>
       navigation?.addListener('beforeRemove', async (event) => {
         if (!mustAsk()) return;
         event.preventDefault();
-        if (await agreesToDiscard()) navigation.dispatch(event.data.action);
+        if (await ask()) navigation.dispatch(event.data.action);
       }),
     [navigation],
   );

@@ -43,12 +43,12 @@ export function AgendaScreen(): ReactNode {
         <>
           <Card style={{ paddingHorizontal: 8, paddingTop: 4 }}>
             <Row spread>
-              <IconButton label="Previous week" icon="chevron-back" onPress={() => show(addDays(day, -7))} />
+              <IconButton label="Previous week" icon="chevron-back" onPress={() => show(addDays(day, -7))} repeatable />
               <Text
                 type="name"
                 center
               >{`${formatDay(monday, 'd MMM')} – ${formatDay(addDays(monday, 6))}${zoneNote}`}</Text>
-              <IconButton label="Next week" icon="chevron-forward" onPress={() => show(addDays(day, 7))} />
+              <IconButton label="Next week" icon="chevron-forward" onPress={() => show(addDays(day, 7))} repeatable />
             </Row>
             <View style={wide && { marginLeft: WORKSHOP_COLUMN }}>
               <WeekStrip day={day} cells={agenda.data?.cells} onChoose={show} />
