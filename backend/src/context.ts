@@ -5,6 +5,7 @@ import { dayIn } from '@corporate-car/domain/dates';
 import type { Config } from './config/config';
 import type { Bus } from './db/bus';
 import type { Database, Db } from './db/database';
+import type { AttemptRow } from './repositories/attempts';
 import type { Addressee } from './repositories/notices';
 import { holdSession } from './repositories/sessions';
 
@@ -16,19 +17,25 @@ export interface Runtime {
   signingKey: KeyObject;
 }
 
+/** A write that came with an Idempotency-Key. */
+export interface Attempt extends AttemptRow {
+  outcomeOf: (answer: unknown) => object;
+}
+
 /** One piece of work, at one moment. Inside a transaction, `db` is that transaction. */
 export interface Work {
   runtime: Runtime;
   db: Db;
   now: Date;
+  attempt?: Attempt;
+  /** Gathers whom a write's notices were meant for, so that its answer can say who was told. */
+  addressees?: Map<string, Addressee>;
 }
 
 /** Work within one company. */
 export interface Scope extends Work {
   company: Company;
   today: string;
-  /** Gathers whom a write's notices were meant for, so that its answer can say who was told. */
-  addressees?: Map<string, Addressee>;
 }
 
 export interface Actor extends User {

@@ -22,7 +22,11 @@ export const conflict = (code: string, message: string, field?: string): Refusal
   new Refusal(409, code, message, field ? { [field]: message } : undefined);
 /** The answer to a repeat whose first attempt was carried out, when its record can no longer be shown. */
 export const goneSince = (): Refusal =>
-  new Refusal(410, 'gone', 'This was saved the first time. It has since been deleted, or is no longer yours to see.');
+  new Refusal(
+    410,
+    'gone',
+    'This was saved the first time. It has changed or been deleted since, and can no longer be shown.',
+  );
 
 export const tooLarge = (message: string): Refusal => new Refusal(413, 'too_large', message);
 export const unsupported = (message: string): Refusal => new Refusal(415, 'unsupported', message);

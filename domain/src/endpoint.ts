@@ -11,7 +11,7 @@ export interface Endpoint {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodObject;
-  /** A body that is not JSON. CSV text reaches the service as `csv`. */
+  /** A body that is not JSON. CSV text reaches the service as `csv`, and an upload as `file`. */
   consumes?: 'text/csv' | 'multipart/form-data';
   /** Without `response` or `produces`, the answer is 204. */
   response?: z.ZodType;
@@ -79,7 +79,8 @@ type Flat<E extends Endpoint, Side extends 'input' | 'output'> = PathParams<E['p
 
 /** Path, query and body in one object: as a caller writes it, and as a service receives it. */
 export type ArgsOf<E extends Endpoint> = unknown extends Flat<E, 'input'> ? void : Flat<E, 'input'>;
-export type InputOf<E extends Endpoint> = Flat<E, 'output'>;
+export type InputOf<E extends Endpoint> = Flat<E, 'output'> &
+  (E extends { consumes: 'multipart/form-data' } ? { file?: Uint8Array } : unknown);
 /** What a service gives, and what its caller is answered. */
 export type RecordOf<E extends Endpoint> = E extends { response: z.ZodType } ? z.output<E['response']> : void;
 export type ResultOf<E extends Endpoint> = E extends { tells: true } ? RecordOf<E> & { told: Told } : RecordOf<E>;

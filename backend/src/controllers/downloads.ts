@@ -2,8 +2,8 @@ import { pipeline } from 'node:stream/promises';
 import type { reminderEndpoints } from '@corporate-car/domain/reminders';
 import type { Response } from 'express';
 import type { Context, Work } from '../context';
-import type { Controller } from '../routes/route';
 import { writeFeed } from '../services/reminders/calendarFeed';
+import type { Controller } from './controller';
 
 export const csvDownload =
   <Input>(name: string, write: (context: Context, input: Input) => AsyncGenerator<string>) =>

@@ -8,6 +8,13 @@ import { ANYBODY, type Route } from '../routes/route';
 
 type Body = NonNullable<RouteConfig['request']>['body'];
 
+const WRITE_HEADERS = z.object({
+  'Idempotency-Key': z
+    .string()
+    .optional()
+    .describe('A repeat under the same key changes nothing, and is answered like the first'),
+});
+
 function bodyOf({ body, consumes }: Endpoint): Body {
   if (body) return { content: { 'application/json': { schema: body } } };
   if (consumes === 'text/csv') return { content: { [consumes]: { schema: { type: 'string' } } } };
@@ -38,7 +45,12 @@ export function describeApi(routes: Route[]): object {
       summary: endpoint.summary,
       description: who === ANYBODY ? 'Needs no sign-in.' : `For: ${who.join(', ')}.`,
       security: who === ANYBODY ? [] : [{ accessToken: [] }],
-      request: { params: paramsOf(endpoint), query: endpoint.query, body: bodyOf(endpoint) },
+      request: {
+        params: paramsOf(endpoint),
+        query: endpoint.query,
+        headers: endpoint.method === 'GET' ? undefined : WRITE_HEADERS,
+        body: bodyOf(endpoint),
+      },
       responses: {
         ...successOf(endpoint),
         default: {

@@ -2,8 +2,8 @@ import { PING_INTERVAL_MS } from '@corporate-car/domain/events';
 import type { notificationEndpoints } from '@corporate-car/domain/notifications';
 import type { threadEndpoints } from '@corporate-car/domain/threads';
 import type { Response } from 'express';
-import type { Controller } from '../routes/route';
 import { followEvents, followThread, type Sink, type Unfollow } from '../services/streams';
+import type { Controller } from './controller';
 
 const MAX_UNSENT_BYTES = 4 * 1024 * 1024;
 

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@corporate-car/domain/dates';
 import { scopeOf, workOf, type Scope, type Work } from '../context';
+import { deleteOldAttempts } from '../repositories/attempts';
 import { allCompanies } from '../repositories/companies';
 import { trashUnlinked } from '../repositories/media';
 import { deleteExpiredSessions } from '../repositories/sessions';
@@ -21,6 +22,7 @@ const forEachCompany =
 
 async function upkeep(work: Work): Promise<void> {
   await deleteExpiredSessions(work);
+  await deleteOldAttempts(work);
   await analyzeGrownTables(work);
   if (work.runtime.database.kind === 'embedded') await vacuumAndCheckpoint(work);
   await trashUnlinked(work, { before: new Date(work.now.getTime() - DAY_MS) });

@@ -1,6 +1,11 @@
+import type { Endpoint } from '@corporate-car/domain/endpoint';
 import { Router, type Request } from 'express';
-import { workOf, type Runtime } from '../context';
+import { workOf, type Runtime, type Work } from '../context';
+import { sendAnswer } from '../controllers/answers';
+import type { Controller } from '../controllers/controller';
+import { writeController } from '../controllers/writes';
 import { forbidden, unauthorized } from '../errors';
+import { recallOf } from '../routes/recalls';
 import { ANYBODY, type Route } from '../routes/route';
 import { contextOf, readAccessToken } from '../services/accounts/sessions';
 import { inputReader } from './input';
@@ -8,13 +13,23 @@ import { addressKey, guessLimit, requestLimit } from './limits';
 
 const bearerToken = (request: Request): string => /^Bearer (.+)/i.exec(request.headers.authorization ?? '')?.[1] ?? '';
 
+function controllerOf(route: Route, routes: Route[]): Controller<Endpoint, Work> {
+  if ('controller' in route) return route.controller;
+  const { endpoint, service } = route;
+  if (endpoint.method !== 'GET') return writeController({ ...route, recall: recallOf(route, routes) });
+  return async (caller, input, { response }) => sendAnswer(response, endpoint, await service(caller, input));
+}
+
 /** Every call takes this one way: rate limit, sign-in, role, input, and then its controller. */
 export function dispatch(runtime: Runtime, routes: Route[]): Router {
   const router = Router();
   const limitRequests = requestLimit(runtime.config);
   const limitGuesses = guessLimit();
 
-  for (const { endpoint, who, guessable, controller } of routes) {
+  for (const route of routes) {
+    const { endpoint, who } = route;
+    const guessable = 'guessable' in route && route.guessable;
+    const controller = controllerOf(route, routes);
     const readInput = inputReader(endpoint);
     router[endpoint.method.toLowerCase() as 'get'](endpoint.path, async (request, response) => {
       const origin = runtime.config.publicUrl ?? `${request.protocol}://${request.host}`;

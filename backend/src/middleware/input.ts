@@ -48,7 +48,9 @@ export function inputReader(endpoint: Endpoint): (request: Request, response: Re
       ? validated(body, request.body ?? {})
       : consumes === 'text/csv'
         ? { csv: request.body ?? '' }
-        : {};
+        : request.file
+          ? { file: request.file.buffer }
+          : {};
     // Fields that cannot be set are passed over, so that a whole record can be sent back. Nothing but those is a mistake.
     const [ignored] = method === 'PATCH' && Object.keys(fromBody).length === 0 ? Object.keys(request.body ?? {}) : [];
     if (ignored) throw invalid({ [ignored.slice(0, 50)]: 'This field cannot be changed here.' });

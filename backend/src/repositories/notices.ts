@@ -1,7 +1,7 @@
 import type { Member, Role } from '@corporate-car/domain/members';
 import type { Notification } from '@corporate-car/domain/notifications';
 import sql from 'sql-template-tag';
-import type { Scope } from '../context';
+import type { Scope, Work } from '../context';
 import { allOf, matching } from '../db/fragments';
 
 /** Members by role, by a vehicle that they drive, and by name. */
@@ -53,6 +53,13 @@ export function insertNotifications(
       SELECT ${company.id}, user_id, category, title, body, "refPath", urgent IS TRUE, "groupKey", key, premise, "aboutUserId", ${now}
       FROM addressed WHERE status = 'active')
     SELECT user_id AS id, display_name AS name, status, count(*) FROM addressed GROUP BY user_id, display_name, status`);
+}
+
+export async function namesOf({ db }: Work, userIds: string[]): Promise<Map<string, string>> {
+  const rows = await db.rows<Omit<Addressee, 'status'>>(
+    sql`SELECT id, display_name AS name FROM users WHERE id = ANY (${userIds})`,
+  );
+  return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
 /** What is true of a record now: the premises that hold and, unless all may, who may still open it. Or it is gone. */

@@ -3,7 +3,7 @@ import DataLoader from 'dataloader';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Actor, Work } from '../context';
 import type { Db } from '../db/database';
-import { idArray, values } from '../db/fragments';
+import { allOf, idArray, matching, values } from '../db/fragments';
 import { companyColumns } from './companies';
 
 export interface Identity {
@@ -53,12 +53,14 @@ export async function identityByCalendar({ db }: Work, hash: string): Promise<Id
 export const holdSession = (db: Db, id: string, role: Actor['role']): Promise<void> =>
   db.run(sql`SELECT hold_session(${id}, ${role})`);
 
+export type Account = { email: string } | { id: string };
+
 export function findCredentials(
   { db }: Work,
-  email: string,
+  account: Account,
 ): Promise<{ id: string; passwordHash: string } | undefined> {
   return db.maybe(
-    sql`SELECT id, password_hash AS "passwordHash" FROM users WHERE email = ${email} AND status = 'active' FOR SHARE`,
+    sql`SELECT id, password_hash AS "passwordHash" FROM users u WHERE ${allOf(...matching('u', account))} AND status = 'active' FOR SHARE`,
   );
 }
 

@@ -9,6 +9,7 @@ import { getOverview } from '../services/documents/standings';
 import { exportDocuments } from '../services/exports';
 import { documentImporter } from '../services/imports/documents';
 import { importWith } from '../services/imports/importer';
+import { importRecall } from '../services/imports/repeats';
 import { rawRoute, route } from './route';
 
 export const documentRoutes = [
@@ -16,7 +17,10 @@ export const documentRoutes = [
   route(overviewEndpoint, FLEET, getOverview),
   route(api.glovebox, FLEET, documents.getGlovebox),
   rawRoute(api.export, MANAGERS, csvDownload('documents', exportDocuments)),
-  route(importEndpoints.documents, MANAGERS, importWith(documentImporter), { ownTransactions: true }),
+  route(importEndpoints.documents, MANAGERS, importWith(documentImporter), {
+    ownTransactions: true,
+    recall: importRecall,
+  }),
   route(api.renewMany, MANAGERS, renewDocuments),
   route(api.get, FLEET, documents.getDocument),
   route(api.create, FLEET, documents.createDocument),

@@ -2,9 +2,11 @@ import { healthEndpoint } from '@corporate-car/domain/health';
 import { homeEndpoint } from '@corporate-car/domain/home';
 import { mediaEndpoints } from '@corporate-car/domain/media';
 import { FLEET } from '@corporate-car/domain/members';
-import { mediaDownload, mediaUpload } from '../controllers/media';
+import { mediaDownload } from '../controllers/media';
 import { getHealth } from '../services/health';
 import { getHome } from '../services/home';
+import { storeUpload } from '../services/media/files';
+import { asAnswered } from '../services/shared/attempts';
 import { accountRoutes } from './accounts';
 import { conversationRoutes } from './conversations';
 import { documentRoutes } from './documents';
@@ -34,7 +36,7 @@ export const ROUTES: Route[] = [
   ...policyRoutes,
   ...memberRoutes,
   ...accountRoutes,
-  rawRoute(mediaEndpoints.upload, FLEET, mediaUpload),
+  route(mediaEndpoints.upload, FLEET, storeUpload, { ownTransactions: true, recall: asAnswered<{ path: string }>() }),
   rawRoute(mediaEndpoints.download, FLEET, mediaDownload),
   route(healthEndpoint, ANYBODY, getHealth),
 ];

@@ -3,6 +3,7 @@ import { FLEET, MANAGERS } from '@corporate-car/domain/members';
 import { odometerEndpoints as reading } from '@corporate-car/domain/odometer';
 import * as odometer from '../services/maintenance/odometer';
 import * as plans from '../services/maintenance/plans';
+import { readingRecall } from '../services/recalls';
 import { route } from './route';
 
 export const maintenanceRoutes = [
@@ -14,8 +15,8 @@ export const maintenanceRoutes = [
   route(plan.remove, MANAGERS, plans.removePlan),
 
   route(reading.list, FLEET, odometer.listReadings),
-  route(reading.log, FLEET, odometer.logReading),
+  route(reading.log, FLEET, odometer.logReading, { recall: readingRecall }),
   route(reading.listHeld, MANAGERS, odometer.listHeldReadings),
-  route(reading.accept, MANAGERS, odometer.acceptReading),
-  route(reading.void, MANAGERS, odometer.voidReading),
+  route(reading.accept, MANAGERS, odometer.acceptReading, { recall: readingRecall }),
+  route(reading.void, MANAGERS, odometer.voidReading, { recall: readingRecall }),
 ];

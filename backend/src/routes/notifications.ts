@@ -8,6 +8,7 @@ import * as notifications from '../services/notifications';
 import * as calendar from '../services/reminders/calendarFeed';
 import { listComingReminders } from '../services/reminders/coming';
 import { runRemindersNow } from '../services/reminders/sending';
+import { AFRESH } from '../services/shared/attempts';
 import { ANYBODY, rawRoute, route } from './route';
 
 export const notificationRoutes = [
@@ -20,7 +21,7 @@ export const notificationRoutes = [
   route(companyEndpoints.runReminders, ADMINS, runRemindersNow, { ownTransactions: true }),
   route(reminder.coming, FLEET, listComingReminders),
   route(reminder.feedStatus, FLEET, calendar.getFeedStatus),
-  route(reminder.startFeed, FLEET, calendar.startFeed),
+  route(reminder.startFeed, FLEET, calendar.startFeed, { recall: AFRESH }),
   route(reminder.stopFeed, FLEET, calendar.stopFeed),
   rawRoute(reminder.readFeed, ANYBODY, calendarDownload),
 ];

@@ -3,7 +3,7 @@ import type { accountEndpoints } from '@corporate-car/domain/accounts';
 import type { companyEndpoints as api } from '@corporate-car/domain/companies';
 import { unique } from '@corporate-car/domain/lists';
 import { EVERYONE } from '@corporate-car/domain/members';
-import { atomically, scopeOf, type Work } from '../context';
+import { scopeOf, type Work } from '../context';
 import { conflict, invalid, Refusal } from '../errors';
 import { deleteFirstSetupCodes, takeCode } from '../repositories/accessCodes';
 import { holdsAmounts, insertCompany, updateCompany } from '../repositories/companies';
@@ -12,6 +12,7 @@ import { markAllStale } from '../repositories/standings';
 import { hashCode, hashPassword } from './accounts/secrets';
 import { openSession } from './accounts/sessions';
 import { freshenStandings } from './documents/standings';
+import { commitWrite } from './shared/attempts';
 import { differences } from './shared/input';
 import { changed } from './shared/live';
 import type { Service } from './shared/service';
@@ -26,7 +27,7 @@ export const createCompany: Service<typeof accountEndpoints.createCompany, Work>
   const { name, currency, timeZone, dutyNumber = null, displayName, email } = input;
   const minorDigits = minorDigitsOf(currency);
   const passwordHash = await hashPassword(outer, input.password);
-  return atomically(outer, async (work) => {
+  return commitWrite(outer, async (work) => {
     if (!(await takeCode(work, hashCode(input.setupCode), ['first_setup', 'setup']))) {
       const message =
         'This setup code is wrong or used. The server’s operator can make one with “corporate-car setup-code”.';

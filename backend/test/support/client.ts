@@ -1,3 +1,4 @@
+import { toldSchema } from '@corporate-car/domain/told';
 import sharp from 'sharp';
 import { expect, onTestFinished } from 'vitest';
 import { ROUTES } from '../../src/routes';
@@ -57,8 +58,9 @@ export class Client {
     const response = await this.fetch(method, path, payload, headers);
     const json = response.headers.get('Content-Type')?.includes('json');
     const body: any = json ? await response.json() : Buffer.from(await response.arrayBuffer());
-    const schema = declared.find(({ endpoint, pattern }) => endpoint.method === method && pattern.test(path))?.endpoint
-      .response;
+    const { response: record, tells } =
+      declared.find(({ endpoint, pattern }) => endpoint.method === method && pattern.test(path))?.endpoint ?? {};
+    const schema = tells ? record.extend({ told: toldSchema }) : record;
     if (response.ok && schema) expect(body).toEqual(schema.parse(body));
     return { status: response.status, body, headers: response.headers };
   }

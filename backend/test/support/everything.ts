@@ -137,11 +137,11 @@ export async function newEverything(server) {
     return path.includes(':id') && !args.id ? { ...args, ...(await id(records[path.split('/')[1]]())) } : args;
   }
 
-  async function call(caller, endpoint, args) {
+  async function call(caller, endpoint, args, moreHeaders = {}) {
     const { url, body, headers } = httpCall(endpoint, args);
     const form = endpoint.consumes === 'multipart/form-data' ? new FormData() : undefined;
     form?.append('file', new Blob([await photo().toBuffer()]));
-    const response = await caller.fetch(endpoint.method, url, form ?? body, headers);
+    const response = await caller.fetch(endpoint.method, url, form ?? body, { ...headers, ...moreHeaders });
     const endless = response.headers.get('Content-Type') === 'text/event-stream';
     return { status: response.status, text: endless ? ((await response.body.cancel()) ?? '') : await response.text() };
   }

@@ -2,8 +2,9 @@ import type { accountEndpoints as api, SignIn } from '@corporate-car/domain/acco
 import { atomically, scopeOf, type Work } from '../../context';
 import { invalid, Refusal } from '../../errors';
 import { deleteCodeOf, takeCode } from '../../repositories/accessCodes';
-import { deleteSessionsOf, findCredentials, setCredentials } from '../../repositories/sessions';
+import { deleteSessionsOf, findCredentials, setCredentials, type Account } from '../../repositories/sessions';
 import { memberChanged } from '../members/members';
+import { commitWrite, type Recall } from '../shared/attempts';
 import { recheckStreams } from '../shared/live';
 import type { Service } from '../shared/service';
 import { hashCode, hashPassword, passwordMatches } from './secrets';
@@ -11,15 +12,24 @@ import { openSession } from './sessions';
 
 // Hashing takes a tenth of a second, so each of these does it before opening its transaction.
 
-export const signIn: Service<typeof api.signIn, Work> = async (outer, { email, password }) => {
+async function signInAs(outer: Work, who: Account, password: string): Promise<SignIn> {
   const wrong = new Refusal(401, 'bad_credentials', 'Wrong e-mail or password.');
-  const known = await findCredentials(outer, email);
+  const known = await findCredentials(outer, who);
   if (!(await passwordMatches(outer, password, known?.passwordHash))) throw wrong;
   return atomically(outer, async (work) => {
-    const current = await findCredentials(work, email);
+    const current = await findCredentials(work, who);
     if (!current || current.passwordHash !== known?.passwordHash) throw wrong;
     return openSession(work, current.id);
   });
+}
+
+export const signIn: Service<typeof api.signIn, Work> = (work, { email, password }) =>
+  signInAs(work, { email }, password);
+
+/** The code was used up by the first attempt, so a repeat signs in with the password that it set. */
+export const signedInAgain: Recall<SignIn, string, { password: string }, Work> = {
+  keep: ({ user }) => user.id,
+  answer: (work, id, { password }) => signInAs(work, { id }, password),
 };
 
 async function replacePassword(
@@ -41,7 +51,7 @@ async function redeem(
   input: { code: string; password: string; displayName?: string },
 ): Promise<SignIn> {
   const hash = await hashPassword(outer, input.password);
-  return atomically(outer, async (work) => {
+  return commitWrite(outer, async (work) => {
     const userId = (await takeCode(work, hashCode(input.code), [purpose]))?.userId;
     if (!userId)
       throw invalid({ code: `This ${purpose} code is wrong, used or out of date. Ask your manager for a new one.` });
@@ -56,10 +66,10 @@ export const acceptInvite: Service<typeof api.acceptInvite, Work> = (work, input
 export const resetPassword: Service<typeof api.resetPassword, Work> = (work, input) => redeem(work, 'reset', input);
 
 export const changePassword: Service<typeof api.changePassword> = async (context, { currentPassword, password }) => {
-  const { id, email, sessionId } = context.actor;
-  if (!(await passwordMatches(context, currentPassword, (await findCredentials(context, email))?.passwordHash))) {
+  const { id, sessionId } = context.actor;
+  if (!(await passwordMatches(context, currentPassword, (await findCredentials(context, { id }))?.passwordHash))) {
     throw invalid({ currentPassword: 'This is not your current password.' });
   }
   const hash = await hashPassword(context, password);
-  await atomically(context, (work) => replacePassword(work, id, hash, sessionId));
+  await commitWrite(context, (work) => replacePassword(work, id, hash, sessionId));
 };

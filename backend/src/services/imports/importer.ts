@@ -7,13 +7,14 @@ import {
   type ImportResult,
 } from '@corporate-car/domain/imports';
 import { shortened } from '@corporate-car/domain/words';
-import { atomically, type Context } from '../../context';
+import type { Context } from '../../context';
 import { readDate, settleDateOrder } from '../../csv/dates';
 import { amountReader } from '../../csv/numbers';
 import { readTable, unreadable, type Row } from '../../csv/table';
 import { invalid, Refusal } from '../../errors';
 import { takeTurn } from '../../repositories/companies';
 import { analyzeGrownTables } from '../../repositories/upkeep';
+import { commitWrite } from '../shared/attempts';
 
 const PREVIEW_ROWS = 10;
 const ROUNDED_BY_SPREADSHEET = /^\d([.,]\d+)?E\+\d+$/i;
@@ -115,7 +116,7 @@ async function runImport<Kind extends ImportKind, Item>(
     input,
   );
 
-  const result = await atomically(outer, async (context) => {
+  const result = await commitWrite(outer, async (context) => {
     await takeTurn(context, 'import');
     const { read, describe, save } = await importer.prepare(context, (name) => rows.map((row) => row.cells[name]));
     const good: { line: number; item: Item }[] = [];

@@ -5,10 +5,15 @@ import type { Context } from '../../context';
 import { fileName, mediaFile, writeMediaFile } from '../../disk/mediaFiles';
 import { codeOf, forbidden, found, invalid, Refusal, unsupported } from '../../errors';
 import { insertMedia, maySeeMedia } from '../../repositories/media';
+import { commitWrite } from '../shared/attempts';
 import { discardUnused } from './attachments';
 import { preparePhoto } from './photos';
 
-export async function storeUpload(context: Context, bytes: Buffer | undefined): Promise<{ path: string }> {
+export async function storeUpload(
+  context: Context,
+  { file }: InputOf<typeof mediaEndpoints.upload>,
+): Promise<{ path: string }> {
+  const bytes = file && Buffer.from(file.buffer, file.byteOffset, file.byteLength);
   if (!bytes?.length) throw invalid({ file: 'Send a photo or a PDF as the multipart field “file”.' });
   const pdf = bytes.subarray(0, 5).toString() === '%PDF-';
   if (pdf && !bytes.subarray(-2048).includes('%%EOF'))
@@ -31,7 +36,7 @@ export async function storeUpload(context: Context, bytes: Buffer | undefined): 
       'The server cannot store files just now: its disk is full or read-only. Tell its operator, then try again.',
     );
   }
-  return { path };
+  return commitWrite(context, async () => ({ path }));
 }
 
 /** Where on the disk a file is that this member may see. */

@@ -1,11 +1,18 @@
 import { randomUUID } from 'node:crypto';
-import type { Invite, Member, memberEndpoints as api, Role } from '@corporate-car/domain/members';
-import type { Context } from '../../context';
-import { conflict, found } from '../../errors';
+import {
+  mayAdminister,
+  type Invite,
+  type Member,
+  type memberEndpoints as api,
+  type Role,
+} from '@corporate-car/domain/members';
+import { atomically, type Context } from '../../context';
+import { conflict, found, goneSince } from '../../errors';
 import { takeTurn } from '../../repositories/companies';
 import { accountsByEmail, users } from '../../repositories/members';
 import { draftCode, linkTo, saveCodes } from '../accounts/codes';
 import { refreshStandings } from '../documents/standings';
+import type { Recall } from '../shared/attempts';
 import { changed } from '../shared/live';
 import type { Service } from '../shared/service';
 import { requireAuthorityOver, setRole } from './members';
@@ -62,4 +69,22 @@ export const invite: Service<typeof api.invite> = async (context, { email, role 
   await users.update(context, known.userId, { status: 'pending' });
   await setRole(context, known.userId, role);
   return found((await withCodes<Member>(context, [{ ...known, role, status: 'pending' }]))[0], 'member');
+};
+
+/** Fresh codes for those of these invitees who have still not joined. */
+export const inviteAgain = (outer: Context, emails: string[]): Promise<(Invite & { email: string })[]> =>
+  atomically(outer, async (context) => {
+    await takeTurn(context, 'members');
+    const known = new Map((await accountsByEmail(context, emails)).map((member) => [member.email, member]));
+    const waiting = emails.flatMap((email) => {
+      const member = known.get(email);
+      const ours = member?.companyId === context.company.id && mayAdminister(context.actor.role, member.role);
+      return ours && member.status === 'pending' ? { ...member, email } : [];
+    });
+    return withCodes(context, waiting);
+  });
+
+export const inviteRecall: Recall<Invite, null, { email: string }> = {
+  keep: () => null,
+  answer: async (context, _kept, { email }) => (await inviteAgain(context, [email]))[0] ?? Promise.reject(goneSince()),
 };

@@ -9,6 +9,7 @@ import { lockDocumentsToRemind, setRemindedStages } from '../../repositories/doc
 import { claimVisitsToRemind } from '../../repositories/visits';
 import { freshenStandings } from '../documents/standings';
 import { announceDuePlans } from '../maintenance/planStates';
+import { commitWrite } from '../shared/attempts';
 import { changed, notify } from '../shared/live';
 import type { Service } from '../shared/service';
 
@@ -63,6 +64,7 @@ export async function sendReminders(scope: Scope, anyHour = false): Promise<numb
   return sent + (await atomically(scope, announceDuePlans));
 }
 
-export const runRemindersNow: Service<typeof companyEndpoints.runReminders> = async (context) => ({
-  sent: await sendReminders(context, true),
-});
+export const runRemindersNow: Service<typeof companyEndpoints.runReminders> = async (context) => {
+  const sent = await sendReminders(context, true);
+  return commitWrite(context, async () => ({ sent }));
+};

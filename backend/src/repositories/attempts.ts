@@ -1,0 +1,28 @@
+import { DAY_MS } from '@corporate-car/domain/dates';
+import sql from 'sql-template-tag';
+import type { Work } from '../context';
+import { values } from '../db/fragments';
+
+const KEPT_MS = 30 * DAY_MS;
+
+export interface AttemptRow {
+  keyHash: string;
+  userId: string | null;
+  requestHash: string;
+}
+
+/** Fails the transaction if the key is taken, after waiting for a write that is still under way with it. */
+export const insertAttempt = ({ db, now }: Work, { keyHash, userId, requestHash }: AttemptRow): Promise<void> =>
+  db.run(sql`INSERT INTO attempts ${values({ keyHash, userId, requestHash, createdAt: now })}`);
+
+export const saveOutcome = ({ db }: Work, keyHash: string, outcome: object): Promise<void> =>
+  db.run(sql`UPDATE attempts SET outcome = ${JSON.stringify(outcome)} WHERE key_hash = ${keyHash}`);
+
+export const findAttempt = <Outcome>(
+  { db }: Work,
+  keyHash: string,
+): Promise<{ requestHash: string; outcome: Outcome } | undefined> =>
+  db.maybe(sql`SELECT request_hash AS "requestHash", outcome FROM attempts WHERE key_hash = ${keyHash}`);
+
+export const deleteOldAttempts = ({ db, now }: Work): Promise<void> =>
+  db.run(sql`DELETE FROM attempts WHERE created_at < ${new Date(now.getTime() - KEPT_MS)}`);
