@@ -61,8 +61,8 @@ export const notificationEndpoints = {
   markRead: endpoint({
     method: 'POST',
     path: '/notifications/read',
-    summary: 'Mark notifications read: those about one record, or all',
-    body: z.object({ refPath: field.text(1, 200).optional() }),
+    summary: 'Mark notifications read: those about one record, those of one group, or all',
+    body: z.object({ refPath: field.text(1, 200).optional(), groupKey: field.text(1, 100).optional() }),
   }),
   events: endpoint({
     method: 'GET',

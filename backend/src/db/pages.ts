@@ -26,8 +26,15 @@ export function after({ order, descending }: Pick<Listing, 'order' | 'descending
   return sql`(${raw(Object.keys(order).join())}) ${raw(descending ? '<' : '>')} (${join(bounds)})`;
 }
 
+type Paging = PageQuery & { counting?: true };
+
 /** One page, written as JSON by the database. The cursor is the last row's place in the order, so every page costs the same. */
-export async function selectPage<T>(db: Db, listing: Listing, { limit, cursor }: PageQuery): Promise<JsonPage<T>> {
+export async function selectPage<T>(db: Db, listing: Listing, paging: Paging): Promise<JsonPage<T>> {
+  const { limit, cursor, counting } = paging;
+  if (counting) {
+    const total = await db.value<number>(sql`SELECT count(*) FROM ${listing.from} WHERE ${allOf(...listing.where)}`);
+    return new Json(JSON.stringify({ items: [], nextCursor: null, total }));
+  }
   const keys = Object.keys(listing.order);
   // Written into the statement, since a plan made for an unknown limit reads far too much.
   const size = raw(limit.toFixed());
@@ -54,6 +61,13 @@ export async function selectPage<T>(db: Db, listing: Listing, { limit, cursor }:
 }
 
 export const itemsOf = async <T>(page: Promise<JsonPage<T>>): Promise<T[]> => (await page).parse().items;
+
+/** How many rows a list has. It runs the list's own conditions, so a count needs no query of its own. */
+export async function countOf(read: (query: Paging) => Promise<JsonPage<unknown>>): Promise<number> {
+  const page = (await read({ limit: 1, counting: true })).parse();
+  if (!('total' in page)) throw new Error('The list did not pass its query on to selectPage');
+  return Number(page.total);
+}
 
 export async function* everyPage<T>(read: (query: PageQuery) => Promise<JsonPage<T>>): AsyncGenerator<T[]> {
   let cursor: string | undefined;

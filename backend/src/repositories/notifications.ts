@@ -9,6 +9,8 @@ import { visible } from './visibility';
 
 const standing = sql`n.withdrawn_at IS NULL`;
 
+const MOST_COUNTED = raw('100');
+
 const ownColumns = sql`
   n.id, n.user_id AS "userId", n.category, n.title, n.body, n.ref_path AS "refPath", iso(n.created_at) AS "createdAt",
   n.urgent, n.group_key AS "groupKey", n.key`;
@@ -72,17 +74,35 @@ export function setRead({ db, actor, now }: Context, id: string, read: boolean):
 }
 
 /** Returns the paths of the records whose notices were unread. */
-export function setAllRead({ db, actor, now }: Context, refPath?: string): Promise<string[]> {
+export function setAllRead(
+  { db, actor, now }: Context,
+  only: { refPath?: string; groupKey?: string },
+): Promise<string[]> {
+  const { refPath, groupKey } = only;
   return db.column(sql`
     WITH seen AS (
       UPDATE notifications n SET read_at = ${now}
-      WHERE ${allOf(sql`n.read_at IS NULL`, standing, ...matching('n', { userId: actor.id, refPath }))} RETURNING ref_path)
+      WHERE ${allOf(sql`n.read_at IS NULL`, standing, ...matching('n', { userId: actor.id, refPath, groupKey }))} RETURNING ref_path)
     SELECT DISTINCT ref_path FROM seen`);
 }
 
 export function countUnread({ db, actor }: Context): Promise<number> {
   return db.value(sql`
-    SELECT count(*) FROM (SELECT FROM notifications n WHERE user_id = ${actor.id} AND read_at IS NULL AND ${standing} ORDER BY seq LIMIT 100) unread`);
+    SELECT count(*) FROM (SELECT FROM notifications n WHERE user_id = ${actor.id} AND read_at IS NULL AND ${standing} ORDER BY seq LIMIT ${MOST_COUNTED}) unread`);
+}
+
+/** As the folded list shows them. It steps from one group to the next, since a group may hold thousands. */
+export function countUnreadRows({ db, actor }: Context): Promise<number> {
+  const unread = sql`FROM notifications u WHERE u.user_id = ${actor.id} AND u.read_at IS NULL AND u.withdrawn_at IS NULL`;
+  return db.value(sql`
+    WITH RECURSIVE groups (group_key) AS (
+      SELECT min(u.group_key) ${unread}
+      UNION ALL
+      SELECT (SELECT min(u.group_key) ${unread} AND u.group_key > groups.group_key) FROM groups WHERE group_key IS NOT NULL)
+    SELECT least(${MOST_COUNTED}, (SELECT count(*) FROM (SELECT ${unread} AND u.group_key IS NULL LIMIT ${MOST_COUNTED}) singles) + (
+      SELECT coalesce(sum(
+        CASE WHEN (${headOfItsGroup}) IS NULL THEN (SELECT count(*) ${unread} AND u.group_key = n.group_key) ELSE 1 END), 0)
+      FROM (SELECT ${actor.id}::uuid AS user_id, group_key FROM groups WHERE group_key IS NOT NULL LIMIT ${MOST_COUNTED}) n))::int`);
 }
 
 /** Withdrawn notices too: that somebody was told stays true. */

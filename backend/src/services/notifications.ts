@@ -24,5 +24,5 @@ export const updateNotification: Service<typeof api.update> = async (context, in
   return notification;
 };
 
-export const markNotificationsRead = async (context: Context, { refPath }: { refPath?: string }): Promise<void> =>
-  seen(context, await setAllRead(context, refPath));
+export const markNotificationsRead: Service<typeof api.markRead> = async (context, input) =>
+  seen(context, await setAllRead(context, input));

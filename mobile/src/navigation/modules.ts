@@ -26,7 +26,7 @@ const MODULES: Row[] = [
   ],
   ['Documents', 'Documents', 'document-text', FLEET, ({ documents: { counts } }) => counts.expired + counts.missing],
   ['Chat', 'Chat', 'chatbubbles', FLEET, ({ threads }, manager) => (manager ? threads.unanswered : threads.unread)],
-  ['Notifications', 'Alerts', 'notifications', EVERYONE, (home) => home.unreadNotifications],
+  ['Notifications', 'Alerts', 'notifications', EVERYONE, (home) => home.unreadRows],
   ['Agenda', 'Agenda', 'calendar', MANAGERS],
   ['Vehicles', 'Vehicles', 'car', MANAGERS],
   ['Plans', 'Maintenance', 'speedometer', FLEET],

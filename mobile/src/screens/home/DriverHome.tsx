@@ -18,6 +18,7 @@ import { go } from '../../navigation/go';
 import { PlanCard } from '../maintenance/PlanCard';
 import { VisitCard } from '../requests/VisitCard';
 import { VehicleCard } from '../vehicles/VehicleCard';
+import { openCounter } from './counters';
 
 function OwnVehicle({ vehicle, readingWanted }: { vehicle: Vehicle; readingWanted: boolean }): ReactNode {
   const { dayOf } = useAccount();
@@ -41,7 +42,7 @@ function Glance({ home }: { home: Home }): ReactNode {
   const { today } = useAccount();
   const {
     documents: { next },
-    fines: { unpaid },
+    counters: { unpaidFines: unpaid, disputedFines: disputed },
     threads: { unread },
     policies: { latest, toAcknowledge },
   } = home;
@@ -70,8 +71,16 @@ function Glance({ home }: { home: Home }): ReactNode {
         icon="receipt"
         stripe={unpaid > 0 ? 'amber' : 'good'}
         title={unpaid > 0 ? counted(unpaid, 'unpaid fine') : 'No unpaid fines'}
-        onPress={() => go('Fines', { status: unpaid > 0 ? 'unpaid' : undefined })}
+        onPress={() => (unpaid > 0 ? openCounter('unpaidFines') : go('Fines'))}
       />
+      {disputed > 0 && (
+        <RecordCard
+          icon="hand-left"
+          stripe="sky"
+          title={counted(disputed, 'disputed fine')}
+          onPress={() => openCounter('disputedFines')}
+        />
+      )}
       <RecordCard
         icon="chatbubbles"
         stripe={unread > 0 ? 'sky' : 'neutral'}
@@ -101,7 +110,9 @@ export function DriverHome({ home }: { home: Home }): ReactNode {
     maintenance,
   } = home;
   const unsent = useQueued('request');
-  const plans = maintenance.plans.filter((plan, index) => !plan.openRequestId && (index === 0 || plan.state !== 'ok'));
+  const plans = maintenance.plans
+    .filter((plan) => !plan.openRequestId)
+    .filter((plan, index) => index === 0 || plan.state !== 'ok');
   return (
     <Split side={<Glance home={home} />}>
       {vehicles.length === 0 && (

@@ -53,9 +53,9 @@ export function NotificationsScreen(): ReactNode {
       }
       actions={[
         {
-          label: 'Mark all read',
+          label: groupKey ? 'Mark these read' : 'Mark all read',
           icon: 'checkmark-done-outline',
-          onPress: () => write(notificationEndpoints.markRead, {}),
+          onPress: () => write(notificationEndpoints.markRead, { groupKey }),
         },
         { label: 'Settings', icon: 'settings-outline', onPress: () => go('NotificationSettings') },
       ]}
