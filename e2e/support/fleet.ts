@@ -48,6 +48,7 @@ export async function newFleet(server) {
     manager,
     d1,
     d2,
+    join,
     vehicleId,
     request: (more = {}) =>
       d1.api('/service-requests', {

@@ -60,11 +60,6 @@ export function pageOfPlans(
   );
 }
 
-export const countPlansNeedingRequest = (context: Context): Promise<number> =>
-  context.db.value(
-    sql`SELECT count(*) FROM maintenance_plans p WHERE ${visible(context, 'maintenance_plans', 'p')} AND ${needsRequest(context)}`,
-  );
-
 export function findPlan(scope: Scope, id: string): Promise<MaintenancePlan | undefined> {
   return scope.db.maybe(
     sql`SELECT ${columns(scope)} FROM maintenance_plans p WHERE p.id = ${id} AND p.company_id = ${scope.company.id}`,

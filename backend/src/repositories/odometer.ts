@@ -2,7 +2,7 @@ import type { PageQuery } from '@corporate-car/domain/endpoint';
 import type { Mileage, OdometerReading } from '@corporate-car/domain/odometer';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { allOf, among, matching, type Condition } from '../db/fragments';
+import { among, matching, type Condition } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { visible } from './visibility';
@@ -43,11 +43,6 @@ export const pageOfReadings = (
 
 export const pageOfHeldReadings = (context: Context, query: PageQuery): Promise<JsonPage<OdometerReading>> =>
   pageWhere(context, [awaitsManager], query);
-
-export const countHeldReadings = (context: Context): Promise<number> =>
-  context.db.value(
-    sql`SELECT count(*) FROM ${from} WHERE ${allOf(visible(context, 'odometer_readings', 'o'), awaitsManager)}`,
-  );
 
 export function findReading({ db, company }: Scope, id: string): Promise<OdometerReading | undefined> {
   return db.maybe(sql`SELECT ${columns} FROM ${from} WHERE o.id = ${id} AND o.company_id = ${company.id}`);

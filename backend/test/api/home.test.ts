@@ -197,3 +197,10 @@ test('the Alerts badge stops counting at 100', async () => {
   );
   expect((await manager.get('/home')).unreadRows).toBe(100);
 });
+
+test('notification switches that are saved at the same moment all hold', async () => {
+  const { d1 } = await newFleet(server);
+  const categories = ['fine', 'document', 'request', 'chat'];
+  await Promise.all(categories.map((category) => d1.patch('/me', { notifPrefs: { [category]: false } })));
+  expect((await d1.get('/me')).notifPrefs).toEqual({ fine: false, document: false, request: false, chat: false });
+});

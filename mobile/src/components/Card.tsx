@@ -11,10 +11,11 @@ interface CardProps {
   children: ReactNode;
   onPress?: () => unknown;
   stripe?: Tone;
+  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, stripe, style }: CardProps): ReactNode {
+export function Card({ children, onPress, stripe, style, testID }: CardProps): ReactNode {
   const theme = useTheme();
   const look = [
     {
@@ -30,11 +31,13 @@ export function Card({ children, onPress, stripe, style }: CardProps): ReactNode
     style,
   ];
   return onPress ? (
-    <Touchable onPress={onPress} style={look}>
+    <Touchable testID={testID} onPress={onPress} style={look}>
       {children}
     </Touchable>
   ) : (
-    <Column style={look}>{children}</Column>
+    <Column testID={testID} style={look}>
+      {children}
+    </Column>
   );
 }
 

@@ -33,6 +33,7 @@ export function ManagerHome({ home }: { home: Home }): ReactNode {
         {TILES.map(({ name, label, icon, tone }) => (
           <Card
             key={label}
+            testID={`counter-${name}`}
             stripe={tone}
             onPress={() => openCounter(name)}
             style={{ flexGrow: 1, flexBasis: 150 * scale, gap: 6, borderLeftWidth: 3 }}
@@ -54,6 +55,7 @@ export function ManagerHome({ home }: { home: Home }): ReactNode {
           >
             {attention.map(({ name, label, icon, tone }) => (
               <Touchable
+                testID={`counter-${name}`}
                 key={label}
                 onPress={() => openCounter(name)}
                 style={{ flexDirection: 'row', alignItems: 'center', gap: 12, marginVertical: -4 }}

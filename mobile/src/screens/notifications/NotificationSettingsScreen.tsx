@@ -1,6 +1,4 @@
-import { accountEndpoints } from '@corporate-car/domain/accounts';
 import { FLEET } from '@corporate-car/domain/members';
-import type { NotificationCategory } from '@corporate-car/domain/notifications';
 import { reminderEndpoints } from '@corporate-car/domain/reminders';
 import { useState, type ReactNode } from 'react';
 import { refetch, write } from '../../api/calls';
@@ -8,17 +6,15 @@ import { useRead } from '../../api/reading';
 import { Banner } from '../../components/Banner';
 import { SmallButton } from '../../components/Button';
 import { Section } from '../../components/Card';
-import { Toggle } from '../../components/form/ChoiceFields';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { ShareLink } from '../../components/ShareLink';
 import { PendingPart } from '../../components/States';
 import { Hint } from '../../components/Text';
-import { showFailure } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useResolved } from '../../hooks/useResolved';
 import { askToNotify, mayNotify } from '../../services/deviceNotifications';
-import { CATEGORIES } from './categories';
+import { CategorySwitches } from './CategorySwitches';
 
 function CalendarFeed(): ReactNode {
   const feed = useRead(reminderEndpoints.feedStatus, undefined);
@@ -60,13 +56,10 @@ function CalendarFeed(): ReactNode {
 }
 
 export function NotificationSettingsScreen(): ReactNode {
-  const { user, manager } = useAccount();
+  const { user } = useAccount();
   const [asked, setAsked] = useState(false);
   const allowed = useResolved(asked, mayNotify);
   const inFleet = FLEET.includes(user.role);
-  const categories = (Object.keys(CATEGORIES) as NotificationCategory[]).filter(
-    (category) => inFleet || category === 'chat',
-  );
 
   async function ask(): Promise<void> {
     await askToNotify('on request');
@@ -91,17 +84,7 @@ export function NotificationSettingsScreen(): ReactNode {
         title="Banners and sounds"
         subtitle="What is switched off still appears in the list."
       >
-        {categories.map((category) => (
-          <Toggle
-            key={category}
-            label={CATEGORIES[category].label}
-            on={user.notifPrefs[category] !== false}
-            hint={
-              manager && category === 'incident' ? 'Technical problems only. Accidents always come through.' : undefined
-            }
-            onChange={(on) => write(accountEndpoints.updateMe, { notifPrefs: { [category]: on } }).catch(showFailure)}
-          />
-        ))}
+        <CategorySwitches />
       </Section>
       {inFleet && <CalendarFeed />}
     </Screen>
