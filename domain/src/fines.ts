@@ -1,4 +1,5 @@
 import * as z from 'zod';
+import { dayIn } from './dates';
 import { endpoint, pageOf, pageQuery } from './endpoint';
 import type { FieldErrors } from './errors';
 import * as field from './fields';
@@ -15,7 +16,9 @@ const ALLOWED_FROM = {
   payAsManager: ['unpaid', 'disputed', 'pending_confirmation'],
   confirm: ['pending_confirmation'],
   dispute: ['unpaid'],
-  reopen: ['pending_confirmation', 'disputed'],
+  reopen: ['pending_confirmation', 'disputed', 'paid'],
+  correctAsDriver: ['pending_confirmation'],
+  correctAsManager: ['pending_confirmation', 'paid'],
 } satisfies Record<string, FineStatus[]>;
 export type FineAction = keyof typeof ALLOWED_FROM;
 
@@ -53,11 +56,37 @@ export type Fine = z.infer<typeof fineSchema>;
 const response = fineSchema.extend({ timeline: z.array(timelineEntrySchema) });
 export type FineDetail = z.infer<typeof response>;
 
-export function fineProblems(fine: Pick<Fine, 'amountMinor' | 'discountUntil' | 'discountedMinor'>): FieldErrors {
-  const { amountMinor, discountUntil, discountedMinor } = fine;
+/** The amounts and dates, whose changes are kept in the timeline. */
+export const FINE_TERMS = ['issuedAt', 'amountMinor', 'dueDate', 'discountedMinor', 'discountUntil'] as const;
+export type FineTerms = Pick<Fine, (typeof FINE_TERMS)[number]>;
+
+/** The day of payment fixes the amount. Until there is one, it is today's. */
+export function payableOn(fine: FineTerms & Partial<Pick<Fine, 'paidOn'>>, today: string): number {
+  const { amountMinor, discountedMinor, discountUntil, paidOn } = fine;
+  return discountUntil && (paidOn ?? today) <= discountUntil ? (discountedMinor ?? amountMinor) : amountMinor;
+}
+
+/** A fine that was fetched on another day, as the server would give it today. */
+export const fineOn = <F extends Fine>(fine: F, today: string): F => ({
+  ...fine,
+  payableMinor: payableOn(fine, today),
+  overdue: fine.dueDate < today && fine.status !== 'paid',
+});
+
+export function discountProblems({ amountMinor, discountUntil, discountedMinor }: FineTerms): FieldErrors {
   if (discountedMinor === null) return discountUntil ? { discountedMinor: 'Enter the discounted amount too.' } : {};
   if (discountUntil === null) return { discountUntil: 'Enter the last day of the discount too.' };
   return discountedMinor > amountMinor ? { discountedMinor: 'It cannot be more than the full amount.' } : {};
+}
+
+export function dateProblems(fine: FineTerms, today: string, timeZone: string): FieldErrors {
+  const issuedOn = dayIn(fine.issuedAt, timeZone);
+  if (issuedOn > today) return { issuedAt: 'A fine cannot be issued in the future. Choose today or an earlier day.' };
+  return {
+    ...(fine.dueDate < issuedOn && { dueDate: 'It cannot be due before it was issued.' }),
+    ...(fine.discountUntil &&
+      fine.discountUntil < issuedOn && { discountUntil: 'The discount cannot end before the fine was issued.' }),
+  };
 }
 
 export const fineInput = z.object({
@@ -101,13 +130,15 @@ export const fineEndpoints = {
     body: fineInput.extend({ clientId: field.clientId.optional() }),
     response,
     creates: true,
+    tells: true,
   }),
   update: endpoint({
     method: 'PATCH',
     path: '/fines/:id',
-    summary: 'Edit or assign an unpaid or disputed fine',
+    summary: 'Edit or assign an unpaid or disputed fine. Its driver is told of new terms; a new driver ends a dispute',
     body: fineInput.extend({ version }).partial(),
     response,
+    tells: true,
   }),
   remove: endpoint({ method: 'DELETE', path: '/fines/:id', summary: 'Delete an unpaid or disputed fine' }),
   markPaid: endpoint({
@@ -116,6 +147,7 @@ export const fineEndpoints = {
     summary: 'A driver sends a receipt for confirmation; a manager settles the fine outright',
     body: z.object({ receiptPath: mediaPath.nullish(), paidOn: field.date.optional(), version }),
     response,
+    tells: true,
   }),
   confirm: endpoint({
     method: 'POST',
@@ -123,6 +155,21 @@ export const fineEndpoints = {
     summary: 'Confirm the payment and record its one expense',
     body: z.object({ version }),
     response,
+    tells: true,
+  }),
+  correctPayment: endpoint({
+    method: 'POST',
+    path: '/fines/:id/correct-payment',
+    summary:
+      'Correct the day or receipt of a payment; its amount and expense follow. A driver may until it is confirmed',
+    body: z.object({
+      paidOn: field.date.optional(),
+      receiptPath: mediaPath.nullish(),
+      reason: field.text(1, 2000),
+      version,
+    }),
+    response,
+    tells: true,
   }),
   dispute: endpoint({
     method: 'POST',
@@ -130,12 +177,14 @@ export const fineEndpoints = {
     summary: 'Dispute an unpaid fine',
     body: z.object({ reason: field.text(1, 2000), version }),
     response,
+    tells: true,
   }),
   reopen: endpoint({
     method: 'POST',
     path: '/fines/:id/reopen',
-    summary: 'Send a payment back, or end a dispute, as unpaid',
+    summary: 'Send a payment back, or end a dispute, as unpaid. A paid fine needs a reason, and loses its expense',
     body: z.object({ reason: field.text(0, 2000).nullish(), version }),
     response,
+    tells: true,
   }),
 };

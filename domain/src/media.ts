@@ -9,7 +9,7 @@ const FILE_NAME = '[0-9a-f-]{36}\\.(jpg|pdf)';
 const UNKNOWN = 'Use a path that an upload returned.';
 
 export const mediaPath = z.string().regex(new RegExp(`^/media/${FILE_NAME}$`), UNKNOWN);
-export const isPdf = (path: string): boolean => path.endsWith('.pdf');
+export const isPdf = (path: string): boolean => /\.pdf$/i.test(path);
 export const photoPath = mediaPath.refine((path) => !isPdf(path), 'Use a photo here, not a PDF.');
 
 export const mediaEndpoints = {

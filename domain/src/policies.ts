@@ -14,7 +14,7 @@ const policyInput = z.object({
   requiresAck: z.boolean(),
 });
 
-const response = z
+const policySchema = z
   .object({
     id: field.id,
     companyId: field.id,
@@ -28,7 +28,12 @@ const response = z
     version: z.number(),
   })
   .meta({ id: 'Policy' });
-export type Policy = z.infer<typeof response>;
+export type Policy = z.infer<typeof policySchema>;
+
+const response = policySchema.extend({
+  ackCount: z.number().nullable().describe('For managers: how many have acknowledged this text'),
+});
+export type PolicyDetail = z.infer<typeof response>;
 
 const ackSchema = z.object({
   policyId: field.id,
@@ -39,7 +44,7 @@ const ackSchema = z.object({
 export type PolicyAck = z.infer<typeof ackSchema>;
 
 export const policySummarySchema = z.object({
-  latest: response.omit({ bodyMd: true }).nullable(),
+  latest: policySchema.omit({ bodyMd: true }).nullable(),
   toAcknowledge: z.number(),
 });
 
@@ -49,9 +54,14 @@ export const policyEndpoints = {
     path: '/policies',
     summary: 'List policies, newest first. Drivers get the published ones',
     query: pageQuery.extend({ status: z.enum(POLICY_STATUSES).optional(), kind: z.enum(POLICY_KINDS).optional() }),
-    response: pageOf(response),
+    response: pageOf(policySchema),
   }),
-  get: endpoint({ method: 'GET', path: '/policies/:id', summary: 'One policy', response }),
+  get: endpoint({
+    method: 'GET',
+    path: '/policies/:id',
+    summary: 'One policy. A driver gets 403 with the code `archived` for an archived one',
+    response,
+  }),
   create: endpoint({
     method: 'POST',
     path: '/policies',
@@ -63,9 +73,11 @@ export const policyEndpoints = {
   update: endpoint({
     method: 'PATCH',
     path: '/policies/:id',
-    summary: 'Edit a policy. New text in a published, required one asks everyone again',
+    summary:
+      'Edit a policy. A new `bodyMd` deletes its acknowledgements and, if it is published and required, asks again',
     body: policyInput.extend({ version: field.version }).partial(),
     response,
+    tells: true,
   }),
   remove: endpoint({ method: 'DELETE', path: '/policies/:id', summary: 'Delete a draft' }),
   publish: endpoint({
@@ -73,6 +85,7 @@ export const policyEndpoints = {
     path: '/policies/:id/publish',
     summary: 'Publish, and tell the drivers',
     response,
+    tells: true,
   }),
   archive: endpoint({
     method: 'POST',

@@ -14,12 +14,21 @@ const ticketSchema = z
     subject: z.string(),
     status: z.enum(TICKET_STATUSES),
     updatedAt: field.instant,
-    messages: z.array(z.object({ by: field.id, byName: z.string(), text: z.string(), at: field.instant })),
+    messages: z.array(
+      z.object({
+        by: field.id,
+        byName: z.string(),
+        text: z.string(),
+        at: field.instant,
+        corrections: z.number().describe('How often its author has corrected it'),
+      }),
+    ),
   })
   .meta({ id: 'SupportTicket' });
 export type SupportTicket = z.infer<typeof ticketSchema>;
 
-const reply = z.object({ text: field.text(1, 4000), clientId: field.clientId.optional() });
+const [subject, text] = [field.text(1, 200), field.text(1, 4000)];
+const reply = z.object({ text, clientId: field.clientId.optional() });
 
 export const supportTicketEndpoints = {
   list: endpoint({
@@ -34,9 +43,10 @@ export const supportTicketEndpoints = {
     method: 'POST',
     path: '/support-tickets',
     summary: 'Ask support',
-    body: reply.extend({ subject: field.text(1, 200) }),
+    body: reply.extend({ subject }),
     response: ticketSchema,
     creates: true,
+    tells: true,
   }),
   reply: endpoint({
     method: 'POST',
@@ -45,11 +55,21 @@ export const supportTicketEndpoints = {
     body: reply,
     response: ticketSchema,
     creates: true,
+    tells: true,
+  }),
+  correct: endpoint({
+    method: 'PATCH',
+    path: '/support-tickets/:id',
+    summary: 'Correct your latest message in a ticket, or the subject of your own ticket',
+    body: z.object({ subject, text }).partial(),
+    response: ticketSchema,
+    tells: true,
   }),
   close: endpoint({
     method: 'POST',
     path: '/support-tickets/:id/close',
-    summary: 'Close a ticket',
+    summary: 'Close a ticket, and tell the other side',
     response: ticketSchema,
+    tells: true,
   }),
 };

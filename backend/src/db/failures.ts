@@ -10,6 +10,8 @@ const TAKEN: Record<string, [field: string, message: string]> = {
 
 /** Raised by `hold_session`. */
 const SIGNED_OUT = 'CC401';
+/** Raised by `hold_currency`. */
+const OTHER_CURRENCY = 'CC409';
 
 export function unreachable(cause: unknown): Refusal {
   return Object.assign(
@@ -25,6 +27,8 @@ export function explainFailure(error: unknown): unknown {
   // Classes 08, 53 and 57: the connection, the server's resources, or a shutdown.
   if (!(error instanceof pg.DatabaseError) || /^(08|53|57)/.test(error.code ?? '')) return unreachable(error);
   if (error.code === SIGNED_OUT) return unauthorized();
+  if (error.code === OTHER_CURRENCY)
+    return conflict('currency_changed', 'The company’s currency has just changed. Check the amounts, then try again.');
   const taken = TAKEN[error.constraint ?? ''];
   if (taken) return conflict('duplicate', taken[1], taken[0]);
   if (error.code === '23503' || error.code === '23505')

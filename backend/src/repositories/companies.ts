@@ -1,5 +1,5 @@
 import type { Company } from '@corporate-car/domain/companies';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Scope, Work } from '../context';
 import { assignments, values } from '../db/fragments';
 
@@ -34,10 +34,16 @@ export function holdsAmounts({ db, company }: Scope): Promise<boolean> {
       OR EXISTS (SELECT FROM fines WHERE company_id = ${company.id})`);
 }
 
+const lockOf = ({ company }: Scope, activity: string): Sql => sql`hashtextextended(${`${activity}:${company.id}`}, 0)`;
+
 /** Makes the company's other transactions that do the same thing wait for this one, on every server. */
 export function takeTurn(
-  { db, company }: Scope,
-  activity: 'booking' | 'members' | 'import' | 'reminders',
+  scope: Scope,
+  activity: 'booking' | 'members' | 'import' | 'reminders' | 'currency',
 ): Promise<void> {
-  return db.run(sql`SELECT pg_advisory_xact_lock(hashtextextended(${`${activity}:${company.id}`}, 0))`);
+  return scope.db.run(sql`SELECT pg_advisory_xact_lock(${lockOf(scope, activity)})`);
 }
+
+/** Call before storing an amount. It fails if the currency has changed since `scope` was made, and a change waits for the commit. */
+export const holdCurrency = (scope: Scope): Promise<void> =>
+  scope.db.run(sql`SELECT hold_currency(${lockOf(scope, 'currency')}, ${scope.company.id}, ${scope.company.currency})`);

@@ -10,7 +10,7 @@ import { visible } from './visibility';
 
 export type ExpenseRow = Omit<Expense, 'companyId' | 'plate'> & { driverId?: string | null };
 
-export const expenses = writesTo<ExpenseRow>('expenses');
+export const expenses = writesTo<ExpenseRow>('expenses', { amounts: true });
 
 const columns = sql`
   e.id, e.company_id AS "companyId", e.vehicle_id AS "vehicleId", (SELECT plate FROM vehicles WHERE id = e.vehicle_id) AS plate,

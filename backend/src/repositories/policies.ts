@@ -1,8 +1,9 @@
 import type { InputOf } from '@corporate-car/domain/endpoint';
-import type { Policy, PolicyAck, policyEndpoints } from '@corporate-car/domain/policies';
+import { isManager } from '@corporate-car/domain/members';
+import type { Policy, PolicyAck, PolicyDetail, policyEndpoints } from '@corporate-car/domain/policies';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { matching } from '../db/fragments';
+import { idArray, matching } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { visible } from './visibility';
@@ -36,11 +37,25 @@ export function pageOfPolicies(
   );
 }
 
-export function findPolicy(context: Context, id: string): Promise<Policy | undefined> {
-  return context.db.maybe(
-    sql`SELECT ${columns(context)} FROM policies p WHERE p.id = ${id} AND p.company_id = ${context.company.id}`,
-  );
+export function findPolicy(context: Context, id: string): Promise<PolicyDetail | undefined> {
+  const ackCount = isManager(context.actor.role)
+    ? sql`(SELECT count(*) FROM policy_acks WHERE policy_id = p.id)`
+    : sql`NULL`;
+  return context.db.maybe(sql`
+    SELECT ${columns(context)}, ${ackCount} AS "ackCount" FROM policies p
+    WHERE p.id = ${id} AND p.company_id = ${context.company.id}`);
 }
+
+/** A policy is announced when it is published, and whenever it asks its readers again. */
+export type Announcement = Pick<Policy, 'id' | 'status' | 'requiresAck'> & { announcements: number };
+
+const announcement = sql`id, status, requires_ack AS "requiresAck", announcements`;
+
+export const announcementsOf = ({ db }: Scope, ids: string[]): Promise<Announcement[]> =>
+  db.rows(sql`SELECT ${announcement} FROM policies WHERE id = ANY (${idArray(ids)})`);
+
+export const countAnnouncement = ({ db }: Scope, id: string): Promise<Announcement> =>
+  db.one(sql`UPDATE policies SET announcements = announcements + 1 WHERE id = ${id} RETURNING ${announcement}`);
 
 export function countToAcknowledge(context: Context): Promise<number> {
   return context.db.value(sql`

@@ -1,6 +1,7 @@
 import sql, { raw } from 'sql-template-tag';
 import type { Scope } from '../context';
 import { assignments, manyValues, values, versioned } from '../db/fragments';
+import { holdCurrency } from './companies';
 import type { Table } from './visibility';
 
 /** The four writes that read alike for every table, each scoped by company. */
@@ -13,7 +14,7 @@ export interface Writes<Row, Changes> {
 
 export function writesTo<Row extends object, Changes = Row>(
   table: Table,
-  has: { version?: true; createdAt?: true } = {},
+  has: { version?: true; createdAt?: true; amounts?: true } = {},
 ): Writes<Row, Changes> {
   const stamped = ({ company, now }: Scope, row: Row): object => ({
     ...row,
@@ -21,15 +22,15 @@ export function writesTo<Row extends object, Changes = Row>(
     ...(has.createdAt && { createdAt: now }),
   });
   return {
-    insert: (scope, row) => scope.db.run(sql`INSERT INTO ${raw(table)} ${values(stamped(scope, row))}`),
+    insert: async (scope, row) => {
+      if (has.amounts) await holdCurrency(scope);
+      await scope.db.run(sql`INSERT INTO ${raw(table)} ${values(stamped(scope, row))}`);
+    },
     insertMany: async (scope, rows) => {
-      if (rows.length > 0)
-        await scope.db.run(
-          sql`INSERT INTO ${manyValues(
-            table,
-            rows.map((row) => stamped(scope, row)),
-          )}`,
-        );
+      if (rows.length === 0) return;
+      if (has.amounts) await holdCurrency(scope);
+      const all = rows.map((row) => stamped(scope, row));
+      await scope.db.run(sql`INSERT INTO ${manyValues(table, all)}`);
     },
     update: async ({ db, company }, id, changes) => {
       if (!has.version && Object.values(changes).every((value) => value === undefined)) return;

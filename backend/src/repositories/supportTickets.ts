@@ -12,7 +12,7 @@ export const tickets = writesTo<Omit<SupportTicket, 'userName' | 'messages'>>('s
 const columns = sql`
   t.id, t.user_id AS "userId", (SELECT display_name FROM users WHERE id = t.user_id) AS "userName", t.subject, t.status,
   iso(t.updated_at) AS "updatedAt", ARRAY(
-    SELECT json_build_object('by', u.id, 'byName', u.display_name, 'text', m.text, 'at', iso(m.at))
+    SELECT json_build_object('by', u.id, 'byName', u.display_name, 'text', m.text, 'at', iso(m.at), 'corrections', m.corrections)
     FROM ticket_messages m JOIN users u ON u.id = m.author_id WHERE m.ticket_id = t.id ORDER BY m.seq) AS messages`;
 
 export function pageOfTickets(
@@ -45,4 +45,11 @@ export function insertTicketMessage(
   return db.run(
     sql`INSERT INTO ticket_messages ${values({ ticketId, text, companyId: company.id, authorId: actor.id, at: now })}`,
   );
+}
+
+export function correctLatestMessage({ db, actor }: Context, ticketId: string, text: string): Promise<void> {
+  return db.run(sql`
+    UPDATE ticket_messages SET text = ${text}, corrections = corrections + 1
+    WHERE ticket_id = ${ticketId}
+      AND seq = (SELECT max(seq) FROM ticket_messages WHERE ticket_id = ${ticketId} AND author_id = ${actor.id})`);
 }

@@ -20,5 +20,6 @@ export const conversationRoutes = [
   route(ticket.get, EVERYONE, tickets.getTicket),
   route(ticket.create, EVERYONE, tickets.createTicket),
   route(ticket.reply, EVERYONE, tickets.replyToTicket),
+  route(ticket.correct, EVERYONE, tickets.correctTicket),
   route(ticket.close, EVERYONE, tickets.closeTicket),
 ];

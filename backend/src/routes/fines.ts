@@ -16,6 +16,7 @@ export const fineRoutes = [
   route(api.update, MANAGERS, fines.updateFine),
   route(api.remove, MANAGERS, fines.removeFine),
   route(api.markPaid, FLEET, payments.markPaid),
+  route(api.correctPayment, FLEET, payments.correctPayment),
   route(api.dispute, FLEET, payments.dispute),
   route(api.confirm, MANAGERS, payments.confirmPayment),
   route(api.reopen, MANAGERS, payments.reopen),

@@ -3,10 +3,10 @@ import type { accountEndpoints } from '@corporate-car/domain/accounts';
 import type { companyEndpoints as api } from '@corporate-car/domain/companies';
 import { unique } from '@corporate-car/domain/lists';
 import { EVERYONE } from '@corporate-car/domain/members';
-import { scopeOf, type Work } from '../context';
+import { scopeOf, type Scope, type Work } from '../context';
 import { conflict, invalid, Refusal } from '../errors';
 import { deleteFirstSetupCodes, takeCode } from '../repositories/accessCodes';
-import { holdsAmounts, insertCompany, updateCompany } from '../repositories/companies';
+import { holdsAmounts, insertCompany, takeTurn, updateCompany } from '../repositories/companies';
 import { users } from '../repositories/members';
 import { markAllStale } from '../repositories/standings';
 import { hashCode, hashPassword } from './accounts/secrets';
@@ -50,6 +50,13 @@ export const createCompany: Service<typeof accountEndpoints.createCompany, Work>
 
 export const getCompany: Service<typeof api.get> = async ({ company }) => company;
 
+/** Waits for amounts that are being stored, and makes later ones wait for the commit. */
+async function requireNoAmounts(scope: Scope): Promise<void> {
+  await takeTurn(scope, 'currency');
+  if (await holdsAmounts(scope))
+    throw conflict('currency_fixed', 'The currency cannot change once an amount has been recorded.', 'currency');
+}
+
 export const changeSettings: Service<typeof api.update> = async (context, input) => {
   const changes = differences(context.company, {
     ...input,
@@ -58,8 +65,7 @@ export const changeSettings: Service<typeof api.update> = async (context, input)
   });
   if (Object.keys(changes).length === 0) return context.company;
   const minorDigits = changes.currency ? minorDigitsOf(changes.currency) : undefined;
-  if (changes.currency && (await holdsAmounts(context)))
-    throw conflict('currency_fixed', 'The currency cannot change once an amount has been recorded.', 'currency');
+  if (changes.currency) await requireNoAmounts(context);
 
   const company = await updateCompany(context, { ...changes, minorDigits });
   if (changes.timeZone || changes.requiredVehicleDocuments || changes.requiredDriverDocuments) {

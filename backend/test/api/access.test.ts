@@ -30,7 +30,7 @@ const TABLE = {
     GET /documents/:id, POST /documents, PATCH /documents/:id, DELETE /documents/:id, POST /documents/:id/renew,
     GET /fines/:id, POST /fines/:id/mark-paid, POST /fines/:id/dispute, GET /incidents/:id, POST /incidents/:id/photos,
     GET /threads/:id, GET /threads/:id/messages, POST /threads/:id/messages, POST /threads/:id/read,
-    GET /threads/:id/events, GET /media/:name`,
+    POST /fines/:id/correct-payment, GET /threads/:id/events, GET /media/:name`,
   'admin manager other': `
     GET /agenda, POST /workshops, GET /documents/export, POST /documents/import, GET /vehicles/export,
     POST /vehicles/import, POST /vehicles, GET /odometer-readings/held, POST /fines/import, POST /policies,
@@ -46,7 +46,7 @@ const TABLE = {
     GET /policies/:id/acks, PATCH /policies/:id, DELETE /policies/:id, POST /policies/:id/publish,
     POST /policies/:id/archive, GET /members/:userId, DELETE /members/:userId, POST /members/:userId/reset-code`,
   'admin driver support':
-    'GET /support-tickets/:id, POST /support-tickets/:id/messages, POST /support-tickets/:id/close',
+    'GET /support-tickets/:id, POST /support-tickets/:id/messages, PATCH /support-tickets/:id, POST /support-tickets/:id/close',
   'admin driver': 'GET /deletion-requests/:id',
   'admin other': 'PATCH /company, POST /jobs/reminders',
   admin: 'PATCH /members/:userId, POST /deletion-requests/:id/complete',

@@ -43,6 +43,26 @@ test('a file is judged by its content and size, whatever its name', async () => 
   expect(await admin.get(await admin.upload(pdf(3_000_000)))).toHaveLength(pdf(3_000_000).length);
 });
 
+test('a PDF is taken with bytes before its header, padding after its end, or no end mark, but not when it is cut off', async () => {
+  const admin = await newCompany(server);
+  const body = '%PDF-1.4\n1 0 obj\n<<>>\nendobj\n';
+  const whole = `${body}trailer\n<<>>\nstartxref\n9\n%%EOF\n`;
+  for (const text of [
+    `\ufeff\r\n${whole}`,
+    ' '.repeat(1024) + whole,
+    whole + '\0'.repeat(8192),
+    whole.replace('%%EOF', ''),
+  ]) {
+    const path = await admin.upload(Buffer.from(text));
+    expect([path.slice(-4), (await admin.get(path)).toString()]).toEqual(['.pdf', text]);
+  }
+  for (const text of [body, `${whole}2 0 obj\n<<>>\nendobj\n3 0 o`]) await refused(admin.upload(text), 415);
+  const described = await photo()
+    .withExif({ IFD0: { ImageDescription: whole } })
+    .toBuffer();
+  expect(await admin.upload(described)).toMatch(/\.jpg$/);
+});
+
 test('a file is as private as its record, and nobody attaches another’s upload', async () => {
   const { manager, d1, d2, request, incident } = await newFleet(server);
   const path = await d1.upload();

@@ -84,6 +84,11 @@ export async function newEverything(server) {
     'POST /fines/:id/mark-paid': async (upload) => ({ receiptPath: await upload() }),
     'POST /fines/:id/dispute': () => ({ reason: 'Not me' }),
     'POST /fines/:id/confirm': async () => id(after(fleet.fine(), 'mark-paid', { receiptPath: await d1.upload() }, d1)),
+    'POST /fines/:id/correct-payment': async () => ({
+      ...(await id(after(fleet.fine(), 'mark-paid', { receiptPath: await d1.upload() }, d1))),
+      paidOn: '2027-05-30',
+      reason: 'Wrong day',
+    }),
     'POST /fines/:id/reopen': () => id(after(fleet.fine(), 'dispute', { reason: 'Not me' })),
     'POST /incidents': () => ({ vehicleId: car.id, kind: 'technical', description: 'Flat tyre' }),
     'POST /incidents/:id/photos': async (upload) => ({ path: await upload() }),

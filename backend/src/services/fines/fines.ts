@@ -1,26 +1,32 @@
 import { formatDay } from '@corporate-car/domain/dates';
 import {
+  dateProblems,
+  discountProblems,
+  FINE_TERMS,
   fineAllows,
-  fineProblems,
+  payableOn,
   type Fine,
   type FineAction,
   type FineDetail,
   type fineEndpoints as api,
   type fineInput,
   type FineStatus,
+  type FineTerms,
 } from '@corporate-car/domain/fines';
 import { isManager } from '@corporate-car/domain/members';
 import { moneyFormatter } from '@corporate-car/domain/money';
 import { shortened } from '@corporate-car/domain/words';
+import { compact } from 'es-toolkit';
 import type * as z from 'zod';
 import type { Context, Scope } from '../../context';
 import { conflict, requireValid, requireVersion } from '../../errors';
 import { findFine, fines, type FineRow } from '../../repositories/fines';
-import { appendStep, deleteTimeline } from '../../repositories/timeline';
+import { appendStep, deleteTimeline, type Step } from '../../repositories/timeline';
 import { accessTo, requireAssignable, requireVehicles } from '../shared/access';
 import { differences, readInstant } from '../shared/input';
-import { changed, notify, withdrawNotices } from '../shared/live';
+import { changed, notify } from '../shared/live';
 import { once, type Service } from '../shared/service';
+import { finesChanged, pathOf, termsPremise } from './consequences';
 
 export { pageOfFines as listFines } from '../../repositories/fines';
 
@@ -41,10 +47,12 @@ async function findForReader(context: Context, id: string): Promise<FineDetail |
 
 export const access = accessTo('fines', 'fine', findForReader);
 export const getFine = access.get;
-export const pathOf = (id: string): string => `/fines/${id}`;
 
-export const fineChanged = (scope: Scope, { id, driverId }: Pick<Fine, 'id' | 'driverId'>): void =>
-  changed(scope, 'fines', { id, userIds: driverId ? [driverId] : [] });
+/** `driverIds` has the former driver too, whose open app must drop the fine. */
+export function fineChanged(scope: Scope, id: string, ...driverIds: Fine['driverId'][]): void {
+  finesChanged(scope, [id]);
+  changed(scope, 'fines', { id, userIds: compact(driverIds) });
+}
 
 const WHAT_NEXT: Record<FineStatus, string> = {
   unpaid: 'This fine is unpaid. Mark it paid, or dispute it.',
@@ -73,31 +81,40 @@ export function draftFine(scope: Scope, id: string, plate: string, input: z.outp
     location: input.location ?? '',
     issuedAt: readInstant(scope, 'issuedAt', input.issuedAt),
   };
-  requireValid(fineProblems(fine));
+  requireValid({ ...discountProblems(fine), ...dateProblems(fine, scope.today, scope.company.timeZone) });
   return fine;
 }
 
-async function tellDrivers(scope: Scope, added: NewFine[]): Promise<void> {
+async function tellDrivers(
+  scope: Scope,
+  news: 'New fine' | 'Fine changed',
+  told: (NewFine & Partial<Pick<FineDetail, 'timeline'>>)[],
+): Promise<void> {
   const money = moneyFormatter(scope.company);
-  const price = ({ amountMinor, discountedMinor, discountUntil, dueDate }: NewFine): string =>
-    discountUntil && discountedMinor !== null && discountUntil >= scope.today
-      ? `${money(discountedMinor)} until ${formatDay(discountUntil)}, then ${money(amountMinor)}`
-      : `${money(amountMinor)}, due ${formatDay(dueDate)}`;
+  const price = (fine: FineTerms): string => {
+    const [payable, full] = [
+      payableOn(fine, scope.today),
+      `${money(fine.amountMinor)}, due ${formatDay(fine.dueDate)}`,
+    ];
+    return fine.discountUntil && payable < fine.amountMinor
+      ? `${money(payable)} until ${formatDay(fine.discountUntil)}, then ${full}`
+      : full;
+  };
   await notify(
     scope,
-    added.flatMap((fine) =>
+    told.flatMap((fine) =>
       fine.driverId
         ? {
             category: 'fine',
-            title: `New fine: ${fine.plate}`,
+            title: `${news}: ${fine.plate}`,
             body: shortened(`${price(fine)}. ${fine.violation}`),
             refPath: pathOf(fine.id),
+            premise: termsPremise(fine.timeline ?? []),
             userIds: [fine.driverId],
           }
         : [],
     ),
   );
-  changed(scope, 'fines', { userIds: added.flatMap((fine) => fine.driverId ?? []) });
 }
 
 export async function addFines(scope: Scope, added: NewFine[]): Promise<void> {
@@ -105,7 +122,8 @@ export async function addFines(scope: Scope, added: NewFine[]): Promise<void> {
     scope,
     added.map(({ plate, ...row }) => row),
   );
-  await tellDrivers(scope, added);
+  await tellDrivers(scope, 'New fine', added);
+  changed(scope, 'fines', { userIds: added.flatMap((fine) => fine.driverId ?? []) });
 }
 
 export const createFine: Service<typeof api.create> = (context, { clientId, ...input }) =>
@@ -114,6 +132,17 @@ export const createFine: Service<typeof api.create> = (context, { clientId, ...i
     if (input.driverId) await requireAssignable(context, 'driverId', [input.driverId]);
     await addFines(context, [draftFine(context, id, plate, input)]);
   });
+
+/** The step for an edit of what a driver is told about a fine, with each term as it is and as it was. */
+function stepFor(fine: Fine, changes: Partial<FineRow>): Step | undefined {
+  const terms = FINE_TERMS.filter((name) => name in changes);
+  if (terms.length === 0 && !changes.vehicleId && !changes.violation) return undefined;
+  const details = terms.flatMap((name) => [
+    [name, changes[name]],
+    [`${name}Before`, fine[name]],
+  ]);
+  return { kind: 'changed', details: Object.fromEntries(details) };
+}
 
 export const updateFine: Service<typeof api.update> = async (
   context,
@@ -126,25 +155,32 @@ export const updateFine: Service<typeof api.update> = async (
     location: location === null ? '' : location,
     issuedAt: issuedAt && readInstant(context, 'issuedAt', issuedAt),
   });
-  requireValid(fineProblems({ ...fine, ...changes }));
+  if (Object.keys(changes).length === 0) return fine;
+  const edited = { ...fine, ...changes };
+  // A fine whose dates were stored unchecked can still be assigned.
+  const redated = changes.issuedAt ?? changes.dueDate ?? changes.discountUntil;
+  requireValid({
+    ...discountProblems(edited),
+    ...(redated && dateProblems(edited, context.today, context.company.timeZone)),
+  });
   if (changes.vehicleId) await requireVehicles(context, [changes.vehicleId], 'even archived');
   if (changes.driverId) await requireAssignable(context, 'driverId', [changes.driverId]);
-  await fines.update(context, id, changes);
-  if ('driverId' in changes) {
-    await appendStep(context, id, { kind: 'assigned' });
-    if (fine.driverId) await withdrawNotices(context, { refPath: pathOf(id), userId: fine.driverId });
-  }
+
+  const [step, reassigned] = [stepFor(fine, changes), 'driverId' in changes];
+  const status = reassigned && fine.status === 'disputed' ? 'unpaid' : undefined;
+  await fines.update(context, id, { ...changes, status });
+  if (step) await appendStep(context, id, step);
+  if (reassigned) await appendStep(context, id, { kind: 'assigned', status });
+  fineChanged(context, id, fine.driverId, edited.driverId);
   const updated = await access.reread(context, { id });
-  if (changes.driverId) await tellDrivers(context, [updated]);
-  fineChanged(context, fine);
+  if (reassigned || step) await tellDrivers(context, reassigned ? 'New fine' : 'Fine changed', [updated]);
   return updated;
 };
 
 export const removeFine: Service<typeof api.remove> = async (context, { id }) => {
-  const fine = await access.lock(context, { id });
+  const fine = await access.lockToDelete(context, { id });
   requireMove(fine, 'remove');
   await fines.remove(context, id);
   await deleteTimeline(context, id);
-  await withdrawNotices(context, { refPath: pathOf(id) });
-  fineChanged(context, fine);
+  fineChanged(context, id, fine.driverId);
 };

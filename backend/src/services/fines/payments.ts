@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { dayIn } from '@corporate-car/domain/dates';
 import type { Fine, FineDetail, fineEndpoints as api, FineStatus } from '@corporate-car/domain/fines';
 import { isManager, MANAGERS } from '@corporate-car/domain/members';
@@ -6,80 +5,100 @@ import { shortened } from '@corporate-car/domain/words';
 import type { Context } from '../../context';
 import { invalid } from '../../errors';
 import { fines, type FinePayment } from '../../repositories/fines';
-import { appendStep } from '../../repositories/timeline';
-import { addExpense } from '../expenses';
+import { appendStep, type Step } from '../../repositories/timeline';
 import { replaceAttachments } from '../media/attachments';
-import { requireNotFuture } from '../shared/input';
+import { differences, requireNotFuture } from '../shared/input';
 import { notify } from '../shared/live';
 import type { Service } from '../shared/service';
-import { access, fineChanged, pathOf, requireMove } from './fines';
+import { pathOf, stepPremise } from './consequences';
+import { access, fineChanged, requireMove } from './fines';
 
-const TITLES: Record<FineStatus, string> = {
+const TITLES: Record<FineStatus | 'payment_corrected', string> = {
   unpaid: 'Fine still to pay',
   pending_confirmation: 'Fine payment to confirm',
   disputed: 'Fine disputed',
   paid: 'Fine paid',
+  payment_corrected: 'Fine payment corrected',
 };
 
-async function move(
+const RECEIPT_NEEDED = { receiptPath: 'Add a photo of the receipt.' };
+
+/** Stores a step, and tells the other side of it. */
+async function takeStep(
   context: Context,
   fine: Fine,
-  set: Partial<FinePayment> & Pick<Fine, 'status'>,
-  reason?: string | null,
+  set: Partial<FinePayment>,
+  step: Step & { kind: keyof typeof TITLES },
 ): Promise<FineDetail> {
   const { actor } = context;
   const { id, driverId } = fine;
   await replaceAttachments(context, { holder: 'fines', ids: [id], field: 'receiptPath', paths: set.receiptPath });
   await fines.update(context, id, set);
-  await appendStep(context, id, { kind: set.status, status: set.status, text: reason });
+  await appendStep(context, id, { ...step, status: set.status });
+  fineChanged(context, id, driverId);
+  const updated = await access.reread(context, fine);
   await notify(context, {
     category: 'fine',
-    title: `${TITLES[set.status]}: ${fine.plate}`,
-    body: shortened(`${actor.displayName}: ${reason || fine.violation}`),
+    title: `${TITLES[step.kind]}: ${fine.plate}`,
+    body: shortened(`${actor.displayName}: ${step.text || fine.violation}`),
     refPath: pathOf(id),
+    premise: stepPremise(updated),
     exceptUserId: actor.id,
     aboutUserId: actor.id,
     ...(isManager(actor.role) ? { userIds: driverId ? [driverId] : [] } : { roles: MANAGERS }),
   });
-  fineChanged(context, fine);
-  return access.reread(context, fine);
+  return updated;
 }
 
-/** The day of payment fixes the amount, however much later it is confirmed. */
-async function settle(context: Context, fine: Fine, paidOn: string, receiptPath?: string): Promise<FineDetail> {
-  const paid = await move(context, fine, { status: 'paid', paidOn, paidAt: context.now.toISOString(), receiptPath });
-  const { id, vehicleId, driverId, payableMinor, externalRef, violation } = paid;
-  await addExpense(context, {
-    id: randomUUID(),
-    vehicleId,
-    driverId,
-    date: paidOn,
-    category: 'fine',
-    amountMinor: payableMinor,
-    note: `${violation} (${externalRef})`,
-    sourceId: id,
-  });
-  return paid;
+function move(
+  context: Context,
+  fine: Fine,
+  set: Partial<FinePayment> & Pick<Fine, 'status'>,
+  reason?: string | null,
+): Promise<FineDetail> {
+  const paidAt = set.status === 'paid' ? context.now.toISOString() : null;
+  return takeStep(context, fine, { ...set, paidAt }, { kind: set.status, text: reason });
+}
+
+function requirePossibleDay(context: Context, fine: Fine, paidOn: string | undefined): void {
+  requireNotFuture(context, 'paidOn', paidOn);
+  if (paidOn && paidOn < dayIn(fine.issuedAt, context.company.timeZone))
+    throw invalid({ paidOn: 'The fine had not been issued by then.' });
 }
 
 export const markPaid: Service<typeof api.markPaid> = async (context, { id, version, receiptPath, ...input }) => {
   const manager = isManager(context.actor.role);
   const fine = await access.lock(context, { id });
   requireMove(fine, manager ? 'payAsManager' : 'payAsDriver', version);
-  requireNotFuture(context, 'paidOn', input.paidOn);
-  if (input.paidOn && input.paidOn < dayIn(fine.issuedAt, context.company.timeZone))
-    throw invalid({ paidOn: 'The fine had not been issued by then.' });
-  const paidOn = input.paidOn ?? fine.paidOn ?? context.today;
-  if (manager) return settle(context, fine, paidOn, receiptPath ?? undefined);
-  if (!receiptPath) throw invalid({ receiptPath: 'Add a photo of the receipt.' });
-  return move(context, fine, { status: 'pending_confirmation', paidOn, receiptPath });
+  requirePossibleDay(context, fine, input.paidOn);
+  if (!manager && !receiptPath) throw invalid(RECEIPT_NEEDED);
+  return move(context, fine, {
+    status: manager ? 'paid' : 'pending_confirmation',
+    paidOn: input.paidOn ?? fine.paidOn ?? context.today,
+    receiptPath: receiptPath ?? undefined,
+  });
 };
 
 export const confirmPayment: Service<typeof api.confirm> = async (context, { id, version }) => {
   const fine = await access.lock(context, { id });
   if (fine.status === 'paid') return fine;
   requireMove(fine, 'confirm', version);
-  return settle(context, fine, fine.paidOn ?? context.today);
+  return move(context, fine, { status: 'paid' });
+};
+
+export const correctPayment: Service<typeof api.correctPayment> = async (
+  context,
+  { id, version, reason, ...input },
+) => {
+  const manager = isManager(context.actor.role);
+  const fine = await access.lock(context, { id });
+  requireMove(fine, manager ? 'correctAsManager' : 'correctAsDriver', version);
+  const changes = differences(fine, input);
+  if (Object.keys(changes).length === 0) return fine;
+  requirePossibleDay(context, fine, changes.paidOn);
+  if (!manager && changes.receiptPath === null) throw invalid(RECEIPT_NEEDED);
+  const details = changes.paidOn ? { paidOn: changes.paidOn, paidOnBefore: fine.paidOn } : undefined;
+  return takeStep(context, fine, changes, { kind: 'payment_corrected', text: reason, details });
 };
 
 export const dispute: Service<typeof api.dispute> = async (context, { id, version, reason }) => {
@@ -91,5 +110,6 @@ export const dispute: Service<typeof api.dispute> = async (context, { id, versio
 export const reopen: Service<typeof api.reopen> = async (context, { id, version, reason }) => {
   const fine = await access.lock(context, { id });
   requireMove(fine, 'reopen', version);
+  if (fine.status === 'paid' && !reason) throw invalid({ reason: 'Say why this fine is not paid after all.' });
   return move(context, fine, { status: 'unpaid', paidOn: null, receiptPath: null }, reason);
 };

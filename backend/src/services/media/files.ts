@@ -3,10 +3,11 @@ import type { InputOf } from '@corporate-car/domain/endpoint';
 import type { mediaEndpoints } from '@corporate-car/domain/media';
 import type { Context } from '../../context';
 import { fileName, mediaFile, writeMediaFile } from '../../disk/mediaFiles';
-import { codeOf, forbidden, found, invalid, Refusal, unsupported } from '../../errors';
+import { codeOf, forbidden, found, invalid, Refusal } from '../../errors';
 import { insertMedia, maySeeMedia } from '../../repositories/media';
 import { commitWrite } from '../shared/attempts';
 import { discardUnused } from './attachments';
+import { looksLikePdf, requireWholePdf } from './pdf';
 import { preparePhoto } from './photos';
 
 export async function storeUpload(
@@ -15,9 +16,8 @@ export async function storeUpload(
 ): Promise<{ path: string }> {
   const bytes = file && Buffer.from(file.buffer, file.byteOffset, file.byteLength);
   if (!bytes?.length) throw invalid({ file: 'Send a photo or a PDF as the multipart field “file”.' });
-  const pdf = bytes.subarray(0, 5).toString() === '%PDF-';
-  if (pdf && !bytes.subarray(-2048).includes('%%EOF'))
-    throw unsupported('This PDF is cut off. Save it again and retry.');
+  const pdf = looksLikePdf(bytes);
+  if (pdf) requireWholePdf(bytes);
   const [full, thumb] = pdf ? [bytes] : await preparePhoto(bytes);
   const path = `/media/${randomUUID()}.${pdf ? 'pdf' : 'jpg'}`;
   const { dataDir, log } = context.runtime.config;

@@ -23,17 +23,31 @@ function summarize(picked: Picked, first: string | undefined, none = 'Choose'): 
 const withNone = (options: Option[] | undefined, none: string | undefined): Option[] | undefined =>
   options && none ? [{ id: null, label: none }, ...options] : options;
 
-/** `none` names the choice of no vehicle, where that is one. */
-export function VehiclePicker({ field, none }: { field: FieldState<Picked>; none?: string }): ReactNode {
+interface VehicleChoice {
+  /** Names the choice of no vehicle, where that is one. */
+  none?: string;
+  /** Offers managers the archived vehicles too, after the others. */
+  evenArchived?: boolean;
+}
+
+export function VehiclePicker({ field, none, evenArchived }: VehicleChoice & { field: FieldState<Picked> }): ReactNode {
+  const { manager } = useAccount();
   const first = useVehicle(idsIn(field.value)[0]).data;
   const own = useHome().data?.vehicles;
   function useOptions(q: string): OptionList {
-    const pages = usePages(vehicleEndpoints.list, { q });
-    const vehicles = pages.data ?? (pages.failure && own?.length ? own : undefined);
+    const active = usePages(vehicleEndpoints.list, { q });
+    const onToArchived = evenArchived && manager && active.data && !active.hasMore;
+    const archived = usePages(vehicleEndpoints.list, onToArchived ? { q, archived: true } : null);
+    const vehicles = active.data?.concat(archived.data ?? []) ?? (active.failure && own?.length ? own : undefined);
     return {
-      ...pages,
+      ...active,
+      loadMore: (onToArchived ? archived : active).loadMore,
       data: withNone(
-        vehicles?.map(({ id, plate, make, model }) => ({ id, label: plate, detail: `${make} ${model}` })),
+        vehicles?.map((vehicle) => ({
+          id: vehicle.id,
+          label: vehicle.plate,
+          detail: `${vehicle.make} ${vehicle.model}${vehicle.archived ? ' · Archived' : ''}`,
+        })),
         none,
       ),
     };
@@ -46,13 +60,18 @@ export function VehiclePicker({ field, none }: { field: FieldState<Picked>; none
       icon="car-outline"
       summary={summarize(field.value, first?.plate, none)}
       useOptions={useOptions}
-      empty={noVehicles(useAccount().manager)}
+      empty={noVehicles(manager)}
       everyId={everyId}
     />
   );
 }
 
-export const VehicleField = (props: FieldProps): ReactNode => <VehiclePicker field={useField(props)} />;
+export const VehicleField = ({
+  evenArchived,
+  ...props
+}: FieldProps & Pick<VehicleChoice, 'evenArchived'>): ReactNode => (
+  <VehiclePicker field={useField(props)} evenArchived={evenArchived} />
+);
 
 export function DriverField({ none, ...props }: FieldProps & { none?: string }): ReactNode {
   const field = useField<Picked>(props);
