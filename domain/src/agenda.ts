@@ -14,7 +14,15 @@ const agendaCellSchema = z.object({
   visits: z
     .array(
       serviceRequestSchema
-        .pick({ id: true, number: true, plate: true, status: true, slotPassed: true })
+        .pick({
+          id: true,
+          number: true,
+          plate: true,
+          status: true,
+          slotPassed: true,
+          expectedReadyAt: true,
+          late: true,
+        })
         .extend({ slotAt: field.instant }),
     )
     .describe('The first eight'),
@@ -24,7 +32,7 @@ export type AgendaCell = z.infer<typeof agendaCellSchema>;
 export const agendaEndpoint = endpoint({
   method: 'GET',
   path: '/agenda',
-  summary: 'Seven days of visits, by day and workshop',
+  summary: 'Seven days of visits, by day and workshop. A visit is on each day of its car’s stay',
   query: z.object({ from: field.date.optional().describe('This week’s Monday by default') }),
   response: z.object({
     workshops: z.array(z.object({ id: field.id, name: z.string() })),

@@ -1,10 +1,13 @@
 import * as z from 'zod';
-import { addDays, formatDay, formatInstant, MINUTE_MS, timeIn, toInstant, wallTime } from './dates';
+import { addDays, dayIn, formatDay, formatInstant, MINUTE_MS, timeIn, toInstant } from './dates';
 import * as field from './fields';
-import type { OpeningSpan } from './workshops';
+import type { OpeningSpan, Workshop } from './workshops';
 
 export const DEFAULT_DURATION_MIN = 60;
 export const MAX_DURATION_MIN = 14 * 24 * 60;
+
+/** The kinds of timeline entry that set a visit's slot and place. */
+export const BOOKING_STEPS = ['scheduled', 'moved', 'rebooked', 'kept'];
 
 /** A car at a workshop during `[start, end)`, in epoch milliseconds. */
 export interface Stay {
@@ -20,6 +23,15 @@ export interface BookedStay extends Stay {
   number: number;
   plate: string;
 }
+
+/** With what the manager put up with when booking it. */
+export interface AgreedStay extends BookedStay {
+  overbooked: boolean;
+  outsideHours: boolean;
+}
+
+export const misfitSchema = z.enum(['closed', 'full']);
+export type Misfit = z.infer<typeof misfitSchema>;
 
 export const clashSchema = z.object({
   kind: z.enum(['car_elsewhere', 'car_there', 'workshop_full']),
@@ -41,8 +53,11 @@ function fillsWorkshop(wanted: Stay, overlapping: BookedStay[], capacity: number
   });
 }
 
+const during = <Other extends Stay>(wanted: Stay, stays: Other[]): Other[] =>
+  stays.filter((stay) => stay.start < wanted.end && wanted.start < stay.end);
+
 function obstacles(wanted: Stay, booked: BookedStay[], capacity: number | null): [Clash['kind'], BookedStay][] {
-  const overlapping = booked.filter((stay) => stay.start < wanted.end && wanted.start < stay.end);
+  const overlapping = during(wanted, booked);
   const found = overlapping
     .filter((stay) => stay.vehicleId === wanted.vehicleId)
     .map((stay): [Clash['kind'], BookedStay] => [
@@ -53,9 +68,15 @@ function obstacles(wanted: Stay, booked: BookedStay[], capacity: number | null):
   return filler ? [...found, ['workshop_full', filler]] : found;
 }
 
+function describeStay({ start, end }: Stay, timeZone: string): string {
+  return dayIn(start, timeZone) === dayIn(end, timeZone)
+    ? `${formatInstant(start, timeZone)}–${timeIn(end, timeZone)}`
+    : `${formatInstant(start, timeZone)} until ${formatInstant(end, timeZone)}`;
+}
+
 export function findClashes(wanted: Stay, booked: BookedStay[], capacity: number | null, timeZone: string): Clash[] {
   return obstacles(wanted, booked, capacity).map(([kind, other]) => {
-    const visit = `#${other.number}, ${formatInstant(other.start, timeZone)}–${timeIn(other.end, timeZone)}`;
+    const visit = `#${other.number}, ${describeStay(other, timeZone)}`;
     const place = other.workshop ? ` at ${other.workshop}` : '';
     const message =
       kind === 'workshop_full'
@@ -65,14 +86,43 @@ export function findClashes(wanted: Stay, booked: BookedStay[], capacity: number
   });
 }
 
-function spansOn(day: string, hours: OpeningSpan[]): OpeningSpan[] {
+export function spansOn(day: string, hours: OpeningSpan[]): OpeningSpan[] {
   const weekday = Number(formatDay(day, 'i'));
   return hours.filter((span) => span.weekday === weekday).sort((a, b) => a.opens.localeCompare(b.opens));
 }
 
-export function isOpenAt(at: number, hours: OpeningSpan[], timeZone: string): boolean {
-  const [day = '', time = ''] = wallTime(at, timeZone).split('T');
-  return spansOn(day, hours).some((span) => span.opens <= time && time < span.closes);
+function openTimesOn(day: string, hours: OpeningSpan[], timeZone: string): { opens: number; closes: number }[] {
+  const at = (time: string): number | undefined =>
+    toInstant(time === '24:00' ? `${addDays(day, 1)}T00:00` : `${day}T${time}`, timeZone)?.getTime();
+  return spansOn(day, hours).flatMap((span) => {
+    const [opens, closes] = [at(span.opens), at(span.closes)];
+    return opens === undefined || closes === undefined ? [] : { opens, closes };
+  });
+}
+
+/** The first moment of a stay at which the workshop is closed. */
+export function firstClosed({ start, end }: Stay, hours: OpeningSpan[], timeZone: string): number | undefined {
+  for (let at = start; at < end;) {
+    const open = openTimesOn(dayIn(at, timeZone), hours, timeZone).find(
+      ({ opens, closes }) => opens <= at && at < closes,
+    );
+    if (!open) return at;
+    at = open.closes;
+  }
+  return undefined;
+}
+
+/** Why a booked visit does not fit its workshop, leaving aside what a manager knew and chose. */
+export function misfitOf(
+  stay: AgreedStay,
+  stays: AgreedStay[],
+  { openingHours, capacity }: Pick<Workshop, 'openingHours' | 'capacity'>,
+  timeZone: string,
+): Misfit | null {
+  if (!stay.outsideHours && firstClosed(stay, openingHours, timeZone) !== undefined) return 'closed';
+  if (stay.overbooked || capacity === null) return null;
+  const entitled = during(stay, stays).filter(({ overbooked }) => !overbooked);
+  return fillsWorkshop(stay, entitled, capacity) ? 'full' : null;
 }
 
 export interface SlotSearch extends Omit<Stay, 'start' | 'end'> {
@@ -90,12 +140,8 @@ const SLOT_STEP_MS = 30 * MINUTE_MS;
 export function freeSlotsOn(search: SlotSearch, booked: BookedStay[]): number[] {
   const { day, timeZone, capacity } = search;
   const length = search.durationMin * MINUTE_MS;
-  const at = (time: string): number | undefined =>
-    toInstant(time === '24:00' ? `${addDays(day, 1)}T00:00` : `${day}T${time}`, timeZone)?.getTime();
   const slots = new Set<number>();
-  for (const span of spansOn(day, search.openingHours)) {
-    const [opens, closes] = [at(span.opens), at(span.closes)];
-    if (opens === undefined || closes === undefined) continue;
+  for (const { opens, closes } of openTimesOn(day, search.openingHours, timeZone)) {
     for (let start = opens; start + length <= closes; start += SLOT_STEP_MS) {
       const wanted = { ...search, start, end: start + length };
       if (start > search.notBefore && obstacles(wanted, booked, capacity).length === 0) slots.add(start);

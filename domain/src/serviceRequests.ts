@@ -1,5 +1,6 @@
 import * as z from 'zod';
-import { clashSchema, MAX_DURATION_MIN } from './booking';
+import { clashSchema, MAX_DURATION_MIN, misfitSchema } from './booking';
+import { HOUR_MS } from './dates';
 import { endpoint, pageOf, pageQuery } from './endpoint';
 import * as field from './fields';
 import { mediaPath, photoPath } from './media';
@@ -7,6 +8,7 @@ import { isManager, type Role } from './members';
 import { timelineEntrySchema } from './timeline';
 
 export const MAX_REQUEST_PHOTOS = 5;
+export const SLOT_PASSES_AFTER_MS = 2 * HOUR_MS;
 
 export const REQUEST_STATUSES = ['new', 'scheduled', 'in_progress', 'done', 'cancelled'] as const;
 export type RequestStatus = (typeof REQUEST_STATUSES)[number];
@@ -16,6 +18,8 @@ export const WORK_QUEUES = [
   'needs_slot',
   'asked_to_move',
   'slot_passed',
+  'late',
+  'misfit',
   'unconfirmed',
   'today',
   'in_workshop',
@@ -65,9 +69,13 @@ export const serviceRequestSchema = z
     slotPassed: z.boolean().describe('Still scheduled two hours after the slot'),
     workshop: z.string().nullable(),
     workshopId: field.id.nullable(),
-    confirmedAt: field.instant.nullable(),
+    misfit: misfitSchema.nullable().describe('Why a coming visit no longer fits its workshop'),
+    confirmedAt: field.instant
+      .nullable()
+      .describe('Set while one of the car’s drivers has confirmed this slot and place'),
     askedDate: field.date.nullable().describe('Set while a driver is asking for another time'),
     expectedReadyAt: field.instant.nullable(),
+    late: z.boolean().describe('Still in the workshop after its ready time'),
     note: z.string().nullable().describe('Why another time is asked for, what the work waits for, or what was done'),
     costMinor: z.number().nullable(),
     completedOn: field.date.nullable(),
@@ -142,6 +150,7 @@ export const serviceRequestEndpoints = {
       workshopId: field.id.optional(),
       from: field.date.optional().describe('Visits from this day on, cancelled ones aside'),
       to: field.date.optional(),
+      on: field.date.optional().describe('Visits whose car is at the workshop on this day, as the agenda shows them'),
       q: field.search.optional().describe('A number, or part of a plate or a driver’s name'),
     }),
     response: pageOf(serviceRequestSchema),
@@ -169,6 +178,7 @@ export const serviceRequestEndpoints = {
     summary: 'Edit a request: its driver while it is new, a manager while it is open',
     body: details.extend({ ...place, version }).partial(),
     response,
+    tells: true,
   }),
   remove: endpoint({ method: 'DELETE', path: '/service-requests/:id', summary: 'Delete a request while it is new' }),
   addPhoto: endpoint({
@@ -181,15 +191,16 @@ export const serviceRequestEndpoints = {
   schedule: endpoint({
     method: 'POST',
     path: '/service-requests/:id/schedule',
-    summary: 'Book or move a visit',
+    summary: 'Book or move a visit. What is left out stays as booked',
     body: z.object({
-      slotAt: field.instantInput,
+      slotAt: field.instantInput.optional(),
       durationMin: durationMin.optional(),
       ...place,
       overbook: z.boolean().optional(),
       version,
     }),
     response,
+    tells: true,
   }),
   checkSlot: endpoint({
     method: 'GET',
@@ -211,6 +222,7 @@ export const serviceRequestEndpoints = {
     summary: 'Confirm the slot, as one of the car’s drivers',
     body: z.object({ version }),
     response,
+    tells: true,
   }),
   askToMove: endpoint({
     method: 'POST',
@@ -218,6 +230,7 @@ export const serviceRequestEndpoints = {
     summary: 'Ask for another time. The slot stays until a manager moves it',
     body: z.object({ date: field.date, note, version }),
     response,
+    tells: true,
   }),
   start: endpoint({
     method: 'POST',
@@ -225,6 +238,7 @@ export const serviceRequestEndpoints = {
     summary: 'Start the work',
     body: progress,
     response,
+    tells: true,
   }),
   reportProgress: endpoint({
     method: 'POST',
@@ -232,6 +246,7 @@ export const serviceRequestEndpoints = {
     summary: 'Change the expected ready time or the note of work under way',
     body: progress,
     response,
+    tells: true,
   }),
   complete: endpoint({
     method: 'POST',
@@ -247,6 +262,7 @@ export const serviceRequestEndpoints = {
       version,
     }),
     response,
+    tells: true,
   }),
   correctCost: endpoint({
     method: 'POST',
@@ -259,6 +275,7 @@ export const serviceRequestEndpoints = {
       version,
     }),
     response,
+    tells: true,
   }),
   cancel: endpoint({
     method: 'POST',
@@ -266,6 +283,7 @@ export const serviceRequestEndpoints = {
     summary: 'Cancel. A manager must give a reason',
     body: z.object({ reason: note, version }),
     response,
+    tells: true,
   }),
   comment: endpoint({
     method: 'POST',

@@ -4,8 +4,11 @@ import * as field from './fields';
 
 const timeOfDay = z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Enter a time such as 08:30.');
 
+// A clock has no 24:00 to pick.
+const closingTime = timeOfDay.overwrite((time) => (time === '00:00' ? '24:00' : time));
+
 const openingSpan = z
-  .object({ weekday: field.wholeNumber(1, 7).describe('Monday is 1'), opens: timeOfDay, closes: timeOfDay })
+  .object({ weekday: field.wholeNumber(1, 7).describe('Monday is 1'), opens: timeOfDay, closes: closingTime })
   .refine((span) => span.opens < span.closes, 'A workshop must close after it opens.');
 export type OpeningSpan = z.infer<typeof openingSpan>;
 
@@ -56,9 +59,10 @@ export const workshopEndpoints = {
   update: endpoint({
     method: 'PATCH',
     path: '/workshops/:id',
-    summary: 'Edit a workshop',
+    summary: 'Edit a workshop. Drivers hear of a new address, and of other hours on the day of their visit',
     body: workshopInput.extend({ version: field.version }).partial(),
     response: workshopSchema,
+    tells: true,
   }),
   remove: endpoint({
     method: 'DELETE',

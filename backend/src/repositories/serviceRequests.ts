@@ -1,4 +1,4 @@
-import { addDays, HOUR_MS, startOfDay } from '@corporate-car/domain/dates';
+import { addDays } from '@corporate-car/domain/dates';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import {
   serviceRequestSchema,
@@ -17,33 +17,40 @@ import { writesTo } from './records';
 import { membersMatching, vehiclesMatching } from './search';
 import { timelineOf } from './timeline';
 import { visible } from './visibility';
+import { boundsOf, isBooked, isLate, isThereOn, slotPassed } from './visitTimes';
 
 export type StoredRequest = Omit<ServiceRequestDetail, 'warnings'>;
 export type RequestChanges = Partial<
-  Omit<ServiceRequest, 'plate' | 'driverName' | 'slotPassed' | 'version'> & { reminded: boolean }
+  Omit<ServiceRequest, 'plate' | 'driverName' | 'slotPassed' | 'late' | 'confirmedAt' | 'version'> & {
+    startedAt: string;
+  }
 >;
 
 export const serviceRequests = writesTo<never, RequestChanges>('service_requests', { version: true });
 
-const SLOT_PASSES_AFTER_MS = 2 * HOUR_MS;
-
 const STAGE = "array_position(ARRAY['new', 'scheduled', 'in_progress'], r.status)";
 
 export const isOpen = sql`r.status IN ('new', 'scheduled', 'in_progress')`;
-export const isBooked = sql`r.status IN ('scheduled', 'in_progress')`;
 export const plate = sql`(SELECT plate FROM vehicles WHERE id = r.vehicle_id) AS plate`;
 
-export const slotPassed = ({ now }: Scope): Sql =>
-  sql`r.status = 'scheduled' AND r.slot_at <= ${new Date(now.getTime() - SLOT_PASSES_AFTER_MS)}`;
-const fromDay = ({ company }: Scope, day: string): Sql => sql`r.slot_at >= ${startOfDay(day, company.timeZone)}`;
-const toDay = ({ company }: Scope, day: string): Sql =>
-  sql`r.slot_at < ${startOfDay(addDays(day, 1), company.timeZone)}`;
+const isComing = ({ now }: Scope): Sql => sql`r.status = 'scheduled' AND r.slot_at > ${now}`;
+const fromDay = (scope: Scope, day: string): Sql => sql`r.slot_at >= ${boundsOf(scope, day).starts}`;
+const toDay = (scope: Scope, day: string): Sql => sql`r.slot_at < ${boundsOf(scope, day).ends}`;
+
+function onDay(scope: Scope, day: string): Sql {
+  const { starts, ends } = boundsOf(scope, day);
+  // Looked up first, or the planner may walk through all visits in the order of their slots.
+  return sql`r.id = ANY (ARRAY(
+    SELECT id FROM service_requests r WHERE ${isThereOn(scope, sql`${day}`, sql`${starts}`, sql`${ends}`)}))`;
+}
 
 /** Each queue's list and its count use the same condition. */
 const QUEUES: Record<WorkQueue, (scope: Scope) => Sql> = {
   needs_slot: () => sql`r.status = 'new'`,
   asked_to_move: () => sql`r.status = 'scheduled' AND r.asked_date IS NOT NULL`,
   slot_passed: slotPassed,
+  late: isLate,
+  misfit: (scope) => sql`${isComing(scope)} AND r.misfit IS NOT NULL`,
   unconfirmed: (scope) =>
     sql`r.status = 'scheduled' AND r.confirmed_at IS NULL AND r.asked_date IS NULL AND NOT (${slotPassed(scope)})`,
   today: (scope) => sql`${isBooked} AND ${fromDay(scope, scope.today)} AND ${toDay(scope, scope.today)}`,
@@ -57,6 +64,7 @@ const columns = (scope: Scope): Sql => sql`
   r.odometer_km AS "odometerKm", r.photo_paths AS "photoPaths", r.preferred_date AS "preferredDate",
   r.plan_ids AS "planIds", r.document_id AS "documentId", r.status, iso(r.slot_at) AS "slotAt",
   r.duration_min AS "durationMin", ${slotPassed(scope)} AS "slotPassed", r.workshop, r.workshop_id AS "workshopId",
+  CASE WHEN ${isComing(scope)} THEN r.misfit END AS misfit, (${isLate(scope)}) IS TRUE AS late,
   iso(r.confirmed_at) AS "confirmedAt", r.asked_date AS "askedDate", iso(r.expected_ready_at) AS "expectedReadyAt",
   r.note, r.cost_minor AS "costMinor", r.completed_on AS "completedOn", r.invoice_path AS "invoicePath", r.version,
   iso(r.created_at) AS "createdAt", iso(r.updated_at) AS "updatedAt"`;
@@ -84,7 +92,7 @@ export async function pageOfRequests(
   context: Context,
   query: InputOf<typeof serviceRequestEndpoints.list>,
 ): Promise<JsonPage<ServiceRequest>> {
-  const { status, type, vehicleId, driverId, workshopId, queue, from, to, q } = query;
+  const { status, type, vehicleId, driverId, workshopId, queue, from, to, on, q } = query;
   const where = [
     visible(context, 'service_requests', 'r'),
     ...matching('r', { status, type, vehicleId, driverId, workshopId }),
@@ -93,9 +101,10 @@ export async function pageOfRequests(
     from && fromDay(context, from),
     to && toDay(context, to),
     (from || to) && !status && sql`r.status <> 'cancelled'`,
+    on && onDay(context, on),
     q && (await searchFor(context, q)),
   ];
-  const bySlot = from || to || (queue && queue !== 'needs_slot');
+  const bySlot = from || to || on || (queue && queue !== 'needs_slot');
   const order: Order = bySlot
     ? { 'r.slot_at': 'timestamptz', 'r.number': 'bigint' }
     : { ...(query.open && { [STAGE]: 'bigint' }), 'r.number': 'bigint' };

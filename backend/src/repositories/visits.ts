@@ -1,34 +1,83 @@
-import type { AgendaCell } from '@corporate-car/domain/agenda';
-import { MAX_DURATION_MIN, type BookedStay, type Stay } from '@corporate-car/domain/booking';
-import { MINUTE_MS } from '@corporate-car/domain/dates';
+import { BOOKING_STEPS } from '@corporate-car/domain/booking';
+import { MANAGERS } from '@corporate-car/domain/members';
 import { VISIT_NOTICE_MS, type BookedVisit } from '@corporate-car/domain/reminders';
-import sql from 'sql-template-tag';
+import type { ServiceRequest, ServiceRequestDetail } from '@corporate-car/domain/serviceRequests';
+import type { Workshop } from '@corporate-car/domain/workshops';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { among } from '../db/fragments';
-import { isBooked, plate, slotPassed } from './serviceRequests';
+import { among, idArray } from '../db/fragments';
+import { plate } from './serviceRequests';
+import { timelineOf } from './timeline';
 import { visible } from './visibility';
+import { isBooked } from './visitTimes';
+
+type Visit = BookedVisit & { vehicleId: string };
 
 const visitColumns = sql`r.id, r.number, ${plate}, r.workshop, iso(r.slot_at) AS "slotAt", r.vehicle_id AS "vehicleId"`;
 
-/** The other open visits of the same car, or at the same saved workshop, during a stay. */
-export function staysDuring({ db, company }: Scope, stay: Stay, exceptId: string): Promise<BookedStay[]> {
+export const latestBooking = sql`
+  SELECT seq, details FROM timeline_entries WHERE record_id = r.id AND kind = ANY (${BOOKING_STEPS}) ORDER BY seq DESC LIMIT 1`;
+
+const driverIds = sql`ARRAY(SELECT user_id FROM vehicle_drivers WHERE vehicle_id = r.vehicle_id)`;
+const activeDriverIds = sql`ARRAY(SELECT id FROM users WHERE id = ANY (${driverIds}) AND status = 'active')`;
+const managers = ({ company }: Scope): Sql =>
+  sql`SELECT id FROM users WHERE company_id = ${company.id} AND role = ANY (${MANAGERS})`;
+const itsNotices = sql`notifications WHERE ref_path = '/service-requests/' || r.id`;
+
+export interface VisitFacts extends Pick<
+  ServiceRequestDetail,
+  'id' | 'number' | 'plate' | 'vehicleId' | 'status' | 'slotAt' | 'workshop' | 'timeline'
+> {
+  savedWorkshop: Pick<Workshop, 'id' | 'address' | 'openingHours'> | null;
+  activeDriverIds: string[];
+  /** The car's drivers, or the managers if it has none. */
+  answererIds: string[];
+  sent: { userId: string; premise: string | null }[];
+}
+
+export async function lockVisitFacts(scope: Scope, ids: string[]): Promise<VisitFacts[]> {
+  const these = sql`service_requests r WHERE r.id = ANY (${idArray(ids)}) AND r.company_id = ${scope.company.id}`;
+  // A statement of its own, so that the next one sees what was committed while this one waited.
+  await scope.db.run(sql`SELECT FROM ${these} ORDER BY r.id FOR NO KEY UPDATE`);
+  return scope.db.rows(sql`
+    SELECT ${visitColumns}, r.status, ${timelineOf(sql`r.id`)} AS timeline,
+      (SELECT json_build_object('id', id, 'address', address, 'openingHours', opening_hours)
+        FROM workshops WHERE id = r.workshop_id) AS "savedWorkshop",
+      ${activeDriverIds} AS "activeDriverIds", coalesce(nullif(${driverIds}, '{}'), ARRAY(${managers(scope)})) AS "answererIds",
+      (SELECT coalesce(json_agg(json_build_object('userId', user_id, 'premise', premise)), '[]') FROM ${itsNotices}) AS sent
+    FROM ${these}`);
+}
+
+export const requestIdsOf = ({ db, company }: Scope, vehicleIds: string[]): Promise<string[]> =>
+  db.column(
+    sql`SELECT id FROM service_requests WHERE vehicle_id = ANY (${idArray(vehicleIds)}) AND company_id = ${company.id}`,
+  );
+
+/** A member's cars that have a visit scheduled. */
+export const carsToBringIn = ({ db }: Scope, userId: string): Promise<string[]> =>
+  db.column(sql`
+    SELECT vehicle_id FROM vehicle_drivers d WHERE user_id = ${userId}
+      AND (SELECT count(*) > 0 FROM service_requests WHERE vehicle_id = d.vehicle_id AND status = 'scheduled')`);
+
+export type Answer = Pick<ServiceRequest, 'id' | 'confirmedAt' | 'askedDate' | 'note'>;
+
+/** Returns the visits that it changed. */
+export async function setAnswers({ db }: Scope, answers: Answer[]): Promise<{ id: string; vehicleId: string }[]> {
+  if (answers.length === 0) return [];
   return db.rows(sql`
-    SELECT ${visitColumns}, r.workshop_id AS "workshopId", span.start, span.start + r.duration_min * 60000 AS "end"
-    FROM service_requests r, LATERAL (SELECT extract(epoch FROM r.slot_at) * 1000 AS start) span
-    WHERE r.company_id = ${company.id} AND ${isBooked} AND r.id <> ${exceptId}
-      AND (r.vehicle_id = ${stay.vehicleId} OR r.workshop_id = ${stay.workshopId})
-      AND r.slot_at < ${new Date(stay.end)} AND r.slot_at > ${new Date(stay.start - MAX_DURATION_MIN * MINUTE_MS)}
-      AND r.slot_at + r.duration_min * INTERVAL '1 minute' > ${new Date(stay.start)}
-    ORDER BY r.slot_at, r.number`);
+    UPDATE service_requests r SET confirmed_at = a."confirmedAt", asked_date = a."askedDate", note = a.note
+    FROM json_to_recordset(${JSON.stringify(answers)}) AS a (id uuid, "confirmedAt" timestamptz, "askedDate" date, note text)
+    WHERE r.id = a.id AND (r.confirmed_at, r.asked_date, r.note) IS DISTINCT FROM (a."confirmedAt", a."askedDate", a.note)
+    RETURNING r.id, r.vehicle_id AS "vehicleId"`);
 }
 
 /** Gives a saved workshop's open visits its name, and takes in those that were booked under that name as free text. */
-export function adoptOpenVisits({ db, company }: Scope, workshop: { id: string; name: string }): Promise<string[]> {
-  return db.column(sql`
+export function adoptOpenVisits({ db, company }: Scope, workshop: { id: string; name: string }): Promise<Visit[]> {
+  return db.rows(sql`
     UPDATE service_requests r SET workshop = ${workshop.name}, workshop_id = ${workshop.id}
     WHERE r.company_id = ${company.id} AND ${isBooked}
       AND (r.workshop_id = ${workshop.id} OR (r.workshop_id IS NULL AND lower(r.workshop) = lower(${workshop.name})))
-    RETURNING r.vehicle_id`);
+    RETURNING ${visitColumns}`);
 }
 
 export function hasOpenVisits({ db, company }: Scope, workshopId: string): Promise<boolean> {
@@ -37,34 +86,20 @@ export function hasOpenVisits({ db, company }: Scope, workshopId: string): Promi
   );
 }
 
-export function agendaCells(scope: Scope, days: { day: string; starts: Date; ends: Date }[]): Promise<AgendaCell[]> {
-  const { db, company } = scope;
+/** The visits of the next 24 hours that somebody has no reminder of, held against a move until the commit. */
+export async function lockVisitsToRemind(scope: Scope): Promise<(Visit & { seq: number; userIds: string[] })[]> {
+  const { db, company, now } = scope;
+  const owed = sql`ARRAY(
+    SELECT unnest(coalesce(nullif(${activeDriverIds}, '{}'), ARRAY(${managers(scope)} AND status = 'active')))
+    EXCEPT SELECT user_id FROM ${itsNotices} AND key = 'visit:' || r.id || ':' || iso(r.slot_at) AND withdrawn_at IS NULL)`;
+  const due = sql`
+    r.company_id = ${company.id} AND r.status = 'scheduled' AND ${owed} <> '{}'
+    AND r.slot_at > ${now} AND r.slot_at <= ${new Date(now.getTime() + VISIT_NOTICE_MS)}`;
+  const ids = await db.column<string>(sql`SELECT id FROM service_requests r WHERE ${due} ORDER BY id FOR SHARE`);
+  if (ids.length === 0) return [];
   return db.rows(sql`
-    SELECT d.day, cell.workshop_id AS "workshopId", cell.count, (
-        SELECT json_agg(visit ORDER BY visit."slotAt", visit.number) FROM (
-          SELECT r.id, r.number, ${plate}, r.status, iso(r.slot_at) AS "slotAt", ${slotPassed(scope)} AS "slotPassed"
-          FROM service_requests r WHERE r.id = ANY (cell.first_ids)) visit) AS visits
-    FROM json_to_recordset(${JSON.stringify(days)}) AS d (day date, starts timestamptz, ends timestamptz),
-      LATERAL (
-        SELECT workshop_id, count(*), (array_agg(id ORDER BY slot_at, number))[1:8] AS first_ids FROM service_requests
-        WHERE company_id = ${company.id} AND slot_at >= d.starts AND slot_at < d.ends AND status <> 'cancelled'
-        GROUP BY workshop_id) cell
-    ORDER BY d.day`);
-}
-
-/** Marks the visits whose 24-hour reminder is due as reminded, and returns them. */
-export function claimVisitsToRemind({
-  db,
-  company,
-  now,
-}: Scope): Promise<(BookedVisit & { vehicleId: string; hasDriver: boolean })[]> {
-  return db.rows(sql`
-    UPDATE service_requests r SET reminded = true
-    WHERE r.company_id = ${company.id} AND r.status = 'scheduled' AND NOT r.reminded
-      AND r.slot_at > ${now} AND r.slot_at <= ${new Date(now.getTime() + VISIT_NOTICE_MS)}
-    RETURNING ${visitColumns}, EXISTS (
-      SELECT FROM vehicle_drivers d JOIN users u ON u.id = d.user_id
-      WHERE d.vehicle_id = r.vehicle_id AND u.status = 'active') AS "hasDriver"`);
+    SELECT ${visitColumns}, (SELECT seq FROM (${latestBooking}) booking), ${owed} AS "userIds"
+    FROM service_requests r WHERE r.id = ANY (${idArray(ids)}) AND ${due}`);
 }
 
 export interface CalendarVisit extends BookedVisit {

@@ -3,12 +3,18 @@ import { allCompanies } from '../repositories/companies';
 import { takeOutdated } from '../repositories/outdated';
 import { finesChanged } from './fines/consequences';
 import { policiesChanged } from './policies';
+import { requestsChanged, workshopsChanged } from './serviceRequests/consequences';
 import type { Consequence } from './shared/consequences';
 
 const RECORDS_AT_ONCE = 500;
 
 /** By the name that the `outdated` table gives each subject. */
-const SUBJECTS: Record<string, Consequence> = { fines: finesChanged, policies: policiesChanged };
+const SUBJECTS: Record<string, Consequence> = {
+  requests: requestsChanged,
+  workshops: workshopsChanged,
+  fines: finesChanged,
+  policies: policiesChanged,
+};
 
 async function workOutSome(scope: Scope, subject: string, changed: Consequence): Promise<number> {
   const ids = await takeOutdated(scope, subject, RECORDS_AT_ONCE);

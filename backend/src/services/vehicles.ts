@@ -9,6 +9,7 @@ import { deleteAssignments, findVehicle, insertAssignments, lockVehicleUse, vehi
 import { refreshStandings } from './documents/standings';
 import { correctOdometer } from './maintenance/odometer';
 import { refreshPlans } from './maintenance/planStates';
+import { visitsChanged } from './serviceRequests/consequences';
 import { accessTo, requireAssignable } from './shared/access';
 import { differences } from './shared/input';
 import { changed, recheckStreams } from './shared/live';
@@ -65,6 +66,7 @@ async function settle(context: Context, { id, driverIds: before }: Vehicle, afte
   await deleteAssignments(context, leaving, id);
   await refreshStandings(context, [id, ...joining, ...leaving]);
   await refreshPlans(context, [id]);
+  if (joining.length + leaving.length > 0) visitsChanged(context, [id]);
   recheckStreams(context, [...joining, ...leaving]);
   changed(context, 'vehicles', { id, vehicleIds: [id] });
 }

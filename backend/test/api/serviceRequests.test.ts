@@ -162,12 +162,13 @@ test('each count of the work list is the length of its list, and search finds a 
   expect([await numbers('q=%234'), await numbers('q=zz9'), await numbers('q=two')]).toEqual([[4], [6], [1]]);
   const { cells } = await manager.get('/agenda');
   expect(cells.map(({ day, count }) => [day, count])).toEqual([
-    ['2027-06-01', 2],
+    ['2027-06-01', 3],
     ['2027-06-02', 1],
     ['2027-06-03', 1],
   ]);
   expect(cells[0].visits).toMatchObject([
     { number: 2, slotPassed: true },
     { number: 3, slotPassed: false },
+    { number: 5, status: 'in_progress' },
   ]);
 });

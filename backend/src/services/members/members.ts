@@ -6,8 +6,10 @@ import { takeTurn } from '../../repositories/companies';
 import { findMember, isLastAdmin, users } from '../../repositories/members';
 import { deleteSessionsOf } from '../../repositories/sessions';
 import { deleteAssignments } from '../../repositories/vehicles';
+import { carsToBringIn } from '../../repositories/visits';
 import { issueCode, linkTo } from '../accounts/codes';
 import { refreshStandings } from '../documents/standings';
+import { visitsChanged } from '../serviceRequests/consequences';
 import { accessTo } from '../shared/access';
 import { changed, recheckStreams } from '../shared/live';
 import type { Service } from '../shared/service';
@@ -41,6 +43,7 @@ function requireActive({ status }: Member): void {
 
 export async function memberChanged(scope: Scope, userId: string): Promise<void> {
   await refreshStandings(scope, [userId]);
+  visitsChanged(scope, await carsToBringIn(scope, userId));
   changed(scope, 'members', { id: userId });
   changed(scope, 'vehicles');
 }
@@ -49,7 +52,7 @@ export async function endAccess(scope: Scope, userId: string): Promise<void> {
   await users.update(scope, userId, { status: 'removed', passwordHash: null, calendarHash: null });
   await deleteSessionsOf(scope, userId, null);
   await deleteCodeOf(scope, userId);
-  await deleteAssignments(scope, [userId]);
+  visitsChanged(scope, await deleteAssignments(scope, [userId]));
   await memberChanged(scope, userId);
   recheckStreams(scope, [userId]);
 }
@@ -58,7 +61,7 @@ export async function setRole(scope: Scope, userId: string, role: Role): Promise
   await users.update(scope, userId, { role });
   // Whoever issued a code for the old role may have no authority over the new one.
   await deleteCodeOf(scope, userId);
-  if (role === 'support') await deleteAssignments(scope, [userId]);
+  if (role === 'support') visitsChanged(scope, await deleteAssignments(scope, [userId]));
   await memberChanged(scope, userId);
   recheckStreams(scope, [userId]);
 }

@@ -2,14 +2,14 @@ import type { companyEndpoints } from '@corporate-car/domain/companies';
 import { timeIn } from '@corporate-car/domain/dates';
 import { groupBy } from '@corporate-car/domain/lists';
 import { MANAGERS } from '@corporate-car/domain/members';
-import { documentReminder, REMINDER_TIME, stagesDue, visitReminder } from '@corporate-car/domain/reminders';
+import { documentReminder, REMINDER_TIME, stagesDue } from '@corporate-car/domain/reminders';
 import { atomically, type Scope } from '../../context';
 import { takeTurn } from '../../repositories/companies';
 import { lockDocumentsToRemind, setRemindedStages } from '../../repositories/documentReminders';
-import { claimVisitsToRemind } from '../../repositories/visits';
 import { freshenStandings } from '../documents/standings';
 import { announceDuePlans } from '../maintenance/planStates';
 import { commitWrite } from '../shared/attempts';
+import { remindOfVisits } from '../serviceRequests/reminders';
 import { changed, notify } from '../shared/live';
 import type { Service } from '../shared/service';
 
@@ -39,18 +39,6 @@ async function remindOfSomeDocuments(scope: Scope): Promise<number | null> {
       ...(document.ownerType === 'vehicle'
         ? { vehicleIds: [document.ownerId] }
         : { userIds: [document.ownerId], aboutUserId: document.ownerId }),
-    })),
-  );
-}
-
-async function remindOfVisits(scope: Scope): Promise<number> {
-  const visits = await claimVisitsToRemind(scope);
-  return notify(
-    scope,
-    visits.map((visit) => ({
-      ...visitReminder(visit, scope.company.timeZone),
-      category: 'maintenance',
-      ...(visit.hasDriver ? { vehicleIds: [visit.vehicleId] } : { roles: MANAGERS }),
     })),
   );
 }

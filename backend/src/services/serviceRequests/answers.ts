@@ -4,7 +4,9 @@ import type { serviceRequestEndpoints as api } from '@corporate-car/domain/servi
 import { invalid } from '../../errors';
 import type { Service } from '../shared/service';
 import { refreshLinked } from './requests';
-import { applyChange, detailOf, driversOf, lockAs, requireMove } from './steps';
+import { applyChange, detailOf, lockAs, requireMove, requireSlotAhead } from './steps';
+
+// An answer is only a step in the timeline. `requestsChanged` works out which one counts.
 
 const managers = { roles: MANAGERS };
 
@@ -12,10 +14,16 @@ export const confirm: Service<typeof api.confirm> = async (context, { id, versio
   const request = await lockAs(context, id, 'answerer');
   if (request.status === 'scheduled' && request.confirmedAt) return detailOf(context, request);
   requireMove(request, 'answer', version);
+  requireSlotAhead(context, request);
   return applyChange(context, request, {
-    set: { confirmedAt: context.now.toISOString(), askedDate: null, note: null },
+    set: {},
     step: { kind: 'confirmed', details: { slotAt: request.slotAt } },
-    notice: { title: 'Visit confirmed', body: `${context.actor.displayName} will be there.`, to: managers },
+    notice: {
+      title: 'Visit confirmed',
+      body: `${context.actor.displayName} will be there.`,
+      to: managers,
+      passing: true,
+    },
   });
 };
 
@@ -23,13 +31,15 @@ export const askToMove: Service<typeof api.askToMove> = async (context, { id, ve
   const request = await lockAs(context, id, 'answerer');
   requireMove(request, 'answer', version);
   if (date < context.today) throw invalid({ date: 'Choose today or a later day.' });
+  if (date === request.askedDate && (note || null) === request.note) return detailOf(context, request);
   return applyChange(context, request, {
-    set: { confirmedAt: null, askedDate: date, note: note || null },
+    set: {},
     step: { kind: 'asked_to_move', text: note, details: { date } },
     notice: {
       title: 'Another time asked for',
       body: `${context.actor.displayName} asks for ${formatDay(date)}. ${note ?? ''}`.trim(),
       to: managers,
+      passing: true,
     },
   });
 };
@@ -40,7 +50,7 @@ export const cancel: Service<typeof api.cancel> = async (context, { id, version,
   requireMove(request, manager ? 'cancelAsManager' : 'cancelAsDriver', version);
   if (manager && !reason) throw invalid({ reason: 'Tell the driver why.' });
   // A booked visit was announced to all of the car's drivers, so all of them hear that it is off.
-  const to = !manager && request.slotAt ? { ...managers, ...driversOf(request) } : undefined;
+  const to = !manager && request.slotAt ? { ...managers, vehicleIds: [request.vehicleId] } : undefined;
   const cancelled = await applyChange(context, request, {
     set: { status: 'cancelled', askedDate: null, expectedReadyAt: null, note: reason || null },
     step: { kind: 'cancelled', text: reason },

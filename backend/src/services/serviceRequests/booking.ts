@@ -1,25 +1,26 @@
 import {
   DEFAULT_DURATION_MIN,
   findClashes,
+  firstClosed,
   freeSlotsOn,
-  isOpenAt,
   type Clash,
   type Stay,
 } from '@corporate-car/domain/booking';
-import { addDays, MINUTE_MS, startOfDay } from '@corporate-car/domain/dates';
+import { addDays, MINUTE_MS, startOfDay, timeIn } from '@corporate-car/domain/dates';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import { describeSlot } from '@corporate-car/domain/reminders';
 import type { ServiceRequestDetail, serviceRequestEndpoints as api } from '@corporate-car/domain/serviceRequests';
 import { USUAL_HOURS, type Workshop } from '@corporate-car/domain/workshops';
+import { compact } from 'es-toolkit';
 import type { Context, Scope } from '../../context';
 import { conflict, invalid } from '../../errors';
 import { takeTurn } from '../../repositories/companies';
 import type { StoredRequest } from '../../repositories/serviceRequests';
-import { staysDuring } from '../../repositories/visits';
+import { staysDuring } from '../../repositories/stays';
 import { findWorkshop, findWorkshopByName } from '../../repositories/workshops';
 import { differences, readInstant } from '../shared/input';
 import type { Service } from '../shared/service';
-import { access, applyChange, detailOf, lapsesBy, lockAs, requireMove } from './steps';
+import { access, applyChange, detailOf, lapsesBy, lockAs, requireMove, requireSlotAhead } from './steps';
 
 type Booking = Omit<InputOf<typeof api.schedule>, 'id'>;
 type Place = Omit<Stay, 'start' | 'end'> & Pick<Workshop, 'openingHours' | 'capacity'> & { durationMin: number };
@@ -43,10 +44,22 @@ async function placeFor(scope: Scope, request: StoredRequest, input: Omit<Bookin
   };
 }
 
-async function clashesOf(scope: Scope, { id }: StoredRequest, place: Place, slotAt: string): Promise<Clash[]> {
+interface Prospects {
+  clashes: Clash[];
+  /** Only a saved workshop's hours are known. */
+  closedWarning?: string;
+}
+
+async function prospectsOf(scope: Scope, request: StoredRequest, place: Place, slotAt: string): Promise<Prospects> {
+  const { timeZone } = scope.company;
   const start = Date.parse(slotAt);
   const stay = { ...place, start, end: start + place.durationMin * MINUTE_MS };
-  return findClashes(stay, await staysDuring(scope, stay, id), place.capacity, scope.company.timeZone);
+  const clashes = findClashes(stay, await staysDuring(scope, stay, request.id), place.capacity, timeZone);
+  const closed = place.workshopId ? firstClosed(stay, place.openingHours, timeZone) : undefined;
+  if (closed === undefined) return { clashes };
+  const why =
+    closed === start ? 'is closed at that time' : `closes at ${timeIn(closed, timeZone)}, before the visit ends`;
+  return { clashes, closedWarning: `${place.workshop} ${why}.` };
 }
 
 function requireRoom(clashes: Clash[], overbook: boolean | undefined): void {
@@ -64,33 +77,28 @@ const TITLES = {
 
 /** Books, moves or corrects the visit of a locked request. */
 export async function rebook(context: Context, request: StoredRequest, input: Booking): Promise<ServiceRequestDetail> {
-  const slotAt = readInstant(context, 'slotAt', input.slotAt);
+  const slotAt = input.slotAt ? readInstant(context, 'slotAt', input.slotAt) : request.slotAt;
   const newSlot = slotAt !== request.slotAt;
-  if (newSlot && slotAt <= context.now.toISOString()) throw invalid({ slotAt: 'Choose a future time.' });
+  if (!slotAt || (newSlot && slotAt <= context.now.toISOString())) throw invalid({ slotAt: 'Choose a future time.' });
 
   await takeTurn(context, 'booking');
   const place = await placeFor(context, request, input);
   const { workshop, workshopId, durationMin } = place;
   const changes = differences(request, { slotAt, workshop, workshopId, durationMin });
-  const unchanged = Object.keys(changes).length === 0;
-  // Saving the same slot again answers a driver who asked for another.
-  if (unchanged && !request.askedDate) return detailOf(context, request);
-  const clashes = unchanged ? [] : await clashesOf(context, request, place, slotAt);
-  requireRoom(clashes, input.overbook);
+  const kept = Object.keys(changes).length === 0;
+  // Saving the same booking again turns down a wish for another time, and puts up with a visit that no longer fits.
+  if (kept && !request.askedDate && !request.misfit) return detailOf(context, request);
+  if (kept) requireSlotAhead(context, request);
+  const { clashes, closedWarning } = await prospectsOf(context, request, place, slotAt);
+  if (!kept || request.misfit === 'full') requireRoom(clashes, input.overbook);
 
-  const kind = request.status === 'new' ? 'scheduled' : newSlot ? 'moved' : unchanged ? 'kept' : 'rebooked';
+  const kind = request.status === 'new' ? 'scheduled' : newSlot ? 'moved' : kept ? 'kept' : 'rebooked';
+  const agreed = { overbooked: clashes.length > 0, outsideHours: !!closedWarning };
+  const body = describeSlot({ slotAt, workshop }, context.company.timeZone);
   return applyChange(context, request, {
-    set: {
-      ...changes,
-      ...(newSlot && { status: 'scheduled', reminded: false }),
-      ...((newSlot || unchanged) && { askedDate: null, note: null }),
-      ...((newSlot || 'workshopId' in changes) && { confirmedAt: null }),
-    },
-    step: {
-      kind,
-      details: { oldSlotAt: request.slotAt, slotAt, workshop, durationMin, overbooked: clashes.length > 0 },
-    },
-    notice: { title: TITLES[kind], body: describeSlot({ slotAt, workshop }, context.company.timeZone) },
+    set: { ...changes, misfit: null, status: newSlot ? 'scheduled' : request.status },
+    step: { kind, details: { oldSlotAt: request.slotAt, slotAt, workshop, workshopId, durationMin, ...agreed } },
+    notice: kept && !request.askedDate ? undefined : { title: TITLES[kind], body, passing: true },
   });
 }
 
@@ -104,14 +112,8 @@ export const checkSlot: Service<typeof api.checkSlot> = async (context, input) =
   const request = await access.get(context, input);
   const slotAt = readInstant(context, 'slotAt', input.slotAt);
   const place = await placeFor(context, request, input);
-  const closed = place.workshopId && !isOpenAt(Date.parse(slotAt), place.openingHours, context.company.timeZone);
-  return {
-    clashes: await clashesOf(context, request, place, slotAt),
-    warnings: [
-      ...(await lapsesBy(context, request.vehicleId, slotAt)),
-      ...(closed ? [`${place.workshop} is closed at that time.`] : []),
-    ],
-  };
+  const { clashes, closedWarning } = await prospectsOf(context, request, place, slotAt);
+  return { clashes, warnings: compact([...(await lapsesBy(context, request.vehicleId, slotAt)), closedWarning]) };
 };
 
 const DAYS_OFFERED = 3;

@@ -20,10 +20,11 @@ import { refreshPlans, requirePlansOf } from '../maintenance/planStates';
 import { appendPhoto, attach, detach, replaceAttachments } from '../media/attachments';
 import { requireVehicles } from '../shared/access';
 import { differences } from '../shared/input';
-import { changed, notify, withdrawNotices } from '../shared/live';
+import { changed, notify, reviewNotices } from '../shared/live';
 import { once, type Service } from '../shared/service';
 import { rebook } from './booking';
-import { access, applyChange, detailOf, lockAs, pathOf, requestChanged, requireMove } from './steps';
+import { pathOf } from './notices';
+import { access, applyChange, detailOf, lockAs, announceRequest, requireMove } from './steps';
 
 export { pageOfRequests as listRequests } from '../../repositories/serviceRequests';
 
@@ -92,7 +93,7 @@ export const createRequest: Service<typeof api.create> = (context, input) =>
       });
     }
     await refreshLinked(context, request);
-    requestChanged(context, request);
+    announceRequest(context, request);
     return detailOf(context, request);
   });
 
@@ -107,11 +108,13 @@ export const updateRequest: Service<typeof api.update> = async (
   if (Object.keys(place).length > 0) {
     if (!manager) throw forbidden('Only a manager chooses the workshop.');
     if (!request.slotAt) throw invalid({ workshop: 'Choose the workshop when booking the visit.' });
-    request = await rebook(context, request, { ...place, slotAt: request.slotAt });
+    request = await rebook(context, request, place);
   }
 
   const set = differences(request, { ...input, photoPaths: input.photoPaths && unique(input.photoPaths) });
   if (Object.keys(set).length === 0) return detailOf(context, request);
+  if (set.preferredDate && set.preferredDate < context.today)
+    throw invalid({ preferredDate: 'Choose today or a later day.' });
   await replaceAttachments(context, {
     holder: 'service_requests',
     ids: [id],
@@ -132,15 +135,15 @@ export const removeRequest: Service<typeof api.remove> = async (context, { id })
   await serviceRequests.remove(context, id);
   await deleteTimeline(context, id);
   await detach(context, [id]);
-  await withdrawNotices(context, { refPath: pathOf(id) });
+  await reviewNotices(context, [{ refPath: pathOf(id), gone: true }]);
   await refreshLinked(context, request);
-  requestChanged(context, request);
+  announceRequest(context, request);
 };
 
 export const addRequestPhoto: Service<typeof api.addPhoto> = async (context, { id, path }) => {
   const request = await lockAs(context, id, 'author', 'manager');
   await appendPhoto(context, 'service_requests', request, path, MAX_REQUEST_PHOTOS);
-  requestChanged(context, request);
+  announceRequest(context, request);
   return getRequest(context, { id });
 };
 

@@ -10,10 +10,11 @@ import {
   type ServiceRequestDetail,
 } from '@corporate-car/domain/serviceRequests';
 import { isInForce } from '@corporate-car/domain/validity';
-import { shortened } from '@corporate-car/domain/words';
+import { compact } from 'es-toolkit';
 import type { Context, Scope } from '../../context';
 import { conflict, forbidden, requireVersion } from '../../errors';
 import { documentsOf } from '../../repositories/documents';
+import { findMember } from '../../repositories/members';
 import type { Audience } from '../../repositories/notices';
 import {
   findRequest,
@@ -24,9 +25,10 @@ import {
 import { appendStep, type Step } from '../../repositories/timeline';
 import { accessTo } from '../shared/access';
 import { changed, notify } from '../shared/live';
+import { requestsChanged, workshopsChanged } from './consequences';
+import { noticeAbout, stepPremise } from './notices';
 
 export const access = accessTo('service_requests', 'service request', findRequest);
-export const pathOf = (id: string): string => `/service-requests/${id}`;
 
 /** The papers that the car needs on the road and that will have run out by the slot. */
 export async function lapsesBy(scope: Scope, vehicleId: string, slotAt: string): Promise<string[]> {
@@ -70,7 +72,7 @@ const WHAT_NEXT: Record<RequestStatus, string> = {
   new: 'has no slot yet. Book a visit first.',
   scheduled: 'is booked, and the work has not started. It can be started, moved or cancelled.',
   in_progress: 'is already in the workshop. A manager can finish or cancel it.',
-  done: 'is already done. Only its cost can be corrected.',
+  done: 'is already done. Use “Correct” on the request to change what was entered.',
   cancelled: 'has been cancelled. Make a new request if the work is still needed.',
 };
 
@@ -80,20 +82,28 @@ export function requireMove(request: StoredRequest, action: RequestAction, versi
   requireVersion(request, version);
 }
 
-type Parties = Pick<StoredRequest, 'id' | 'vehicleId' | 'driverId'>;
+/** Confirming or keeping a slot means nothing once it has begun. */
+export function requireSlotAhead({ now }: Scope, { number, slotAt }: StoredRequest): void {
+  if (slotAt && slotAt <= now.toISOString())
+    throw conflict('slot_passed', `The slot of request #${number} has passed. The visit needs another time.`);
+}
 
-export const driversOf = ({ vehicleId, driverId }: Parties): Audience => ({
-  vehicleIds: [vehicleId],
-  userIds: [driverId],
-});
-export const requestChanged = (scope: Scope, request: Parties): void =>
-  changed(scope, 'serviceRequests', { id: request.id, ...driversOf(request) });
+export const announceRequest = (scope: Scope, { id, vehicleId, driverId }: StoredRequest): void =>
+  changed(scope, 'serviceRequests', { id, vehicleIds: [vehicleId], userIds: [driverId] });
+
+/** The car's drivers, and a manager who made the request. A former driver hears no more of it. */
+async function driversSide(context: Context, request: StoredRequest): Promise<Audience> {
+  const { vehicleId, driverId, vehicleDriverIds } = request;
+  const author = vehicleDriverIds.includes(driverId) ? undefined : await findMember(context, driverId);
+  return { vehicleIds: [vehicleId], userIds: author && isManager(author.role) ? [driverId] : [] };
+}
 
 export interface Change {
+  /** Even when empty, it makes a new version of the request. */
   set?: RequestChanges;
   step: Step;
-  /** Goes to the other side, unless `to` says otherwise. */
-  notice: { title: string; body: string; to?: Audience };
+  /** Goes to the other side, unless `to` says otherwise. One that is `passing` is withdrawn when its step stops counting. */
+  notice?: { title: string; body: string; to?: Audience; passing?: true };
 }
 
 /** A change to a locked request, with its timeline entry and its one notice. */
@@ -103,18 +113,22 @@ export async function applyChange(
   { set, step, notice }: Change,
 ): Promise<ServiceRequestDetail> {
   const { actor, now } = context;
-  const { id, number, plate } = request;
-  if (set) await serviceRequests.update(context, id, { ...set, updatedAt: now.toISOString() });
+  const { id, timeline } = request;
   await appendStep(context, id, { ...step, status: set?.status === request.status ? undefined : set?.status });
-  await notify(context, {
-    category: 'request',
-    title: `${notice.title}: ${plate}`,
-    body: shortened(`#${number} · ${notice.body}`),
-    refPath: pathOf(id),
-    exceptUserId: actor.id,
-    aboutUserId: actor.id,
-    ...(notice.to ?? (isManager(actor.role) ? driversOf(request) : { roles: MANAGERS })),
-  });
-  requestChanged(context, request);
+  if (set) {
+    await serviceRequests.update(context, id, { ...set, updatedAt: now.toISOString() });
+    requestsChanged(context, [id]);
+  }
+  if (set?.status) workshopsChanged(context, compact([request.workshopId, set.workshopId]));
+  if (notice) {
+    await notify(context, {
+      ...noticeAbout(request, notice.title, notice.body),
+      premise: notice.passing && stepPremise({ seq: (timeline.at(-1)?.seq ?? 0) + 1 }),
+      exceptUserId: actor.id,
+      aboutUserId: actor.id,
+      ...(notice.to ?? (isManager(actor.role) ? await driversSide(context, request) : { roles: MANAGERS })),
+    });
+  }
+  announceRequest(context, request);
   return detailOf(context, await access.reread(context, request));
 }

@@ -5,6 +5,7 @@ import { unique } from '@corporate-car/domain/lists';
 import { moneyFormatter } from '@corporate-car/domain/money';
 import type { ServiceRequestDetail, serviceRequestEndpoints as api } from '@corporate-car/domain/serviceRequests';
 import type { Context } from '../../context';
+import { invalid } from '../../errors';
 import { setGeneratedAmount } from '../../repositories/expenses';
 import { appendStep } from '../../repositories/timeline';
 import { addExpense, expensesChanged } from '../expenses';
@@ -27,11 +28,17 @@ const progress =
     const known = action === 'start' ? { expectedReadyAt: null, note: null } : request;
     const { expectedReadyAt: ready = known.expectedReadyAt, note = known.note } = input;
     const expectedReadyAt = ready && readInstant(context, 'expectedReadyAt', ready);
+    const newReadyTime = expectedReadyAt !== known.expectedReadyAt;
+    if (newReadyTime && expectedReadyAt && expectedReadyAt <= context.now.toISOString())
+      throw invalid({ expectedReadyAt: 'Choose a future time.' });
+    if (action === 'reportProgress' && !newReadyTime && (note || null) === known.note)
+      return detailOf(context, request);
+    const startedAt = action === 'start' ? context.now.toISOString() : undefined;
     const outlook = expectedReadyAt
       ? `Expected to be ready ${formatInstant(expectedReadyAt, context.company.timeZone)}.`
       : 'The car is in the workshop.';
     return applyChange(context, request, {
-      set: { status: 'in_progress', askedDate: null, expectedReadyAt, note: note || null },
+      set: { status: 'in_progress', startedAt, askedDate: null, expectedReadyAt, note: note || null },
       step: { kind: PROGRESS[action].kind, text: input.note, details: { expectedReadyAt } },
       notice: { title: PROGRESS[action].title, body: `${outlook} ${note ?? ''}`.trim() },
     });

@@ -10,6 +10,8 @@ export const QUEUE_NAMES: Record<WorkQueue, string> = {
   needs_slot: 'Needs a slot',
   asked_to_move: 'Asked to move',
   slot_passed: 'Slot passed',
+  late: 'Late',
+  misfit: 'No longer fits',
   unconfirmed: 'Unconfirmed',
   today: 'Today',
   in_workshop: 'In the workshop',

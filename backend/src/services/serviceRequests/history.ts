@@ -1,0 +1,47 @@
+import { BOOKING_STEPS } from '@corporate-car/domain/booking';
+import type { TimelineEntry } from '@corporate-car/domain/timeline';
+
+/** What the steps of a visit add up to. */
+export interface History {
+  /** The steps that booked the present slot and place, the latest last. */
+  bookings: TimelineEntry[];
+  confirmation?: TimelineEntry;
+  /** A wish for another time that nobody has answered or taken back. */
+  wish?: TimelineEntry;
+}
+
+const isBooking = ({ kind }: TimelineEntry): boolean => BOOKING_STEPS.includes(kind);
+
+function samePlace({ details: one }: TimelineEntry, { details: other }: TimelineEntry): boolean {
+  return one.workshopId && other.workshopId
+    ? one.workshopId === other.workshopId
+    : String(one.workshop).toLowerCase() === String(other.workshop).toLowerCase();
+}
+
+/**
+ * An answer is about the booking that came before it. It counts while its author may answer for the car and that
+ * booking is the present one, so it counts again once a mistaken move or handover is undone.
+ */
+export function readHistory(timeline: TimelineEntry[], answererIds: string[]): History {
+  const present = timeline.findLast(isBooking);
+  if (!present) return { bookings: [] };
+
+  const history: History = { bookings: [] };
+  let booking: TimelineEntry | undefined;
+  for (const step of timeline) {
+    if (isBooking(step)) booking = step;
+    if (!booking || booking.details.slotAt !== present.details.slotAt) continue;
+    const here = samePlace(booking, present);
+    if (step === booking && here) history.bookings.push(step);
+    if (step.kind === 'kept') history.wish = undefined;
+    if (!answererIds.includes(step.actorId)) continue;
+    if (step.kind === 'asked_to_move') {
+      history.wish = step;
+      history.confirmation = undefined;
+    } else if (step.kind === 'confirmed') {
+      history.wish = undefined;
+      if (here) history.confirmation = step;
+    }
+  }
+  return history;
+}
