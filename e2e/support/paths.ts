@@ -44,6 +44,7 @@ const RECORD_PATHS = {
     '/policies': ['/policies/:id/acks'],
     '/maintenance-plans': [],
     '/fines': [],
+    '/fines?status=paid': ['/fines/:id/correct-payment', '/fines/:id/reopen'],
     '/incidents': [],
     '/threads': [],
     '/members': [],

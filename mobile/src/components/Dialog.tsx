@@ -4,7 +4,7 @@ import { Button } from './Button';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 
-interface Question {
+export interface Question {
   title: string;
   text: string;
   yes: string;

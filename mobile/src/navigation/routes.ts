@@ -68,9 +68,9 @@ export const STACK_ROUTES = {
   Fines: at<{ status?: FineStatus }>('fines'),
   FineForm: at<Partial<Id>>('fines/edit', MANAGERS),
   Fine: at<Id>('fines/:id'),
-  FineStep: at<Id & { step: 'mark-paid' | 'dispute' | 'reopen' }>(
+  FineStep: at<Id & { step: 'mark-paid' | 'correct-payment' | 'dispute' | 'reopen' }>(
     'fines/:id/:step',
-    driversMay('mark-paid', 'dispute'),
+    driversMay('mark-paid', 'correct-payment', 'dispute'),
   ),
   Incidents: at<{ show?: 'open' | 'resolved' }>('incidents'),
   Report: at<{ kind?: Incident['kind']; draft?: string }>('incidents/new'),

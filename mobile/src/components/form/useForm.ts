@@ -7,6 +7,7 @@ import { upload, write } from '../../api/calls';
 import { asFailure, isUnanswered, refusal, type Failure } from '../../api/failure';
 import { isUploaded } from '../../offline/media';
 import { reportError } from '../../services/crashReports';
+import { confirmed, type Question } from '../Dialog';
 import { ALREADY_SAVED, Attempts, differences, type Handlers } from './attempts';
 import { useBasis, type Note, type Notes } from './useBasis';
 import { agreesToDiscard, useLeaveGuard } from './useLeaveGuard';
@@ -20,6 +21,8 @@ interface Options<Values> extends Handlers<NoInfer<Values>> {
   record?: { version: number };
   /** The field whose file is uploaded before `save` runs. */
   file?: keyof NoInfer<Values> & string;
+  /** The question before a save that destroys something. Once agreed to, a retry does not ask it again. */
+  ask?: (values: NoInfer<Values>, changes: Partial<NoInfer<Values>>) => Question | undefined;
 }
 
 export interface FieldProps {
@@ -66,7 +69,7 @@ export type Fields<Name extends string> = Pick<Form<Record<Name, unknown>>, 'fie
 const MARKED = refusal('Check the marked fields.');
 
 export function useForm<Values extends FieldValues>(options: Options<Values>): Form<Values> {
-  const { defaults, record, file } = options;
+  const { defaults, record, file, ask } = options;
   const { control, getValues, setValue, setError, clearErrors, trigger, formState } = useHookForm<FieldValues>({
     defaultValues: defaults,
   });
@@ -77,6 +80,7 @@ export function useForm<Values extends FieldValues>(options: Options<Values>): F
   const [{ failure }, setOutcome] = useState<{ failure?: Failure }>({});
   const [notes, setNotes] = useState<Notes>({});
   const work = useRef({ saving: false, uploads: new Map<string, string>(), preparing: undefined as unknown });
+  const agreedTo = useRef<Question>(undefined);
   const inDoubt = failure !== undefined && isUnanswered(failure) && attempts.mayBeStored;
 
   function set(changes: FieldValues): void {
@@ -104,10 +108,18 @@ export function useForm<Values extends FieldValues>(options: Options<Values>): F
     return { [name]: uploads.get(uri) };
   }
 
+  async function mayGoAhead(typed: FieldValues): Promise<boolean> {
+    const question = ask?.(typed as Values, basis.touched(typed) as Partial<Values>);
+    if (!question || isEqual(question, agreedTo.current)) return true;
+    agreedTo.current = (await confirmed(question)) ? question : undefined;
+    return agreedTo.current !== undefined;
+  }
+
   async function run(): Promise<void> {
     await work.current.preparing;
     if (!(await trigger(undefined, { shouldFocus: true }))) throw MARKED;
     const typed = { ...getValues() };
+    if (!(await mayGoAhead(typed))) return;
     const ready = { ...typed, ...(file && (await uploaded(file))) } as Values;
     const draft = { values: ready, changes: basis.touched(ready) as Partial<Values>, version: basis.version() };
     await attempts.save(draft, options).catch((error: unknown) => {

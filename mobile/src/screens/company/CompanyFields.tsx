@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { TextField } from '../../components/form/TextFields';
 import type { Fields } from '../../components/form/useForm';
+import { TimeZoneField } from './TimeZoneField';
 
 export function CompanyFields({ field }: Fields<'name' | 'currency' | 'timeZone' | 'dutyNumber'>): ReactNode {
   return (
@@ -12,7 +13,7 @@ export function CompanyFields({ field }: Fields<'name' | 'currency' | 'timeZone'
         icon="cash-outline"
         hint="Its ISO code, such as EUR. It is fixed once an amount has been recorded."
       />
-      <TextField {...field('timeZone', 'Time zone')} kind="url" icon="globe-outline" />
+      <TimeZoneField {...field('timeZone', 'Time zone')} />
       <TextField
         {...field('dutyNumber', 'Duty number')}
         kind="phone"

@@ -33,20 +33,28 @@ function FineForm({ fine }: { fine?: Fine }): ReactNode {
       ),
       issuedAt: fine ? wallTime(fine.issuedAt, company.timeZone) : `${today}T00:00`,
     },
-    save: (values, { send, changes }) =>
-      (fine ? send(fineEndpoints.update, { ...changes, id: fine.id }) : send(fineEndpoints.create, values)).then(() =>
-        finish('Fine saved'),
+    save: async (values, { send, changes }) =>
+      finish(
+        'Fine saved',
+        await (fine ? send(fineEndpoints.update, { ...changes, id: fine.id }) : send(fineEndpoints.create, values)),
       ),
+    amend: async (_values, { send, changes, id }) =>
+      finish('Fine saved', await send(fineEndpoints.update, { ...changes, id })),
   });
   const vehicle = useVehicle(form.values.vehicleId).data;
+  const endsDispute = fine?.status === 'disputed' && form.values.driverId !== fine.driverId;
   return (
     <FormScreen title={fine ? 'Edit fine' : 'Add fine'} form={form}>
       <Section icon="receipt" title="Offence">
-        <VehicleField {...form.field('vehicleId', 'Vehicle')} />
+        <VehicleField {...form.field('vehicleId', 'Vehicle')} evenArchived />
         <DriverField
           {...form.field('driverId', 'Driver on duty')}
           none="Not known yet"
-          hint={vehicle && `Assigned to this car: ${driverNames(vehicle)}`}
+          hint={
+            endsDispute
+              ? 'Changing the driver ends the dispute.'
+              : vehicle && `Assigned to this car: ${driverNames(vehicle)}`
+          }
         />
         <TextField {...form.field('externalRef', 'Reference')} kind="code" icon="barcode-outline" />
         <TextField {...form.field('violation', 'Violation')} />

@@ -1,4 +1,4 @@
-import { fineAllows, fineEndpoints, type FineAction } from '@corporate-car/domain/fines';
+import { fineAllows, fineEndpoints, fineOn, type FineAction } from '@corporate-car/domain/fines';
 import type { ReactNode } from 'react';
 import { write } from '../../api/calls';
 import { useRead } from '../../api/reading';
@@ -10,19 +10,22 @@ import { Attachment } from '../../components/media/Attachments';
 import { RemoveButton } from '../../components/RemoveButton';
 import { PendingScreen, Screen } from '../../components/Screen';
 import { Timeline } from '../../components/Timeline';
+import { showDone } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useSeen } from '../../hooks/useSeen';
 import { go, useParams } from '../../navigation/go';
 import type { ParamsOf } from '../../navigation/routes';
 import { FineCard } from './FineCard';
 import { PaymentPage } from './PaymentPage';
+import { describeStep } from './steps';
 
 export function FineScreen(): ReactNode {
   const [{ id }] = useParams('Fine');
-  const { manager } = useAccount();
+  const account = useAccount();
+  const { manager, today } = account;
   const reading = useRead(fineEndpoints.get, { id });
   useSeen(`/fines/${id}`);
-  const fine = reading.data;
+  const fine = reading.data && fineOn(reading.data, today);
   if (!fine) return <PendingScreen title="Fine" reading={reading} />;
 
   const may = (action: FineAction): boolean => fineAllows(fine.status, action);
@@ -39,7 +42,12 @@ export function FineScreen(): ReactNode {
       </FineCard>
       {fine.paymentUrl && !fine.paidOn && <PaymentPage url={fine.paymentUrl} />}
       {manager && may('confirm') ? (
-        <Button label="Confirm payment" onPress={() => write(fineEndpoints.confirm, { id, version: fine.version })} />
+        <Button
+          label="Confirm payment"
+          onPress={async () =>
+            showDone('Payment confirmed', await write(fineEndpoints.confirm, { id, version: fine.version }))
+          }
+        />
       ) : (
         may(manager ? 'payAsManager' : 'payAsDriver') && (
           <Button label="Mark paid" icon="checkmark-circle-outline" onPress={step('mark-paid')} />
@@ -50,6 +58,9 @@ export function FineScreen(): ReactNode {
           <SmallButton label="Assign a driver" onPress={() => go('FineForm', { id })} />
         )}
         {may('dispute') && <SmallButton label="Dispute" onPress={step('dispute')} />}
+        {may(manager ? 'correctAsManager' : 'correctAsDriver') && (
+          <SmallButton label="Correct payment" onPress={step('correct-payment')} />
+        )}
         {manager && may('reopen') && <SmallButton label="Set back to unpaid" onPress={step('reopen')} />}
         {manager && may('remove') && (
           <RemoveButton
@@ -59,7 +70,7 @@ export function FineScreen(): ReactNode {
           />
         )}
       </Row>
-      <Timeline entries={fine.timeline} />
+      <Timeline entries={fine.timeline} describe={(entry) => describeStep(entry, account)} />
     </Screen>
   );
 }

@@ -1,6 +1,6 @@
 import { formatDay } from '@corporate-car/domain/dates';
-import { FINE_STATUSES, fineEndpoints, type Fine } from '@corporate-car/domain/fines';
-import type { ReactNode } from 'react';
+import { FINE_STATUSES, fineEndpoints, fineOn, type Fine } from '@corporate-car/domain/fines';
+import { useMemo, type ReactNode } from 'react';
 import { usePages } from '../../api/reading';
 import { ALL, choicesOf, Filters } from '../../components/Chips';
 import { TableScreen } from '../../components/TableScreen';
@@ -14,11 +14,13 @@ const open = ({ id }: Fine): void => go('Fine', { id });
 export function FinesScreen(): ReactNode {
   const [{ status }, setParams] = useParams('Fines');
   const account = useAccount();
+  const pages = usePages(fineEndpoints.list, { status });
+  const fines = useMemo(() => pages.data?.map((fine) => fineOn(fine, account.today)), [pages.data, account.today]);
   return (
     <TableScreen
       title="Fines"
       icon="receipt"
-      pages={usePages(fineEndpoints.list, { status })}
+      pages={{ ...pages, data: fines }}
       open={open}
       filtered={status}
       actions={[account.manager && importAction('fines')]}

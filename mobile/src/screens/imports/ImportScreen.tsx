@@ -32,7 +32,8 @@ interface Attempt {
   mapping: Record<number, string | undefined>;
   result?: ImportResult;
   failure?: Failure;
-  done?: boolean;
+  /** `asked` is an import, not a preview, that got no answer. Only repeating it tells what it did. */
+  stage?: 'asked' | 'done';
 }
 
 function ColumnMapping({
@@ -78,23 +79,42 @@ export function ImportScreen(): ReactNode {
       .map(({ name }) => name)
       .join(', ');
 
-  async function send({ name, csv, dateOrder, mapping }: Attempt, dryRun = true): Promise<void> {
+  async function send({ name, csv, dateOrder, mapping }: Attempt, dryRun: boolean): Promise<void> {
     const mapped = Object.entries(mapping)
       .flatMap(([position, column]) => (column ? `${position}:${column}` : []))
       .join();
     const outcome = await write(importEndpoints[kind], { csv, dateOrder, dryRun, columns: mapped }).then(
-      (result) => ({ result, done: !dryRun }),
-      (error: unknown) => ({ failure: asFailure(error) }),
+      (result): Partial<Attempt> => ({ result, stage: dryRun ? undefined : 'done' }),
+      (error: unknown): Partial<Attempt> => {
+        const failure = asFailure(error);
+        return { failure, stage: dryRun || isFinal(failure) ? undefined : 'asked' };
+      },
     );
     setAttempt({ name, csv, dateOrder, mapping, ...outcome });
   }
 
+  const preview = (next: Attempt): Promise<void> => send(next, true);
+
   async function choose(): Promise<void> {
     const file = await pickCsv();
-    if (file) await send({ ...file, mapping: {} });
+    if (file) await preview({ ...file, mapping: {} });
   }
 
-  const { result, failure, done = false } = attempt ?? {};
+  const { result, failure, stage } = attempt ?? {};
+  const done = stage === 'done';
+  if (attempt && failure && stage === 'asked') {
+    return (
+      <Screen title={`Import ${kind}`}>
+        <Banner
+          tone="bad"
+          icon="cloud-offline"
+          title={failure.message}
+          text={`${attempt.name} may have been imported all the same. Retry imports it only once, and shows the result.`}
+        />
+        <Button label="Retry" onPress={() => send(attempt, false)} />
+      </Screen>
+    );
+  }
   const orderInDoubt = failure?.code === 'date_order_needed';
   return (
     <Screen title={`Import ${kind}`}>
@@ -123,7 +143,7 @@ export function ImportScreen(): ReactNode {
         <>
           {failure && !orderInDoubt && (
             <Banner tone="bad" icon="alert-circle" title={failure.message}>
-              {!isFinal(failure) && <SmallButton label="Retry" onPress={() => send(attempt)} />}
+              {!isFinal(failure) && <SmallButton label="Retry" onPress={() => preview(attempt)} />}
             </Banner>
           )}
           {(orderInDoubt || attempt.dateOrder) && (
@@ -136,14 +156,14 @@ export function ImportScreen(): ReactNode {
                   { value: 'mdy', label: 'Month first' },
                 ]}
                 value={attempt.dateOrder}
-                onChange={(dateOrder) => send({ ...attempt, dateOrder })}
+                onChange={(dateOrder) => preview({ ...attempt, dateOrder })}
               />
             </Section>
           )}
           {result && result.missingColumns.length > 0 && (
             <Banner tone="caution" icon="alert-circle" title={`No column for ${result.missingColumns.join(', ')}`} />
           )}
-          <ColumnMapping kind={kind} attempt={attempt} onChange={(mapping) => send({ ...attempt, mapping })} />
+          <ColumnMapping kind={kind} attempt={attempt} onChange={(mapping) => preview({ ...attempt, mapping })} />
         </>
       )}
       {result && done && (

@@ -9,6 +9,8 @@ import { Row } from '../../components/Layout';
 import { RecordCard } from '../../components/RecordCard';
 import { RemoveButton } from '../../components/RemoveButton';
 import { PendingScreen, Screen } from '../../components/Screen';
+import { EmptyState } from '../../components/States';
+import { showDone } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useSeen } from '../../hooks/useSeen';
 import { go, useParams } from '../../navigation/go';
@@ -21,6 +23,13 @@ export function PolicyScreen(): ReactNode {
   const reading = useRead(policyEndpoints.get, { id });
   useSeen(`/policies/${id}`);
   const policy = reading.data;
+  if (reading.failure?.code === 'archived') {
+    return (
+      <Screen title="Policy">
+        <EmptyState icon="archive-outline" title="Archived" hint={reading.failure.message} />
+      </Screen>
+    );
+  }
   if (!policy) return <PendingScreen title="Policy" reading={reading} />;
   const { status, requiresAck, publishedAt, version } = policy;
   return (
@@ -47,7 +56,11 @@ export function PolicyScreen(): ReactNode {
       {manager && (
         <>
           {status !== 'published' && (
-            <Button label="Publish" icon="megaphone-outline" onPress={() => write(policyEndpoints.publish, { id })} />
+            <Button
+              label="Publish"
+              icon="megaphone-outline"
+              onPress={async () => showDone('Policy published', await write(policyEndpoints.publish, { id }))}
+            />
           )}
           <Row wrap>
             {requiresAck && status !== 'draft' && (
@@ -57,7 +70,7 @@ export function PolicyScreen(): ReactNode {
               <SmallButton
                 label="Archive"
                 icon="archive-outline"
-                onPress={() => write(policyEndpoints.archive, { id })}
+                onPress={async () => showDone('Policy archived', await write(policyEndpoints.archive, { id }))}
               />
             )}
             {status === 'draft' && (

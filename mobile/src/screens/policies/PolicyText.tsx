@@ -1,8 +1,11 @@
 import { isSafeLink } from '@corporate-car/domain/policies';
 import type { ReactNode } from 'react';
-import Markdown, { type RenderRules } from 'react-native-markdown-display';
+import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 import { Text } from '../../components/Text';
 import { TYPE, useTheme } from '../../theme';
+
+// Text shows as it was typed: no typographer turns a clause's “(c)” into ©, and an address keeps its escapes.
+const parser = Object.assign(MarkdownIt({ linkify: true }), { normalizeLinkText: (address: string) => address });
 
 // An image would tell its host who is reading, so only its description is shown.
 const rules: RenderRules = {
@@ -25,6 +28,8 @@ export function PolicyText({ text }: { text: string }): ReactNode {
     heading4: heading,
     heading5: heading,
     heading6: heading,
+    // A word as long as an address breaks only where its line may be narrower than it.
+    textgroup: { flexShrink: 1, maxWidth: '100%' as const },
     link: { color: theme.brand },
     hr: { backgroundColor: theme.line },
     blockquote: inset,
@@ -35,7 +40,7 @@ export function PolicyText({ text }: { text: string }): ReactNode {
     tr: inset,
   };
   return (
-    <Markdown rules={rules} style={style} onLinkPress={isSafeLink}>
+    <Markdown markdownit={parser} rules={rules} style={style} onLinkPress={isSafeLink}>
       {text}
     </Markdown>
   );

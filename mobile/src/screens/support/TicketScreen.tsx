@@ -9,7 +9,9 @@ import { orBlank, useForm } from '../../components/form/useForm';
 import { RecordCard } from '../../components/RecordCard';
 import { PendingScreen } from '../../components/Screen';
 import { StatusTag } from '../../components/Tag';
+import { showDone } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
+import { useKept } from '../../hooks/useKept';
 import { useSeen } from '../../hooks/useSeen';
 import { useParams } from '../../navigation/go';
 import { Bubble } from '../chat/Bubble';
@@ -21,12 +23,15 @@ export function TicketScreen(): ReactNode {
   useSeen(`/support-tickets/${id}`);
   const form = useForm({
     defaults: { text: orBlank<string>() },
-    save: async ({ text }, { send }) => {
-      await send(supportTicketEndpoints.reply, { id, text });
-      form.prefill({ text: null });
-    },
+    save: async ({ text }, { send }) => clear('Reply added', await send(supportTicketEndpoints.reply, { id, text })),
+    amend: async ({ text }, { send }) =>
+      clear('Reply corrected', await send(supportTicketEndpoints.correct, { id, text })),
   });
-  const ticket = reading.data;
+  function clear(message: string, answer: unknown): void {
+    showDone(message, answer);
+    form.prefill({ text: null });
+  }
+  const ticket = useKept(reading.data, id);
   if (!ticket) return <PendingScreen title="Ticket" reading={reading} />;
   return (
     <FormScreen
@@ -35,7 +40,10 @@ export function TicketScreen(): ReactNode {
       action="Send reply"
       after={
         ticket.status !== 'closed' && (
-          <SmallButton label="Close ticket" onPress={() => write(supportTicketEndpoints.close, { id })} />
+          <SmallButton
+            label="Close ticket"
+            onPress={async () => showDone('Ticket closed', await write(supportTicketEndpoints.close, { id }))}
+          />
         )
       }
     >
@@ -46,8 +54,13 @@ export function TicketScreen(): ReactNode {
         tag={<StatusTag status={ticket.status} />}
         lines={[['person-outline', ticket.userName]]}
       />
-      {ticket.messages.map(({ by, byName, text, at }, index) => (
-        <Bubble key={index} own={by === user.id} text={text} caption={`${byName} · ${when(at)}`} />
+      {ticket.messages.map(({ by, byName, text, at, corrections }, index) => (
+        <Bubble
+          key={index}
+          own={by === user.id}
+          text={text}
+          caption={`${byName} · ${when(at)}${corrections > 0 ? ' · corrected' : ''}`}
+        />
       ))}
       <TextField {...form.field('text', 'Reply')} kind="long" />
     </FormScreen>
