@@ -83,42 +83,44 @@ const serverFixture =
     await server.remove();
   };
 
+/** Opens a window, signed in if `who` has an e-mail. A console error or a request to another host fails the test. */
+export async function windowsFixture({ browser }, use) {
+  const [contexts, faults] = [[], []];
+  await use(async (who, { fontSize, ...options } = PHONE) => {
+    const baseURL = who.server.url;
+    const context = await browser.newContext({ baseURL, locale: 'en-GB', timezoneId: 'Europe/Berlin', ...options });
+    contexts.push(context);
+    // The browser itself logs each refused or failed request, which tests cause on purpose.
+    context.on(
+      'console',
+      (message) =>
+        message.type() === 'error' &&
+        !/^Failed to load resource(?!.*500)/.test(message.text()) &&
+        faults.push(message.text()),
+    );
+    context.on('weberror', (fault) => faults.push(fault.error().stack ?? fault.error()));
+    context.on(
+      'request',
+      (request) => /^http/.test(request.url()) && !request.url().startsWith(baseURL) && faults.push(request.url()),
+    );
+    const app = new App(await context.newPage());
+    if (fontSize)
+      await (await context.newCDPSession(app.page)).send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
+    await app.goTo('/');
+    if (who.email) await app.signIn(who);
+    return app;
+  });
+  await Promise.all(contexts.map((context) => context.close()));
+  expect(faults).toEqual([]);
+}
+
 export const test = base.extend({
   server: [serverFixture(), { scope: 'worker', timeout: 180_000 }],
   demo: [serverFixture((server) => server.seedDemo()), { scope: 'worker', timeout: 180_000 }],
   ownServer: serverFixture(),
   fleet: async ({ server }, use) => use(await newFleet(server)),
 
-  /** Opens a window, signed in if `who` has an e-mail. A console error or a request to another host fails the test. */
-  open: async ({ browser }, use) => {
-    const [contexts, faults] = [[], []];
-    await use(async (who, { fontSize, ...options } = PHONE) => {
-      const baseURL = who.server.url;
-      const context = await browser.newContext({ baseURL, locale: 'en-GB', timezoneId: 'Europe/Berlin', ...options });
-      contexts.push(context);
-      // The browser itself logs each refused or failed request, which tests cause on purpose.
-      context.on(
-        'console',
-        (message) =>
-          message.type() === 'error' &&
-          !/^Failed to load resource(?!.*500)/.test(message.text()) &&
-          faults.push(message.text()),
-      );
-      context.on('weberror', (fault) => faults.push(fault.error().stack ?? fault.error()));
-      context.on(
-        'request',
-        (request) => /^http/.test(request.url()) && !request.url().startsWith(baseURL) && faults.push(request.url()),
-      );
-      const app = new App(await context.newPage());
-      if (fontSize)
-        await (await context.newCDPSession(app.page)).send('Page.setFontSizes', { fontSizes: { standard: fontSize } });
-      await app.goTo('/');
-      if (who.email) await app.signIn(who);
-      return app;
-    });
-    await Promise.all(contexts.map((context) => context.close()));
-    expect(faults).toEqual([]);
-  },
+  open: windowsFixture,
 });
 
 export const anotherTab = async (app) => new App(await app.page.context().newPage());
