@@ -19,6 +19,9 @@ const response = z
     everyMonths: z.number().nullable(),
     lastDoneOn: field.date,
     lastDoneKm: z.number(),
+    lastDoneKmGiven: z
+      .boolean()
+      .describe('Whether that figure was entered on the plan. If not, it follows the readings'),
     state: planState,
     dueOn: z.iso.date().nullable(),
     dueKm: z.number().nullable(),
@@ -54,7 +57,7 @@ const planInput = z.object({
   everyKm: field.wholeNumber(1, 1_000_000).nullish(),
   everyMonths: field.wholeNumber(1, 240).nullish(),
   lastDoneOn: field.date.nullish(),
-  lastDoneKm: field.odometerKm.nullish(),
+  lastDoneKm: field.odometerKm.nullish().describe('Without it, the last reading by the day that it was last done'),
 });
 
 export const maintenancePlanEndpoints = {

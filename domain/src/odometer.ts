@@ -1,26 +1,15 @@
 import * as z from 'zod';
-import { DAY_MS } from './dates';
 import { endpoint, pageOf, pageQuery } from './endpoint';
 import * as field from './fields';
 
 export const ASK_FOR_READING_AFTER_DAYS = 30;
-const JUMP_KM = 1500;
-const JUMP_KM_PER_DAY = 500;
 
-export interface Mileage {
-  km: number;
-  takenAt: string;
-}
+export const readingStatus = z.enum(['accepted', 'held', 'void']);
+export type ReadingStatus = z.infer<typeof readingStatus>;
 
-/** Whether a reading fits between the accepted ones taken just before and after it. */
-export function isPlausible(reading: Mileage, before: Mileage | null, after: Mileage | null): boolean {
-  if (after && reading.km > after.km) return false;
-  if (!before) return true;
-  const days = (Date.parse(reading.takenAt) - Date.parse(before.takenAt)) / DAY_MS;
-  return reading.km >= before.km && reading.km - before.km <= JUMP_KM + JUMP_KM_PER_DAY * days;
-}
+/** The reading that a request or a service brought. */
+export const recordReadingSchema = z.object({ km: z.number(), status: readingStatus });
 
-const readingStatus = z.enum(['accepted', 'held', 'void']);
 const response = z
   .object({
     id: field.id,
@@ -29,6 +18,7 @@ const response = z
     vehicleKm: z.number().describe('What the vehicle shows now'),
     km: z.number(),
     takenAt: field.instant,
+    takenOn: field.date.nullable().describe('For a service, of which only the day is known'),
     takenBy: z.string(),
     source: z.enum(['vehicle', 'manual', 'request', 'service']),
     status: readingStatus,
@@ -44,6 +34,7 @@ export const odometerEndpoints = {
     query: pageQuery.extend({ status: readingStatus.optional() }),
     response: pageOf(response),
   }),
+  get: endpoint({ method: 'GET', path: '/odometer-readings/:id', summary: 'One reading', response }),
   log: endpoint({
     method: 'POST',
     path: '/vehicles/:id/odometer-readings',
@@ -62,6 +53,13 @@ export const odometerEndpoints = {
     summary: 'The fleet’s held readings',
     query: pageQuery,
     response: pageOf(response),
+  }),
+  update: endpoint({
+    method: 'PATCH',
+    path: '/odometer-readings/:id',
+    summary: 'Correct a logged reading: any as a manager, or one’s own that no manager has decided on',
+    body: z.object({ km: field.odometerKm }),
+    response,
   }),
   accept: endpoint({
     method: 'POST',

@@ -42,6 +42,7 @@ export const vehicleSchema = z
     vin: z.string().nullable(),
     odometerKm: z.number(),
     odometerAt: field.instant.describe('When the odometer was last read'),
+    maxKmPerDay: z.number().describe('A reading that rises faster than this, and by 1,500 km more, is held'),
     driverIds: z.array(field.id),
     drivers: z.array(z.object({ id: field.id, displayName: z.string() })),
     archived: z.boolean(),
@@ -49,6 +50,13 @@ export const vehicleSchema = z
   })
   .meta({ id: 'Vehicle' });
 export type Vehicle = z.infer<typeof vehicleSchema>;
+
+const use = z.object({
+  hasOpenWork: z.boolean().describe('It can be neither deleted nor archived'),
+  hasHistory: z.boolean().describe('It would be archived'),
+  planNames: z.array(z.string()),
+});
+export type VehicleUse = z.infer<typeof use>;
 
 export const vehicleEndpoints = {
   list: endpoint({
@@ -81,8 +89,20 @@ export const vehicleEndpoints = {
     method: 'PATCH',
     path: '/vehicles/:id',
     summary: 'Edit a vehicle, assign its drivers, archive or restore it',
-    body: vehicleInput.extend({ archived: z.boolean(), version: field.version }).partial(),
+    body: vehicleInput
+      .extend({
+        replacesOdometer: z.boolean().describe('With odometerKm: the figure shown so far was a mistake, and is voided'),
+        archived: z.boolean(),
+        version: field.version,
+      })
+      .partial(),
     response: vehicleSchema,
+  }),
+  use: endpoint({
+    method: 'GET',
+    path: '/vehicles/:id/use',
+    summary: 'What deleting a vehicle would do',
+    response: use,
   }),
   remove: endpoint({
     method: 'DELETE',

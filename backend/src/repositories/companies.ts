@@ -39,7 +39,7 @@ const lockOf = ({ company }: Scope, activity: string): Sql => sql`hashtextextend
 /** Makes the company's other transactions that do the same thing wait for this one, on every server. */
 export function takeTurn(
   scope: Scope,
-  activity: 'booking' | 'members' | 'import' | 'reminders' | 'currency',
+  activity: 'booking' | 'members' | 'import' | 'vehicles' | 'reminders' | 'currency',
 ): Promise<void> {
   return scope.db.run(sql`SELECT pg_advisory_xact_lock(${lockOf(scope, activity)})`);
 }

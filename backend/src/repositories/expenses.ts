@@ -1,10 +1,11 @@
 import type { PageQuery } from '@corporate-car/domain/endpoint';
-import type { Expense, ExpenseCategory, ExpenseFilter } from '@corporate-car/domain/expenses';
+import type { Expense, ExpenseCategory, ExpenseDetail, ExpenseFilter } from '@corporate-car/domain/expenses';
 import { isManager } from '@corporate-car/domain/members';
 import sql, { raw } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
 import { allOf, matching, type Condition } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
+import { readingOfRecord } from './odometer';
 import { writesTo } from './records';
 import { visible } from './visibility';
 
@@ -49,8 +50,16 @@ export function sumExpenses(
     WHERE ${allOf(...conditions(context, filter))} GROUP BY e.category`);
 }
 
-export function findExpense({ db, company }: Scope, id: string): Promise<Expense | undefined> {
-  return db.maybe(sql`SELECT ${columns} FROM expenses e WHERE e.id = ${id} AND e.company_id = ${company.id}`);
+const detail = sql`
+  ${columns}, ${readingOfRecord(sql`e.id`)} AS reading,
+  ARRAY(SELECT plan_id FROM plan_completions WHERE expense_id = e.id ORDER BY plan_id) AS "planIds"`;
+
+export function findExpense({ db, company }: Scope, id: string): Promise<ExpenseDetail | undefined> {
+  return db.maybe(sql`SELECT ${detail} FROM expenses e WHERE e.id = ${id} AND e.company_id = ${company.id}`);
+}
+
+export function generatedExpense({ db, company }: Scope, sourceId: string): Promise<ExpenseDetail> {
+  return db.one(sql`SELECT ${detail} FROM expenses e WHERE e.source_id = ${sourceId} AND e.company_id = ${company.id}`);
 }
 
 export function setGeneratedAmount({ db, company }: Scope, sourceId: string, amountMinor: number): Promise<void> {

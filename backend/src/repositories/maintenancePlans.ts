@@ -14,13 +14,14 @@ import { visible } from './visibility';
 
 export interface PlanRow extends Pick<MaintenancePlan, 'id' | 'vehicleId' | 'name' | 'everyKm' | 'everyMonths'> {
   startOn: string;
-  startKm: number;
+  startKm: number | null;
+  startSeq: number | null;
   startAssumed: boolean;
 }
 
 export const plans = writesTo<PlanRow>('maintenance_plans', { version: true });
 
-const state = ({ today }: Scope): Sql =>
+export const state = ({ today }: Scope): Sql =>
   sql`CASE WHEN p.due_on < ${today} OR p.km_left < 0 THEN 'overdue' WHEN p.due_soon_from <= ${today} THEN 'due_soon' ELSE 'ok' END`;
 /** Where in the list's index the plans of each state lie. A change of time zone can put today back by two days. */
 const rangesOfStates = ({ today }: Scope): Record<MaintenancePlan['state'], Sql> => ({
@@ -28,13 +29,14 @@ const rangesOfStates = ({ today }: Scope): Record<MaintenancePlan['state'], Sql>
   due_soon: sql`p.due_soon_from <= ${today}`,
   ok: sql`p.due_soon_from > ${today}`,
 });
-const needsRequest = ({ today }: Scope): Sql =>
+export const needsRequest = ({ today }: Scope): Sql =>
   sql`NOT p.paused AND p.due_soon_from <= ${today} AND p.open_request_id IS NULL`;
 
 const columns = (scope: Scope): Sql => sql`
   p.id, p.vehicle_id AS "vehicleId", (SELECT plate FROM vehicles WHERE id = p.vehicle_id) AS plate, p.name,
   p.every_km AS "everyKm", p.every_months AS "everyMonths", p.last_done_on AS "lastDoneOn",
-  p.last_done_km AS "lastDoneKm", ${state(scope)} AS state, p.due_on AS "dueOn", p.due_km AS "dueKm",
+  p.last_done_km AS "lastDoneKm",
+  (p.last_done_km = p.start_km AND p.last_done_on = p.start_on) IS TRUE AS "lastDoneKmGiven", ${state(scope)} AS state, p.due_on AS "dueOn", p.due_km AS "dueKm",
   p.km_left AS "kmLeft", p.forecast_on AS "forecastOn", p.open_request_id AS "openRequestId", p.version`;
 
 export function pageOfPlans(
@@ -69,9 +71,13 @@ export function findPlan(scope: Scope, id: string): Promise<MaintenancePlan | un
 export const planIdsOf = ({ db }: Scope, vehicleId: string): Promise<string[]> =>
   db.column(sql`SELECT id FROM maintenance_plans WHERE vehicle_id = ${vehicleId}`);
 
-export function vehiclesWithPlan({ db }: Scope, vehicleIds: string[], name: string): Promise<string[]> {
-  return db.column(
-    sql`SELECT vehicle_id FROM maintenance_plans WHERE vehicle_id ${among(vehicleIds)} AND lower(name) = lower(${name})`,
+export function plansNamed(
+  { db }: Scope,
+  vehicleIds: string[],
+  name: string,
+): Promise<Pick<PlanRow, 'id' | 'vehicleId'>[]> {
+  return db.rows(
+    sql`SELECT id, vehicle_id AS "vehicleId" FROM maintenance_plans WHERE vehicle_id ${among(vehicleIds)} AND lower(name) = lower(${name})`,
   );
 }
 
@@ -79,19 +85,4 @@ export function vehiclesUnreadSince({ db, actor }: Context, since: Date): Promis
   return db.column(sql`
     SELECT v.id FROM vehicles v WHERE v.id ${among(actor.vehicleIds)} AND v.odometer_at <= ${since}
       AND EXISTS (SELECT FROM maintenance_plans WHERE vehicle_id = v.id AND every_km IS NOT NULL AND NOT paused)`);
-}
-
-const cycle = sql`p.last_done_on || ' ' || p.last_done_km`;
-
-/** That a plan is in a state that nobody has heard of since it was last done. */
-export const unannounced = (scope: Scope): Sql =>
-  sql`${needsRequest(scope)} AND NOT (p.announced_cycle = ${cycle} AND ${state(scope)} = ANY (p.announced_states))`;
-
-/** Marks the unannounced plans as announced, and returns them. */
-export function claimPlansToAnnounce(scope: Scope, vehicleIds?: string[]): Promise<MaintenancePlan[]> {
-  return scope.db.rows(sql`
-    UPDATE maintenance_plans p SET announced_cycle = ${cycle}, announced_states = ARRAY['due_soon', ${state(scope)}]
-    WHERE ${vehicleIds ? sql`p.vehicle_id ${among(vehicleIds)}` : sql`p.company_id = ${scope.company.id}`}
-      AND ${unannounced(scope)}
-    RETURNING ${columns(scope)}`);
 }

@@ -1,25 +1,34 @@
 import type { PageQuery } from '@corporate-car/domain/endpoint';
-import type { Mileage, OdometerReading } from '@corporate-car/domain/odometer';
+import type { ReadingFacts } from '@corporate-car/domain/mileage';
+import type { OdometerReading } from '@corporate-car/domain/odometer';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { among, matching, type Condition } from '../db/fragments';
+import { matching, values, type Condition } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { visible } from './visibility';
 
-export type ReadingRow = Pick<OdometerReading, 'id' | 'vehicleId' | 'km' | 'takenAt' | 'source' | 'status'> & {
-  userId: string;
-};
+export type ReadingRow = Pick<OdometerReading, 'id' | 'vehicleId' | 'km' | 'takenAt' | 'source'> &
+  Partial<Pick<OdometerReading, 'takenOn' | 'status'> & Pick<ReadingFacts, 'decision' | 'overrules'>> & {
+    userId: string;
+    recordId?: string;
+  };
 
 export const readings = writesTo<ReadingRow>('odometer_readings');
 
 const from = sql`odometer_readings o JOIN vehicles v ON v.id = o.vehicle_id`;
 const columns = sql`
   o.id, o.vehicle_id AS "vehicleId", v.plate, v.odometer_km AS "vehicleKm", o.km, iso(o.taken_at) AS "takenAt",
-  (SELECT display_name FROM users WHERE id = o.user_id) AS "takenBy", o.source, o.status`;
+  o.taken_on AS "takenOn", (SELECT display_name FROM users WHERE id = o.user_id) AS "takenBy", o.source, o.status`;
 const awaitsManager = sql`o.status = 'held' AND NOT v.archived`;
-const acceptedOf = (vehicleId: string): Sql =>
-  sql`odometer_readings WHERE vehicle_id = ${vehicleId} AND status = 'accepted'`;
+
+/** The figure and status of the reading that a request or an expense brought, as JSON. */
+export const readingOfRecord = (recordId: Sql): Sql =>
+  sql`(SELECT json_build_object('km', o.km, 'status', o.status) FROM odometer_readings o WHERE o.record_id = ${recordId})`;
+
+/** The same for the work done on a request, whose reading belongs to its expense. */
+export const readingOfWork = (requestId: Sql): Sql =>
+  readingOfRecord(sql`(SELECT id FROM expenses WHERE source_id = ${requestId})`);
 
 function pageWhere(context: Context, where: Condition[], query: PageQuery): Promise<JsonPage<OdometerReading>> {
   return selectPage(
@@ -48,41 +57,34 @@ export function findReading({ db, company }: Scope, id: string): Promise<Odomete
   return db.maybe(sql`SELECT ${columns} FROM ${from} WHERE o.id = ${id} AND o.company_id = ${company.id}`);
 }
 
-/** Readings and plans of one vehicle change one transaction at a time. */
-export function lockOdometers({ db, company }: Scope, vehicleIds: string[]): Promise<void> {
+/** A record has one reading, which keeps its instant. A manager's decision ends with the figure or day that it was about. */
+export function putRecordReading({ db, company }: Scope, row: ReadingRow): Promise<void> {
+  return db.run(sql`
+    INSERT INTO odometer_readings AS o ${values({ ...row, companyId: company.id })}
+    ON CONFLICT (record_id) WHERE record_id IS NOT NULL DO UPDATE
+    SET vehicle_id = excluded.vehicle_id, km = excluded.km, taken_on = excluded.taken_on, decision = NULL
+    WHERE (o.vehicle_id, o.km, o.taken_on) IS DISTINCT FROM (excluded.vehicle_id, excluded.km, excluded.taken_on)`);
+}
+
+export function deleteRecordReading({ db, company }: Scope, recordId: string): Promise<void> {
+  return db.run(sql`DELETE FROM odometer_readings WHERE record_id = ${recordId} AND company_id = ${company.id}`);
+}
+
+/** Whether the figure only repeats an accepted reading from elsewhere. That of the record itself never does. */
+export function repeatsReading({ db }: Scope, vehicleId: string, recordId: string, km: number): Promise<boolean> {
+  return db.value(sql`
+    SELECT coalesce(bool_or(status = 'accepted') AND bool_and(record_id IS DISTINCT FROM ${recordId}), false)
+    FROM odometer_readings WHERE vehicle_id = ${vehicleId} AND km = ${km}`);
+}
+
+export function voidAcceptedReadings({ db }: Scope, vehicleId: string, km: number): Promise<void> {
   return db.run(
-    sql`SELECT FROM vehicles WHERE id ${among(vehicleIds)} AND company_id = ${company.id} ORDER BY id FOR NO KEY UPDATE`,
-  );
-}
-
-export function readingsAround(
-  { db }: Scope,
-  vehicleId: string,
-  at: string,
-): Promise<{ before: Mileage | null; after: Mileage | null }> {
-  const nearest = sql`SELECT json_build_object('km', km, 'takenAt', iso(taken_at)) FROM ${acceptedOf(vehicleId)}`;
-  return db.one(sql`
-    SELECT (${nearest} AND taken_at <= ${at} ORDER BY taken_at DESC, seq DESC LIMIT 1) AS before,
-      (${nearest} AND taken_at > ${at} ORDER BY taken_at, seq LIMIT 1) AS after`);
-}
-
-export function firstTimeAbove({ db }: Scope, vehicleId: string, km: number, since: Date): Promise<Date | null> {
-  return db.value(sql`SELECT min(taken_at) FROM ${acceptedOf(vehicleId)} AND taken_at >= ${since} AND km > ${km}`);
-}
-
-export function voidReadingsAbove({ db }: Scope, vehicleId: string, km: number): Promise<void> {
-  return db.run(
-    sql`UPDATE odometer_readings SET status = 'void' WHERE id IN (SELECT id FROM ${acceptedOf(vehicleId)} AND km > ${km})`,
+    sql`UPDATE odometer_readings SET decision = 'void' WHERE vehicle_id = ${vehicleId} AND status = 'accepted' AND km = ${km}`,
   );
 }
 
 export const hasAcceptedReading = ({ db }: Scope, vehicleId: string): Promise<boolean> =>
-  db.value(sql`SELECT EXISTS (SELECT FROM ${acceptedOf(vehicleId)})`);
+  db.value(sql`SELECT EXISTS (SELECT FROM odometer_readings WHERE vehicle_id = ${vehicleId} AND status = 'accepted')`);
 
-/** Shows the latest accepted reading on the vehicle. */
-export function showLatestReading({ db }: Scope, vehicleId: string): Promise<void> {
-  return db.run(sql`
-    UPDATE vehicles SET odometer_km = latest.km, odometer_at = latest.taken_at
-    FROM (SELECT km, taken_at FROM ${acceptedOf(vehicleId)} ORDER BY taken_at DESC, seq DESC LIMIT 1) latest
-    WHERE id = ${vehicleId}`);
-}
+export const isUndecidedReadingBy = ({ db, actor }: Context, id: string): Promise<boolean> =>
+  db.value(sql`SELECT user_id = ${actor.id} AND decision IS NULL FROM odometer_readings WHERE id = ${id}`);

@@ -1,6 +1,6 @@
 import type { InputOf, PageQuery } from '@corporate-car/domain/endpoint';
-import type { Vehicle, vehicleEndpoints } from '@corporate-car/domain/vehicles';
-import sql, { join, raw } from 'sql-template-tag';
+import type { Vehicle, vehicleEndpoints, VehicleUse } from '@corporate-car/domain/vehicles';
+import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
 import { among, anyOf, idArray, manyValues } from '../db/fragments';
 import { selectPage, type JsonPage, type Order } from '../db/pages';
@@ -14,6 +14,7 @@ export type VehicleRow = Pick<Vehicle, 'id' | 'plate' | 'make' | 'model' | 'year
   archived?: boolean;
 };
 export type VehicleBrief = Pick<Vehicle, 'id' | 'plate' | 'archived' | 'odometerKm'>;
+export type VehicleIdentity = Pick<VehicleRow, 'plate' | 'vin'>;
 
 export const vehicles = writesTo<VehicleRow>('vehicles', { version: true, createdAt: true });
 
@@ -22,7 +23,8 @@ const order: Order = { 'v.plate': 'text', 'v.id': 'uuid' };
 const drivers = sql`vehicle_drivers d JOIN users u ON u.id = d.user_id WHERE d.vehicle_id = v.id`;
 const brief = sql`v.id, v.plate, v.archived, v.odometer_km AS "odometerKm"`;
 const columns = sql`
-  ${brief}, v.company_id AS "companyId", v.make, v.model, v.year, v.vin, iso(v.odometer_at) AS "odometerAt", v.version,
+  ${brief}, v.company_id AS "companyId", v.make, v.model, v.year, v.vin, iso(v.odometer_at) AS "odometerAt",
+  v.max_km_per_day AS "maxKmPerDay", v.version,
   ARRAY(SELECT user_id FROM vehicle_drivers WHERE vehicle_id = v.id) AS "driverIds",
   ARRAY(SELECT json_build_object('id', u.id, 'displayName', u.display_name) FROM ${drivers} ORDER BY u.display_name) AS drivers`;
 
@@ -76,11 +78,10 @@ export const hasVehicles = (context: Context): Promise<boolean> =>
   );
 
 /** Waits for whoever is adding something to the vehicle, and keeps others from doing so until the commit. */
-export async function lockVehicleUse(
-  { db, company }: Scope,
-  id: string,
-): Promise<{ hasOpenWork: boolean; hasHistory: boolean }> {
-  await db.run(sql`SELECT FROM vehicles WHERE id = ${id} AND company_id = ${company.id} FOR UPDATE`);
+export const lockVehicleUse = ({ db, company }: Scope, id: string): Promise<void> =>
+  db.run(sql`SELECT FROM vehicles WHERE id = ${id} AND company_id = ${company.id} FOR UPDATE`);
+
+export function useOfVehicle({ db }: Scope, id: string): Promise<VehicleUse> {
   const history = ['service_requests', 'incidents', 'fines', 'expenses', 'documents'].map(
     (table) => sql`EXISTS (SELECT FROM ${raw(table)} WHERE vehicle_id = ${id})`,
   );
@@ -88,7 +89,16 @@ export async function lockVehicleUse(
     SELECT EXISTS (SELECT FROM service_requests WHERE vehicle_id = ${id} AND status NOT IN ('done', 'cancelled'))
         OR EXISTS (SELECT FROM incidents WHERE vehicle_id = ${id} AND status <> 'resolved') AS "hasOpenWork",
       ${join(history, ' OR ')}
-        OR EXISTS (SELECT FROM odometer_readings WHERE vehicle_id = ${id} AND source <> 'vehicle') AS "hasHistory"`);
+        OR EXISTS (SELECT FROM odometer_readings WHERE vehicle_id = ${id} AND source <> 'vehicle') AS "hasHistory",
+      ARRAY(SELECT name FROM maintenance_plans WHERE vehicle_id = ${id} ORDER BY name) AS "planNames"`);
+}
+
+/** The active vehicles that have one of these plates, written without spaces, or one of these VINs. */
+export function vehiclesKnownAs({ db, company }: Scope, plates: string[], vins: string[]): Promise<VehicleIdentity[]> {
+  const having = (mark: Sql, wanted: string[]): Sql => sql`
+    SELECT found.* FROM json_array_elements_text(${JSON.stringify(wanted)}) wanted, LATERAL (
+      SELECT plate, vin FROM vehicles WHERE company_id = ${company.id} AND NOT archived AND ${mark} = wanted LIMIT 1) found`;
+  return db.rows(sql`${having(sql`replace(plate, ' ', '')`, plates)} UNION ALL ${having(sql`vin`, vins)}`);
 }
 
 export async function insertAssignments(

@@ -17,6 +17,8 @@ export const maintenanceRoutes = [
   route(reading.list, FLEET, odometer.listReadings),
   route(reading.log, FLEET, odometer.logReading, { recall: readingRecall }),
   route(reading.listHeld, MANAGERS, odometer.listHeldReadings),
-  route(reading.accept, MANAGERS, odometer.acceptReading, { recall: readingRecall }),
-  route(reading.void, MANAGERS, odometer.voidReading, { recall: readingRecall }),
+  route(reading.get, FLEET, odometer.getReading),
+  route(reading.update, FLEET, odometer.correctReading),
+  route(reading.accept, MANAGERS, odometer.acceptReading),
+  route(reading.void, MANAGERS, odometer.voidReading),
 ];

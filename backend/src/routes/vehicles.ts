@@ -19,5 +19,6 @@ export const vehicleRoutes = [
   route(api.get, FLEET, vehicles.getVehicle),
   route(api.create, MANAGERS, vehicles.createVehicle),
   route(api.update, MANAGERS, vehicles.updateVehicle),
+  route(api.use, MANAGERS, vehicles.getVehicleUse),
   route(api.remove, MANAGERS, vehicles.removeVehicle),
 ];

@@ -2,6 +2,7 @@ import { atomically, scopeOf, type Scope, type Work } from '../context';
 import { allCompanies } from '../repositories/companies';
 import { takeOutdated } from '../repositories/outdated';
 import { finesChanged } from './fines/consequences';
+import { mileageChanged } from './maintenance/mileage';
 import { policiesChanged } from './policies';
 import { requestsChanged, workshopsChanged } from './serviceRequests/consequences';
 import type { Consequence } from './shared/consequences';
@@ -12,6 +13,7 @@ const RECORDS_AT_ONCE = 500;
 const SUBJECTS: Record<string, Consequence> = {
   requests: requestsChanged,
   workshops: workshopsChanged,
+  mileage: mileageChanged,
   fines: finesChanged,
   policies: policiesChanged,
 };

@@ -1,19 +1,34 @@
-import { randomUUID } from 'node:crypto';
 import { unique } from '@corporate-car/domain/lists';
-import type { Vehicle, vehicleEndpoints as api, vehicleInput } from '@corporate-car/domain/vehicles';
+import {
+  plateWithoutSpaces,
+  type Vehicle,
+  type vehicleEndpoints as api,
+  type vehicleInput,
+  type VehicleUse,
+} from '@corporate-car/domain/vehicles';
 import type * as z from 'zod';
 import type { Context } from '../context';
 import { conflict, invalid, requireVersion } from '../errors';
+import { planIdsOf } from '../repositories/maintenancePlans';
 import { readings } from '../repositories/odometer';
-import { deleteAssignments, findVehicle, insertAssignments, lockVehicleUse, vehicles } from '../repositories/vehicles';
-import { refreshStandings } from './documents/standings';
-import { correctOdometer } from './maintenance/odometer';
-import { refreshPlans } from './maintenance/planStates';
+import {
+  deleteAssignments,
+  findVehicle,
+  insertAssignments,
+  lockVehicleUse,
+  useOfVehicle,
+  vehicles,
+} from '../repositories/vehicles';
+import { documentsChanged } from './documents/standings';
+import { mileageChanged } from './maintenance/mileage';
+import { pathOfPlan } from './maintenance/planAlerts';
+import { correctOdometer, vehicleReading } from './maintenance/readings';
 import { visitsChanged } from './serviceRequests/consequences';
 import { accessTo, requireAssignable } from './shared/access';
 import { differences } from './shared/input';
-import { changed, recheckStreams } from './shared/live';
+import { changed, recheckStreams, reviewNotices } from './shared/live';
 import { once, type Service } from './shared/service';
+import { requireUnclaimed } from './vehicleIdentities';
 
 export { pageOfVehicles as listVehicles } from '../repositories/vehicles';
 
@@ -23,7 +38,6 @@ export const getVehicle = access.get;
 export type NewVehicle = z.output<typeof vehicleInput> & { id: string };
 
 export async function addVehicles(context: Context, added: NewVehicle[]): Promise<void> {
-  const { now, actor } = context;
   const pairs = added.flatMap(({ id, driverIds = [] }) =>
     unique(driverIds).map((userId) => ({ vehicleId: id, userId })),
   );
@@ -31,31 +45,26 @@ export async function addVehicles(context: Context, added: NewVehicle[]): Promis
   await requireAssignable(context, 'driverIds', driverIds);
   await vehicles.insertMany(
     context,
-    added.map(({ driverIds, ...row }) => ({ ...row, odometerAt: now })),
+    added.map(({ driverIds, ...row }) => ({ ...row, odometerAt: context.now })),
   );
   await readings.insertMany(
     context,
-    added.map(({ id, odometerKm }) => ({
-      id: randomUUID(),
-      vehicleId: id,
-      userId: actor.id,
-      km: odometerKm,
-      takenAt: now.toISOString(),
-      source: 'vehicle',
-      status: 'accepted',
-    })),
+    added.map(({ id, odometerKm }) => vehicleReading(context, id, odometerKm)),
   );
   await insertAssignments(context, pairs);
-  await refreshStandings(context, [...added.map((vehicle) => vehicle.id), ...driverIds]);
+  documentsChanged(context, [...added.map((vehicle) => vehicle.id), ...driverIds]);
   recheckStreams(context, driverIds);
   changed(context, 'vehicles');
 }
 
 export const createVehicle: Service<typeof api.create> = (context, { clientId, ...input }) =>
-  once(context, { kind: 'vehicle', clientId, find: findVehicle }, (id) => addVehicles(context, [{ ...input, id }]));
+  once(context, { kind: 'vehicle', clientId, find: findVehicle }, async (id) => {
+    await requireUnclaimed(context, input);
+    await addVehicles(context, [{ ...input, id }]);
+  });
 
 /** Gives the vehicle exactly these drivers, and brings what depends on it up to date. */
-async function settle(context: Context, { id, driverIds: before }: Vehicle, after: string[]): Promise<void> {
+async function assign(context: Context, { id, driverIds: before }: Vehicle, after: string[]): Promise<void> {
   const joining = unique(after).filter((userId) => !before.includes(userId));
   const leaving = before.filter((userId) => !after.includes(userId));
   await requireAssignable(context, 'driverIds', joining);
@@ -64,38 +73,63 @@ async function settle(context: Context, { id, driverIds: before }: Vehicle, afte
     joining.map((userId) => ({ vehicleId: id, userId })),
   );
   await deleteAssignments(context, leaving, id);
-  await refreshStandings(context, [id, ...joining, ...leaving]);
-  await refreshPlans(context, [id]);
-  if (joining.length + leaving.length > 0) visitsChanged(context, [id]);
+  documentsChanged(context, [id, ...joining, ...leaving]);
+  mileageChanged(context, [id]);
+  visitsChanged(context, [id]);
   recheckStreams(context, [...joining, ...leaving]);
   changed(context, 'vehicles', { id, vehicleIds: [id] });
 }
 
-async function requireIdle(context: Context, { id, plate }: Vehicle): Promise<{ hasHistory: boolean }> {
-  const use = await lockVehicleUse(context, id);
+export const getVehicleUse: Service<typeof api.use> = async (context, which) =>
+  useOfVehicle(context, (await access.get(context, which)).id);
+
+async function requireIdle(context: Context, { id, plate }: Vehicle): Promise<VehicleUse> {
+  await lockVehicleUse(context, id);
+  const use = await useOfVehicle(context, id);
   if (use.hasOpenWork)
     throw conflict('in_use', `${plate} has an open service request or incident. Finish or cancel that first.`);
   return use;
 }
 
-export const updateVehicle: Service<typeof api.update> = async (context, { id, version, driverIds, ...input }) => {
+/** Only what the vehicle did not hold so far, so that one of a pair from older data can still be edited. */
+function newlyClaimed(before: Vehicle, { plate, vin, archived }: Vehicle): Partial<Vehicle> {
+  if (archived) return {};
+  if (before.archived) return { plate, vin };
+  return {
+    ...(plateWithoutSpaces(plate) !== plateWithoutSpaces(before.plate) && { plate }),
+    ...(vin !== before.vin && { vin }),
+  };
+}
+
+export const updateVehicle: Service<typeof api.update> = async (
+  context,
+  { id, version, driverIds, replacesOdometer, ...input },
+) => {
   const vehicle = await access.lock(context, { id });
   requireVersion(vehicle, version);
   const { odometerKm, ...changes } = differences(vehicle, input);
-  const archived = changes.archived ?? vehicle.archived;
+  const edited = { ...vehicle, ...changes };
   if (changes.archived) await requireIdle(context, vehicle);
-  else if (archived && driverIds?.length)
+  else if (edited.archived && driverIds?.length)
     throw invalid({ driverIds: 'Restore the vehicle before giving it a driver.' });
+  await requireUnclaimed(context, newlyClaimed(vehicle, edited));
 
   await vehicles.update(context, id, changes);
-  if (odometerKm !== undefined) await correctOdometer(context, id, odometerKm);
-  await settle(context, vehicle, archived ? [] : (driverIds ?? vehicle.driverIds));
+  if (odometerKm !== undefined) await correctOdometer(context, vehicle, odometerKm, replacesOdometer);
+  await assign(context, vehicle, edited.archived ? [] : (driverIds ?? vehicle.driverIds));
   return access.reread(context, { id });
 };
 
 export const removeVehicle: Service<typeof api.remove> = async (context, { id }) => {
-  const vehicle = await access.lock(context, { id });
-  const { hasHistory } = await requireIdle(context, vehicle);
-  await (hasHistory ? vehicles.update(context, id, { archived: true }) : vehicles.remove(context, id));
-  await settle(context, vehicle, []);
+  const vehicle = await access.lockToDelete(context, { id });
+  if ((await requireIdle(context, vehicle)).hasHistory) await vehicles.update(context, id, { archived: true });
+  else {
+    const planIds = await planIdsOf(context, id);
+    await reviewNotices(
+      context,
+      planIds.map((planId) => ({ refPath: pathOfPlan(planId), gone: true })),
+    );
+    await vehicles.remove(context, id);
+  }
+  await assign(context, vehicle, []);
 };

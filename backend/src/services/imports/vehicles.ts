@@ -5,12 +5,12 @@ import { MAX_DRIVERS_PER_VEHICLE, plateAsTyped, vehicleInput } from '@corporate-
 import { kilometres } from '@corporate-car/domain/words';
 import * as z from 'zod';
 import { readWholeNumber } from '../../csv/numbers';
-import { invalid, validated } from '../../errors';
-import { everyVehicle } from '../../repositories/vehicles';
+import { requireValid, validated } from '../../errors';
 import { inviteNewcomers } from '../members/invites';
+import { identitiesAmong } from '../vehicleIdentities';
 import { addVehicles } from '../vehicles';
 import type { Importer } from './importer';
-import { driversAmong, Plates } from './lookups';
+import { driversAmong } from './lookups';
 
 const rowSchema = vehicleInput.extend({ driverEmails: z.array(field.email).max(MAX_DRIVERS_PER_VEHICLE) });
 
@@ -21,9 +21,7 @@ export const vehicleImporter: Importer<'vehicles', z.output<typeof rowSchema>> =
   dateColumns: [],
   amountColumns: [],
   prepare: async (context, column) => {
-    const plates = new Plates<{ plate: string; line?: number }>(
-      (await everyVehicle(context)).filter((vehicle) => !vehicle.archived),
-    );
+    const identities = await identitiesAmong(context, column('plate'), column('vin'));
     const drivers = await driversAmong(context, 'driverEmails', column('driverEmails').flatMap(emailsIn));
     return {
       read: ({ line, text }) => {
@@ -36,13 +34,9 @@ export const vehicleImporter: Importer<'vehicles', z.output<typeof rowSchema>> =
           odometerKm: readWholeNumber(text('odometerKm') ?? ''),
           driverEmails: emailsIn(text('driverEmails')),
         });
-        const twin = plates.find(vehicle.plate);
-        if (twin)
-          throw invalid({
-            plate: `${vehicle.plate} is a duplicate: ${twin.plate} is already on ${twin.line ? `line ${twin.line}` : 'file'}.`,
-          });
+        requireValid(identities.clashOf(vehicle));
         vehicle.driverEmails.forEach(drivers.find);
-        plates.add({ plate: vehicle.plate, line });
+        identities.add({ ...vehicle, line });
         return vehicle;
       },
       describe: (vehicle) =>

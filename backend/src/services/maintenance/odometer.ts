@@ -1,68 +1,24 @@
-import { randomUUID } from 'node:crypto';
-import { isPlausible, type OdometerReading, type odometerEndpoints as api } from '@corporate-car/domain/odometer';
-import type { Context, Scope } from '../../context';
-import { conflict } from '../../errors';
+import { isManager } from '@corporate-car/domain/members';
+import type { OdometerReading, odometerEndpoints as api } from '@corporate-car/domain/odometer';
+import type { Context } from '../../context';
+import { conflict, forbidden } from '../../errors';
+import { lockOdometers } from '../../repositories/mileage';
 import {
   findReading,
   hasAcceptedReading,
-  lockOdometers,
+  isUndecidedReadingBy,
   pageOfReadings,
   readings,
-  readingsAround,
-  showLatestReading,
-  voidReadingsAbove,
 } from '../../repositories/odometer';
 import { accessTo, requireVehicles } from '../shared/access';
-import { readInstant } from '../shared/input';
-import { changed } from '../shared/live';
 import { once, type Service } from '../shared/service';
-import { refreshPlansOfLocked } from './planStates';
+import { mileageChanged } from './mileage';
+import { setReading, timeTaken } from './readings';
 
 export { pageOfHeldReadings as listHeldReadings } from '../../repositories/odometer';
 
 const access = accessTo('odometer_readings', 'reading', findReading);
-
-/** Makes a locked vehicle and its plans follow the readings. */
-export async function settleOdometer(scope: Scope, vehicleId: string): Promise<void> {
-  await showLatestReading(scope, vehicleId);
-  await refreshPlansOfLocked(scope, [vehicleId]);
-  changed(scope, 'vehicles', { id: vehicleId, vehicleIds: [vehicleId] });
-  changed(scope, 'odometer', { vehicleIds: [vehicleId] });
-}
-
-type NewReading = Pick<OdometerReading, 'id' | 'vehicleId' | 'km' | 'source'> & { takenAt?: string };
-
-/** Logs a reading. Returns whether it fits those around it; if not, it is held for a manager. */
-export async function fileReading(context: Context, { takenAt: claimed, ...reading }: NewReading): Promise<boolean> {
-  const now = context.now.toISOString();
-  // A phone whose clock runs fast must not hide the readings that follow.
-  const [takenAt = now] = [now, claimed ? readInstant(context, 'takenAt', claimed) : now].sort();
-  await lockOdometers(context, [reading.vehicleId]);
-  const { before, after } = await readingsAround(context, reading.vehicleId, takenAt);
-  const fits = isPlausible({ km: reading.km, takenAt }, before, after);
-  await readings.insert(context, { ...reading, takenAt, userId: context.actor.id, status: fits ? 'accepted' : 'held' });
-  return fits;
-}
-
-export async function recordReading(context: Context, reading: NewReading): Promise<void> {
-  if (await fileReading(context, reading)) await settleOdometer(context, reading.vehicleId);
-  else changed(context, 'odometer', { vehicleIds: [reading.vehicleId] });
-}
-
-/** A manager's word on what the odometer shows now. Any higher reading must have been wrong. */
-export async function correctOdometer(context: Context, vehicleId: string, km: number): Promise<void> {
-  await voidReadingsAbove(context, vehicleId, km);
-  await readings.insert(context, {
-    id: randomUUID(),
-    vehicleId,
-    km,
-    takenAt: context.now.toISOString(),
-    userId: context.actor.id,
-    source: 'vehicle',
-    status: 'accepted',
-  });
-  await settleOdometer(context, vehicleId);
-}
+export const getReading = access.get;
 
 export const listReadings: Service<typeof api.list> = async (context, query) => {
   await requireVehicles(context, [query.id], 'even archived');
@@ -72,24 +28,47 @@ export const listReadings: Service<typeof api.list> = async (context, query) => 
 export const logReading: Service<typeof api.log> = (context, { id: vehicleId, km, takenAt, clientId }) =>
   once(context, { kind: 'reading', clientId, find: findReading }, async (id) => {
     await requireVehicles(context, [vehicleId]);
-    await recordReading(context, { id, vehicleId, km, takenAt, source: 'manual' });
+    const reading = { id, vehicleId, km, takenAt: timeTaken(context, takenAt) };
+    await readings.insert(context, { ...reading, userId: context.actor.id, source: 'manual' });
+    mileageChanged(context, [vehicleId]);
   });
 
-const decide =
-  (status: 'accepted' | 'void') =>
-  async (context: Context, { id }: { id: string }): Promise<OdometerReading> => {
-    const { vehicleId } = await access.get(context, { id });
-    await lockOdometers(context, [vehicleId]);
-    await readings.update(context, id, { status });
-    if (!(await hasAcceptedReading(context, vehicleId))) {
-      throw conflict(
-        'last_reading',
-        'This is the vehicle’s only reading. Correct the figure on the vehicle’s form instead.',
-      );
-    }
-    await settleOdometer(context, vehicleId);
-    return access.reread(context, { id });
-  };
+/** For a slip of the finger. The figure is judged afresh, at the time that it was first taken. */
+export const correctReading: Service<typeof api.update> = async (context, { id, km }) => {
+  const reading = await access.lock(context, { id });
+  if (reading.source !== 'manual')
+    throw conflict('generated', 'This reading came with a request, a service or the vehicle’s form. Correct it there.');
+  if (!isManager(context.actor.role) && !(await isUndecidedReadingBy(context, id)))
+    throw forbidden('You can correct only a reading of your own that no manager has accepted or voided.');
+  if (km !== reading.km) await readings.update(context, id, { km, decision: null });
+  mileageChanged(context, [reading.vehicleId]);
+  return access.reread(context, { id });
+};
 
-export const acceptReading = decide('accepted');
-export const voidReading = decide('void');
+async function decide(context: Context, id: string, decision: 'accepted' | 'void'): Promise<OdometerReading> {
+  const { vehicleId } = await access.get(context, { id });
+  await lockOdometers(context, [vehicleId]);
+  await readings.update(context, id, { decision });
+  mileageChanged(context, [vehicleId]);
+  return access.reread(context, { id });
+}
+
+export const acceptReading: Service<typeof api.accept> = async (context, { id }) => {
+  const reading = await decide(context, id, 'accepted');
+  if (reading.status === 'accepted') return reading;
+  throw conflict('overruled', 'A lower figure was entered on the vehicle’s form after this one. Void that first.');
+};
+
+export const voidReading: Service<typeof api.void> = async (context, { id }) => {
+  const reading = await decide(context, id, 'void');
+  if (await hasAcceptedReading(context, reading.vehicleId)) return reading;
+  throw conflict(
+    'last_reading',
+    'This is the vehicle’s only reading. Correct the figure on the vehicle’s form instead.',
+  );
+};
+
+export const recordReading = (
+  context: Context,
+  { id, ...reading }: { id: string; vehicleId: string; km: number; takenAt?: string; source: 'request' },
+): Promise<void> => setReading(context, { ...reading, recordId: id });

@@ -7,7 +7,7 @@ import { atomically, type Scope } from '../../context';
 import { takeTurn } from '../../repositories/companies';
 import { lockDocumentsToRemind, setRemindedStages } from '../../repositories/documentReminders';
 import { freshenStandings } from '../documents/standings';
-import { announceDuePlans } from '../maintenance/planStates';
+import { announceDuePlans } from '../maintenance/planAlerts';
 import { commitWrite } from '../shared/attempts';
 import { remindOfVisits } from '../serviceRequests/reminders';
 import { changed, notify } from '../shared/live';
