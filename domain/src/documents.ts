@@ -28,6 +28,14 @@ export const USUAL_TYPES: Record<OwnerType, DocumentType[]> = {
 const documentStatus = z.enum(['valid', 'expiring', 'expired']);
 export type DocumentStatus = z.infer<typeof documentStatus>;
 
+const renews = z
+  .boolean()
+  .nullable()
+  .describe(
+    'False: it is no renewal. True: it renews an earlier term of its type and title, however far they overlap. ' +
+      'Null: it does if it starts no more than 30 days before that one expires',
+  );
+
 export const documentSchema = z
   .object({
     id: field.id,
@@ -47,6 +55,7 @@ export const documentSchema = z
     watched: z.boolean().describe('In reminders and counters: not renewed in time, retired or of a former owner'),
     remindedStages: z.array(z.number()),
     nextReminderOn: field.date.nullable(),
+    renews,
     predecessorId: field.id.nullable(),
     successorId: field.id.nullable(),
     successorFrom: field.date.nullable(),
@@ -65,8 +74,17 @@ const detailSchema = documentSchema.extend({
 });
 export type DocumentDetail = z.infer<typeof detailSchema>;
 
-export const documentName = ({ type, title }: Pick<Document, 'type' | 'title'>): string =>
-  (type === 'other' && title) || DOCUMENT_NAMES[type];
+type Naming = Pick<Document, 'type' | 'title'>;
+
+/** "Insurance", "Insurance (Breakdown)", "Liability insurance", "Parking permit". */
+export function documentName({ type, title }: Naming): string {
+  const name = DOCUMENT_NAMES[type];
+  if (!title) return name;
+  return type === 'other' || title.toLowerCase().includes(name.toLowerCase()) ? title : `${name} (${title})`;
+}
+
+/** The same for the terms of one document, and different for documents that are held side by side. */
+export const kindOf = (document: Naming): string => `${document.type} ${documentName(document).toLowerCase()}`;
 
 export const mayBeOpenEnded = (type: DocumentType): boolean => type === 'registration' || type === 'other';
 
@@ -87,7 +105,7 @@ const term = z.object({
   expiresOn: field.date.nullable(),
   scanPath: mediaPath.nullish(),
 });
-const naming = { type: documentType, title: field.text(1, 100).nullish() };
+const naming = { type: documentType, title: field.text(1, 100).nullish(), renews: renews.optional() };
 export const documentInput = term.extend({ ownerType, ownerId: field.id, ...naming });
 const clientId = field.clientId.optional();
 const response = documentSchema;
@@ -128,7 +146,7 @@ export const documentEndpoints = {
   create: endpoint({
     method: 'POST',
     path: '/documents',
-    summary: 'Add a document. Drivers add their own licence',
+    summary: 'Add a document, which takes its place among the terms of its type and title. Drivers add their own licence',
     body: documentInput.extend({ clientId }),
     response,
     creates: true,

@@ -91,7 +91,7 @@ export const importEndpoints = {
   documents: endpoint({
     ...common,
     path: '/documents/import',
-    summary: 'Import documents. A later one of the same type renews the earlier',
+    summary: 'Import documents. A later one of the same type and title renews the earlier',
   }),
   fines: endpoint({ ...common, path: '/fines/import', summary: 'Import fines, rejecting references that are on file' }),
 };

@@ -33,7 +33,7 @@ export function stagesDue(expiresOn: string, today: string): number[] {
   return STAGES.filter((stage) => stage >= daysLeft);
 }
 
-export function documentReminder(document: ExpiringDocument, today: string): ReminderText {
+export function documentReminder(document: Omit<ExpiringDocument, 'remindedStages'>, today: string): ReminderText {
   const { id, expiresOn, ownerName } = document;
   return {
     key: `document:${id}:${expiresOn}:${Math.min(...stagesDue(expiresOn, today))}`,

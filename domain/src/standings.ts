@@ -1,6 +1,6 @@
 import * as z from 'zod';
 import { addDays } from './dates';
-import { DOCUMENT_TYPES, documentSchema, documentType, ownerType, type DocumentType } from './documents';
+import { DOCUMENT_TYPES, documentSchema, documentType, ownerType, type Document, type DocumentType } from './documents';
 import { endpoint, pageOf, pageQuery } from './endpoint';
 import * as field from './fields';
 import { EXPIRING_DAYS, gapAfter, isInForce, isWatched, statusOn, type Term } from './validity';
@@ -13,7 +13,9 @@ export type CoverState = (typeof COVER_STATES)[number];
 
 const cellSchema = z.object({
   type: documentType,
-  state: z.enum(COVER_STATES),
+  title: z.string().nullable(),
+  state: z.enum(COVER_STATES).describe('The worst of its concerns'),
+  concerns: z.array(z.enum(CONCERNS)).describe('Each counts once in the counters'),
   inForce: z.boolean(),
   documentId: field.id.nullable(),
   expiresOn: field.date.nullable(),
@@ -27,7 +29,7 @@ const standingSchema = z
     ownerId: field.id,
     ownerName: z.string(),
     state: z.enum(COVER_STATES),
-    cells: z.array(cellSchema).describe('One for each type that is required or on file'),
+    cells: z.array(cellSchema).describe('One for each watched document, and for each required type that has none. By type, then worst first'),
   })
   .meta({ id: 'Standing' });
 export type Standing = z.infer<typeof standingSchema>;
@@ -35,10 +37,7 @@ export type Standing = z.infer<typeof standingSchema>;
 const countsSchema = z.record(z.enum(CONCERNS), z.number());
 export type ConcernCounts = z.infer<typeof countsSchema>;
 
-export interface FiledTerm extends Term {
-  id: string;
-  type: DocumentType;
-}
+export type FiledTerm = Term & Pick<Document, 'id' | 'type' | 'title'>;
 
 export interface Assessment extends Pick<Standing, 'state' | 'cells'> {
   counts: ConcernCounts;
@@ -46,44 +45,55 @@ export interface Assessment extends Pick<Standing, 'state' | 'cells'> {
   changesOn: string | null;
 }
 
-const byExpiry = (a: Term, b: Term): number => (a.expiresOn ?? '9').localeCompare(b.expiresOn ?? '9');
+const worstOf = (concerns: Concern[]): CoverState => CONCERNS.find((concern) => concerns.includes(concern)) ?? 'valid';
 
-/** May this vehicle or driver be on the road? */
-export function assess(documents: FiledTerm[], required: DocumentType[], today: string): Assessment {
+const worstFirst = (a: CoverCell, b: CoverCell): number =>
+  COVER_STATES.indexOf(a.state) - COVER_STATES.indexOf(b.state) ||
+  (a.expiresOn ?? '9').localeCompare(b.expiresOn ?? '9') ||
+  (a.title ?? '').localeCompare(b.title ?? '');
+
+/** A line's first watched term speaks for it. A later one, beyond a gap, shows only if it has concerns of its own. */
+function cellsOfLine(line: FiledTerm[], today: string): CoverCell[] {
+  const inForce = line.some((term) => isInForce(term, today));
+  return line
+    .filter((term) => isWatched(term, today))
+    .map((term) => {
+      const { id, type, title, expiresOn } = term;
+      const [status, gap] = [statusOn(expiresOn, today), gapAfter(term)];
+      const concerns = CONCERNS.filter((concern) => concern === status || (concern === 'gap' && gap));
+      return { type, title, state: worstOf(concerns), concerns, inForce, documentId: id, expiresOn, gap };
+    })
+    .filter((cell, index) => index === 0 || cell.concerns.length > 0);
+}
+
+/** A required type is missing while none is in force, unless it already counts as expired. */
+function withRequirement(type: DocumentType, cells: CoverCell[]): CoverCell[] {
+  if (cells.some((cell) => cell.inForce || cell.state === 'expired')) return cells;
+  const blank = { type, title: null, concerns: [], inForce: false, documentId: null, expiresOn: null, gap: null };
+  const [first = blank, ...others] = cells;
+  return [{ ...first, state: 'missing', concerns: ['missing', ...first.concerns] }, ...others];
+}
+
+/** May this vehicle or driver be on the road? Its terms come in lines, each term renewing the one before it. */
+export function assess(lines: FiledTerm[][], required: DocumentType[], today: string): Assessment {
+  const onFile = lines.flatMap((line) => cellsOfLine(line, today)).sort(worstFirst);
+  const cells = DOCUMENT_TYPES.flatMap((type) => {
+    const ofType = onFile.filter((cell) => cell.type === type);
+    return required.includes(type) ? withRequirement(type, ofType) : ofType;
+  });
+  const concerns = cells.flatMap((cell) => cell.concerns);
   const counts: ConcernCounts = { expired: 0, missing: 0, gap: 0, expiring: 0 };
-  const cells: CoverCell[] = [];
+  for (const concern of concerns) counts[concern] += 1;
 
-  for (const type of DOCUMENT_TYPES) {
-    const filed = documents.filter((document) => document.type === type);
-    const watched = filed.filter((document) => isWatched(document, today)).sort(byExpiry);
-    if (watched.length === 0 && !required.includes(type)) continue;
-
-    const inForce = filed.some((document) => isInForce(document, today));
-    const gaps = watched.flatMap((document) => gapAfter(document) ?? []);
-    const states: CoverState[] = [
-      ...watched.map(({ expiresOn }) => statusOn(expiresOn, today)),
-      ...gaps.map(() => 'gap' as const),
-    ];
-    if (required.includes(type) && !inForce && !states.includes('expired')) states.push('missing');
-    for (const state of states) if (state !== 'valid') counts[state] += 1;
-
-    cells.push({
-      type,
-      state: CONCERNS.find((concern) => states.includes(concern)) ?? 'valid',
-      inForce,
-      documentId: watched[0]?.id ?? null,
-      expiresOn: watched[0]?.expiresOn ?? null,
-      gap: gaps[0] ?? null,
-    });
-  }
-
-  const turningDays = documents.flatMap(({ validFrom, expiresOn }) =>
-    expiresOn && expiresOn >= today
-      ? [validFrom, addDays(expiresOn, -EXPIRING_DAYS), addDays(expiresOn, 1)]
-      : [validFrom],
-  );
+  const turningDays = lines
+    .flat()
+    .flatMap(({ validFrom, expiresOn }) =>
+      expiresOn && expiresOn >= today
+        ? [validFrom, addDays(expiresOn, -EXPIRING_DAYS), addDays(expiresOn, 1)]
+        : [validFrom],
+    );
   return {
-    state: CONCERNS.find((concern) => counts[concern] > 0) ?? 'valid',
+    state: worstOf(concerns),
     cells,
     counts,
     changesOn: turningDays.filter((day) => day > today).sort()[0] ?? null,

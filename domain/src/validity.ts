@@ -1,5 +1,6 @@
 import { addDays, addMonths, daysBetween, formatDay } from './dates';
-import type { Document, DocumentStatus } from './documents';
+import { kindOf, type Document, type DocumentStatus } from './documents';
+import { groupBy } from './lists';
 import { counted } from './words';
 
 export const EXPIRING_DAYS = 30;
@@ -36,6 +37,17 @@ export function isWatched(term: Term, today: string): boolean {
   return term.successorFrom === null || gapAfter(term) !== null;
 }
 
+/** For each kind that has run out by that day with nothing in its place, the term that ran out last. */
+export function lapsesBy<T extends Term & Pick<Document, 'type' | 'title'>>(documents: T[], day: string): T[] {
+  return [...groupBy(documents, kindOf).values()].flatMap((terms) => {
+    if (terms.some((term) => isInForce(term, day))) return [];
+    return terms
+      .filter((term) => !term.retired && !isReplaced(term, day) && statusOn(term.expiresOn, day) === 'expired')
+      .sort((a, b) => (a.expiresOn ?? '').localeCompare(b.expiresOn ?? ''))
+      .slice(-1);
+  });
+}
+
 /** "expires in 7 days", "expires today", "expired 2 days ago". */
 export function describeExpiry(expiresOn: string, today: string): string {
   const days = daysBetween(today, expiresOn);
@@ -43,9 +55,11 @@ export function describeExpiry(expiresOn: string, today: string): string {
   return days > 0 ? `expires in ${counted(days, 'day')}` : `expired ${counted(-days, 'day')} ago`;
 }
 
+/** "No cover 7–9 Jan 2027". The start says only what it does not share with the end. */
 export function describeGap({ from, to }: Gap): string {
-  const start = from === to ? '' : `${formatDay(from, from.slice(0, 7) === to.slice(0, 7) ? 'd' : 'd MMM')}–`;
-  return `No cover ${start}${formatDay(to, 'd MMM')}`;
+  const share = (length: number): boolean => from.slice(0, length) === to.slice(0, length);
+  const start = formatDay(from, share(7) ? 'd' : share(4) ? 'd MMM' : 'd MMM yyyy');
+  return `No cover ${from === to ? '' : `${start}–`}${formatDay(to)}`;
 }
 
 /** The dates that a renewal most likely has: as long again, from the day after, or from today once lapsed. */

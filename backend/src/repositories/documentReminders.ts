@@ -32,3 +32,35 @@ export function documentsExpiringFrom(context: Context, day: string, limit: numb
     WHERE ${visible(context, 'documents', 'd')} AND d.watched AND d.ends_on >= ${day} AND d.ends_on < 'infinity'
     ORDER BY d.ends_on LIMIT ${limit}`);
 }
+
+/** One sending of a reminder, to however many people. */
+export interface SentReminder {
+  refPath: string;
+  premise: string;
+  key: string;
+  title: string;
+  sentAt: string;
+}
+
+export function remindersSentAbout({ db }: Scope, refPaths: string[]): Promise<SentReminder[]> {
+  return db.rows(sql`
+    SELECT sent.* FROM json_array_elements_text(${JSON.stringify(refPaths)}) AS wanted (path), LATERAL (
+      SELECT ref_path AS "refPath", premise, key, title, iso(min(created_at)) AS "sentAt"
+      FROM notifications WHERE ref_path = wanted.path AND premise IS NOT NULL GROUP BY 1, 2, 3, 4) sent`);
+}
+
+export async function retitleReminders({ db }: Scope, reminders: SentReminder[]): Promise<void> {
+  if (reminders.length === 0) return;
+  const titles = JSON.stringify(Object.fromEntries(reminders.map(({ key, title }) => [key, title])));
+  await db.run(sql`
+    UPDATE notifications SET title = ${titles}::jsonb ->> key
+    WHERE ref_path ${among(reminders.map(({ refPath }) => refPath))} AND ${titles}::jsonb ? key`);
+}
+
+/** The vehicles and members about whose documents this member has been reminded. */
+export function ownersRemindedOf({ db }: Scope, userId: string): Promise<string[]> {
+  return db.column(sql`
+    SELECT DISTINCT owner_id FROM documents WHERE id = ANY (ARRAY(
+      SELECT DISTINCT right(ref_path, 36)::uuid FROM notifications
+      WHERE user_id = ${userId} AND category = 'document' AND premise IS NOT NULL))`);
+}

@@ -6,6 +6,7 @@ import {
   type DocumentStatus,
 } from '@corporate-car/domain/documents';
 import type { InputOf, PageQuery } from '@corporate-car/domain/endpoint';
+import type { TermFacts } from '@corporate-car/domain/renewals';
 import { EXPIRING_DAYS } from '@corporate-car/domain/validity';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
@@ -17,16 +18,27 @@ import { visible } from './visibility';
 
 export interface DocumentRow extends Pick<
   Document,
-  'id' | 'type' | 'title' | 'number' | 'issuedOn' | 'validFrom' | 'expiresOn' | 'scanPath' | 'predecessorId' | 'retired'
+  'id' | 'type' | 'title' | 'number' | 'issuedOn' | 'validFrom' | 'expiresOn' | 'scanPath' | 'renews'
 > {
   vehicleId: string | null;
   driverId: string | null;
 }
 
-export const documents = writesTo<DocumentRow, DocumentRow & Pick<Document, 'remindedStages'>>('documents', {
-  version: true,
-  createdAt: true,
-});
+type Chain = Pick<TermFacts, 'chainId' | 'chainPosition'>;
+
+export const documents = writesTo<
+  DocumentRow & Partial<Chain>,
+  DocumentRow & Pick<Document, 'remindedStages'> & Pick<TermFacts, 'retiredOn'>
+>('documents', { version: true, createdAt: true });
+
+export const chainColumns = sql`coalesce(d.chain_id, d.id) AS "chainId", d.chain_position AS "chainPosition"`;
+
+export async function chainsOf({ db }: Scope, ids: string[]): Promise<Map<string, Chain>> {
+  const rows = await db.rows<Chain & { id: string }>(
+    sql`SELECT d.id, ${chainColumns} FROM documents d WHERE d.id ${among(ids)}`,
+  );
+  return new Map(rows.map(({ id, ...chain }) => [id, chain]));
+}
 
 const from = sql`documents d LEFT JOIN LATERAL (SELECT id, valid_from FROM documents WHERE predecessor_id = d.id LIMIT 1) successor ON true`;
 const json = jsonOfItem(documentSchema);
@@ -53,8 +65,8 @@ function columns(scope: Scope): Sql {
     CASE WHEN ${expired} THEN 'expired' WHEN ${valid} THEN 'valid' ELSE 'expiring' END AS status,
     d.expires_on - ${scope.today}::date AS "daysLeft", d.watched, d.reminded_stages AS "remindedStages",
     CASE WHEN d.remind_on IS NOT NULL THEN greatest(d.remind_on, ${scope.today}) END AS "nextReminderOn",
-    d.predecessor_id AS "predecessorId", successor.id AS "successorId", successor.valid_from AS "successorFrom",
-    d.retired, d.version`;
+    d.renews, d.predecessor_id AS "predecessorId", successor.id AS "successorId", successor.valid_from AS "successorFrom",
+    d.retired_on IS NOT NULL AS retired, d.version`;
 }
 
 export function pageOfDocuments(
@@ -79,7 +91,7 @@ export function pageOfDocumentsToExport(
   query: PageQuery,
 ): Promise<JsonPage<Document & { email: string | null }>> {
   const current = sql`d.watched OR (
-    NOT d.retired AND successor.valid_from > ${context.today} AND EXISTS (SELECT FROM standings WHERE owner_id = d.owner_id))`;
+    d.retired_on IS NULL AND successor.valid_from > ${context.today} AND EXISTS (SELECT FROM standings WHERE owner_id = d.owner_id))`;
   const withEmail = sql`${columns(context)}, (SELECT email FROM users WHERE id = d.driver_id) AS email`;
   return selectPage(
     context.db,

@@ -1,8 +1,9 @@
+import type { Document } from '@corporate-car/domain/documents';
 import type { InputOf } from '@corporate-car/domain/endpoint';
+import type { TermFacts } from '@corporate-car/domain/renewals';
 import {
   CONCERNS,
   type ConcernCounts,
-  type FiledTerm,
   type overviewEndpoint,
   type Standing,
 } from '@corporate-car/domain/standings';
@@ -10,15 +11,19 @@ import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
 import { among, anyOf, manyValues, matching } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
+import { chainColumns } from './documents';
 import { membersMatching, vehiclesMatching } from './search';
 import { visible } from './visibility';
+
+/** What is worked out for a term, and kept on its row. */
+export type TermOutcome = Pick<Document, 'id' | 'predecessorId' | 'watched'>;
 
 export interface Owner extends Pick<Standing, 'ownerId' | 'ownerType'> {
   name: string;
   active: boolean;
   /** A vehicle, a driver, or a manager who has a vehicle: those whom the company's requirements bind. */
   onTheRoad: boolean;
-  terms: (FiledTerm & { watched: boolean })[];
+  terms: (TermFacts & { stored: Omit<TermOutcome, 'id'> })[];
 }
 
 export interface StandingRow extends Omit<Standing, 'ownerName'>, ConcernCounts {
@@ -38,8 +43,9 @@ export async function lockOwners({ db, company }: Scope, ids: string[]): Promise
   return db.rows(sql`
     SELECT owner.*, (
       SELECT coalesce(json_agg(term), '[]') FROM (
-        SELECT d.id, d.type, d.valid_from AS "validFrom", d.expires_on AS "expiresOn", d.retired, d.watched,
-          (SELECT valid_from FROM documents WHERE predecessor_id = d.id) AS "successorFrom"
+        SELECT d.id, d.type, d.title, d.number, d.valid_from AS "validFrom", d.expires_on AS "expiresOn", d.renews,
+          d.retired_on AS "retiredOn", ${chainColumns},
+          json_build_object('predecessorId', d.predecessor_id, 'watched', d.watched) AS stored
         FROM documents d WHERE d.owner_id = owner."ownerId") term) AS terms
     FROM (
       SELECT id AS "ownerId", 'vehicle' AS "ownerType", plate AS name, NOT archived AS active, true AS "onTheRoad"
@@ -60,9 +66,13 @@ export async function saveStandings({ db }: Scope, rows: StandingRow[], goneIds:
     ON CONFLICT (owner_id) DO UPDATE SET ${raw(FIGURES.map((name) => `${name} = excluded.${name}`).join())}`);
 }
 
-export async function flipWatched({ db }: Scope, documentIds: string[]): Promise<void> {
-  if (documentIds.length > 0)
-    await db.run(sql`UPDATE documents SET watched = NOT watched WHERE id ${among(documentIds)}`);
+export async function saveTermOutcomes({ db }: Scope, outcomes: TermOutcome[]): Promise<void> {
+  if (outcomes.length === 0) return;
+  const byId = JSON.stringify(Object.fromEntries(outcomes.map(({ id, ...outcome }) => [id, outcome])));
+  await db.run(sql`
+    UPDATE documents SET (predecessor_id, watched) = (
+      SELECT * FROM jsonb_to_record(${byId}::jsonb -> id::text) AS outcome ("predecessorId" uuid, watched boolean))
+    WHERE id ${among(outcomes.map(({ id }) => id))}`);
 }
 
 export function staleOwners({ db, company, today }: Scope): Promise<string[]> {

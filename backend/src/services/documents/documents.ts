@@ -2,7 +2,7 @@ import { documentProblems, type Document, type documentEndpoints as api } from '
 import { isManager } from '@corporate-car/domain/members';
 import { isReplaced } from '@corporate-car/domain/validity';
 import type { Context } from '../../context';
-import { forbidden, found, invalid, requireValid, requireVersion } from '../../errors';
+import { forbidden, found, requireValid, requireVersion } from '../../errors';
 import { documents, documentsOf, findDocument, pageOfDocuments, type DocumentRow } from '../../repositories/documents';
 import { findMember } from '../../repositories/members';
 import { whoWasTold } from '../../repositories/notifications';
@@ -10,20 +10,18 @@ import { openInspectionFor } from '../../repositories/serviceRequests';
 import { attach, detach, replaceAttachments } from '../media/attachments';
 import { accessTo, requireAssignable, requireVehicles } from '../shared/access';
 import { differences } from '../shared/input';
-import { withdrawNotices } from '../shared/live';
+import { reviewNotices } from '../shared/live';
 import { once, type Service } from '../shared/service';
-import { freshenStandings, refreshStandings } from './standings';
+import { pathOf, stagesSentFor } from './notices';
+import { documentsChanged, freshenStandings } from './standings';
 
 export const access = accessTo('documents', 'document', findDocument);
 
-export type DocumentDraft = Pick<Document, 'ownerType' | 'ownerId' | 'type' | 'number' | 'issuedOn' | 'expiresOn'> & {
-  title?: string | null;
-  validFrom?: string | null;
-  scanPath?: string | null;
-};
+export type DocumentDraft = Pick<Document, 'ownerType' | 'ownerId' | 'type' | 'number' | 'issuedOn' | 'expiresOn'> &
+  Partial<Pick<Document, 'title' | 'scanPath' | 'renews'>> & { validFrom?: string | null };
 
 export function draftRow(id: string, draft: DocumentDraft): DocumentRow {
-  const { ownerType, ownerId, type, title = null, number, issuedOn, expiresOn, scanPath = null } = draft;
+  const { ownerType, ownerId, type, title = null, number, issuedOn, expiresOn, scanPath = null, renews = null } = draft;
   const owner =
     ownerType === 'vehicle' ? { vehicleId: ownerId, driverId: null } : { vehicleId: null, driverId: ownerId };
   const row = {
@@ -36,8 +34,7 @@ export function draftRow(id: string, draft: DocumentDraft): DocumentRow {
     validFrom: draft.validFrom ?? issuedOn,
     expiresOn,
     scanPath,
-    predecessorId: null,
-    retired: false,
+    renews,
   };
   requireValid(documentProblems(row));
   return row;
@@ -64,7 +61,7 @@ export const getDocument: Service<typeof api.get> = async (context, { id }) => {
   const history: Document[] = [];
   for (let earlier = filed.get(document.predecessorId ?? ''); earlier; earlier = filed.get(earlier.predecessorId ?? ''))
     history.push(earlier);
-  const reminders = isManager(context.actor.role) ? await whoWasTold(context, `/documents/${id}`) : [];
+  const reminders = isManager(context.actor.role) ? await whoWasTold(context, pathOf(id)) : [];
   return { ...document, history, reminders, inspectionId: await openInspectionFor(context, id) };
 };
 
@@ -85,7 +82,7 @@ export const createDocument: Service<typeof api.create> = (context, input) =>
       : requireAssignable(context, 'ownerId', [input.ownerId]));
     await documents.insert(context, draftRow(id, input));
     await attach(context, { holder: 'documents', ids: [id], field: 'scanPath', paths: input.scanPath });
-    await refreshStandings(context, [input.ownerId]);
+    documentsChanged(context, [input.ownerId]);
   });
 
 export const updateDocument: Service<typeof api.update> = async (
@@ -102,23 +99,23 @@ export const updateDocument: Service<typeof api.update> = async (
   const follows = start === null || document.validFrom === document.issuedOn;
   const validFrom = start ?? (follows ? edited.issuedOn : document.validFrom);
   requireValid(documentProblems({ ...edited, validFrom }));
-  const changes = differences(document, { ...input, validFrom });
-  if (changes.type && (document.predecessorId || document.successorId))
-    throw invalid({ type: 'A renewal keeps its type. Add a new document instead.' });
+  const { retired, ...changes } = differences(document, { ...input, validFrom });
 
   await replaceAttachments(context, { holder: 'documents', ids: [id], field: 'scanPath', paths: changes.scanPath });
-  await documents.update(context, id, { ...changes, ...('expiresOn' in changes && { remindedStages: [] }) });
-  await refreshStandings(context, [document.ownerId]);
+  await documents.update(context, id, {
+    ...changes,
+    ...(retired !== undefined && { retiredOn: retired ? context.today : null }),
+    ...('expiresOn' in changes && { remindedStages: await stagesSentFor(context, id, edited.expiresOn) }),
+  });
+  documentsChanged(context, [document.ownerId]);
   return access.reread(context, { id });
 };
 
 export const removeDocument: Service<typeof api.remove> = async (context, { id }) => {
-  const document = await access.lock(context, { id });
+  const document = await access.lockToDelete(context, { id });
   requireWriter(context, document);
   await documents.remove(context, id);
-  if (document.successorId)
-    await documents.update(context, document.successorId, { predecessorId: document.predecessorId });
   await detach(context, [id]);
-  await withdrawNotices(context, { refPath: `/documents/${id}` });
-  await refreshStandings(context, [document.ownerId]);
+  await reviewNotices(context, [{ refPath: pathOf(id), gone: true }]);
+  documentsChanged(context, [document.ownerId]);
 };

@@ -4,12 +4,12 @@ import type { Document, documentEndpoints as api } from '@corporate-car/domain/d
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import { unique } from '@corporate-car/domain/lists';
 import type { Context } from '../../context';
-import { conflict, invalid, notFound } from '../../errors';
-import { documents, findDocument, lockDocuments } from '../../repositories/documents';
+import { conflict, found, invalid, notFound } from '../../errors';
+import { chainsOf, documents, findDocument, lockDocuments } from '../../repositories/documents';
 import { attach } from '../media/attachments';
 import { once, type Service } from '../shared/service';
 import { access, draftRow, requireWriter } from './documents';
-import { refreshStandings } from './standings';
+import { documentsChanged } from './standings';
 
 type NewTerm = Omit<InputOf<typeof api.renewMany>, 'documentIds'>;
 
@@ -19,18 +19,21 @@ async function addSuccessors(
   term: NewTerm,
 ): Promise<void> {
   const { issuedOn, validFrom, expiresOn, scanPath } = term;
+  const chains = await chainsOf(context, renewals.map(({ old }) => old.id));
   const rows = renewals.map(({ id, old }) => {
-    const row = draftRow(id, { ...old, number: term.number ?? old.number, issuedOn, validFrom, expiresOn, scanPath });
+    const number = term.number ?? old.number;
+    const row = draftRow(id, { ...old, number, issuedOn, validFrom, expiresOn, scanPath, renews: null });
     if (expiresOn && old.expiresOn && expiresOn < old.expiresOn) {
       throw invalid({
         expiresOn: `A renewal cannot end before what it renews (${old.ownerName}, ${formatDay(old.expiresOn)}). To fix a date, edit the document.`,
       });
     }
-    return { ...row, predecessorId: old.id };
+    const { chainId, chainPosition } = found(chains.get(old.id), 'document');
+    return { ...row, chainId, chainPosition: chainPosition + 1 };
   });
   await documents.insertMany(context, rows);
   await attach(context, { holder: 'documents', ids: rows.map((row) => row.id), field: 'scanPath', paths: scanPath });
-  await refreshStandings(
+  documentsChanged(
     context,
     renewals.map(({ old }) => old.ownerId),
   );

@@ -1,15 +1,18 @@
 import { addMonths } from '@corporate-car/domain/dates';
-import { chunks, unique } from '@corporate-car/domain/lists';
-import { assess, COVER_STATES, type overviewEndpoint } from '@corporate-car/domain/standings';
+import { chunks } from '@corporate-car/domain/lists';
+import { linkTerms } from '@corporate-car/domain/renewals';
+import { assess, COVER_STATES, type FiledTerm, type overviewEndpoint } from '@corporate-car/domain/standings';
 import { isWatched } from '@corporate-car/domain/validity';
+import { difference, isEqual } from 'es-toolkit';
 import { atomically, type Scope } from '../../context';
+import { ownersRemindedOf } from '../../repositories/documentReminders';
 import { countExpiriesByMonth } from '../../repositories/documents';
 import {
   countConcerns,
-  flipWatched,
   lockOwners,
   pageOfStandings,
   saveStandings,
+  saveTermOutcomes,
   staleOwners,
   type Owner,
   type StandingRow,
@@ -17,16 +20,15 @@ import {
 import { consequence } from '../shared/consequences';
 import { changed } from '../shared/live';
 import type { Service } from '../shared/service';
+import { reviewReminders } from './notices';
 
 const OWNERS_AT_ONCE = 1000;
 
-function standingOf(
-  { company, today }: Scope,
-  { ownerId, ownerType, name, active, onTheRoad, terms }: Owner,
-): StandingRow | [] {
+function standingOf({ company, today }: Scope, owner: Owner, lines: FiledTerm[][]): StandingRow | undefined {
+  const { ownerId, ownerType, name, active, onTheRoad } = owner;
   const required = ownerType === 'vehicle' ? company.requiredVehicleDocuments : company.requiredDriverDocuments;
-  const { state, cells, counts, changesOn } = assess(terms, onTheRoad ? required : [], today);
-  if (!active || (!onTheRoad && cells.length === 0)) return [];
+  const { state, cells, counts, changesOn } = assess(lines, onTheRoad ? required : [], today);
+  if (!active || (!onTheRoad && cells.length === 0)) return undefined;
   const [endsOn = 'infinity'] = cells.flatMap((cell) => cell.expiresOn ?? []).sort();
   return {
     ownerId,
@@ -42,39 +44,50 @@ function standingOf(
   };
 }
 
-/** Call after any change to these vehicles or members, or to their documents. */
-export async function refreshStandings(scope: Scope, ownerIds: string[]): Promise<void> {
-  for (const ids of chunks(unique(ownerIds).sort(), OWNERS_AT_ONCE)) {
-    await atomically(scope, async (work) => {
-      const owners = await lockOwners(work, ids);
-      const rows = owners.flatMap((owner) => standingOf(work, owner));
-      const kept = new Set(rows.map((row) => row.ownerId));
-      await saveStandings(
-        work,
-        rows,
-        ids.filter((id) => !kept.has(id)),
-      );
-      const misfiled = owners.flatMap(({ active, terms }) =>
-        terms.filter((term) => term.watched !== (active && isWatched(term, work.today))),
-      );
-      await flipWatched(
-        work,
-        misfiled.map((term) => term.id),
-      );
+async function workOutOwners(scope: Scope, ids: string[]): Promise<void> {
+  const owners = (await lockOwners(scope, ids)).map((owner) => ({ ...owner, lines: linkTerms(owner.terms) }));
+  const standings = owners.flatMap((owner) => standingOf(scope, owner, owner.lines) ?? []);
+  const terms = owners.flatMap(({ ownerType, ownerId, name, active, lines }) =>
+    lines
+      .flat()
+      .map((term) => ({ ...term, ownerType, ownerId, ownerName: name, watched: active && isWatched(term, scope.today) })),
+  );
 
-      const idsOf = (type: Owner['ownerType']): string[] =>
-        owners.filter((owner) => owner.ownerType === type).map((owner) => owner.ownerId);
-      changed(work, 'documents', { vehicleIds: idsOf('vehicle'), userIds: idsOf('driver') });
-    });
-  }
+  const withStanding = standings.map(({ ownerId }) => ownerId);
+  await saveStandings(scope, standings, difference(ids, withStanding));
+  await saveTermOutcomes(
+    scope,
+    terms
+      .filter(({ stored, predecessorId, watched }) => !isEqual(stored, { predecessorId, watched }))
+      .map(({ id, predecessorId, watched }) => ({ id, predecessorId, watched })),
+  );
+  await reviewReminders(scope, terms);
+
+  const idsOf = (type: Owner['ownerType']): string[] =>
+    owners.filter((owner) => owner.ownerType === type).map((owner) => owner.ownerId);
+  changed(scope, 'documents', { vehicleIds: idsOf('vehicle'), userIds: idsOf('driver') });
 }
 
-/** Call after any change to these vehicles or members, or to their documents. */
-export const documentsChanged = consequence(refreshStandings);
+/**
+ * Call after any change to these vehicles or members, or to their documents. It works out which term renews which,
+ * which are watched, how each owner stands, and which reminders still apply.
+ */
+export const documentsChanged = consequence(async (scope, ownerIds) => {
+  for (const ids of chunks(ownerIds.toSorted(), OWNERS_AT_ONCE)) await workOutOwners(scope, ids);
+});
+
+export const refreshStandings = (scope: Scope, ownerIds: string[]): Promise<void> =>
+  atomically(scope, async (work) => documentsChanged(work, ownerIds));
+
+/** Call after a change of role, which decides whose documents a member may open. */
+export const documentReaderChanged = async (scope: Scope, userId: string): Promise<void> =>
+  documentsChanged(scope, await ownersRemindedOf(scope, userId));
 
 /** Call before reading standings: it works out again those that the passing of days has changed. */
-export const freshenStandings = async (scope: Scope): Promise<void> =>
-  refreshStandings(scope, await staleOwners(scope));
+export async function freshenStandings(scope: Scope): Promise<void> {
+  for (const ids of chunks((await staleOwners(scope)).sort(), OWNERS_AT_ONCE))
+    await atomically(scope, (work) => workOutOwners(work, ids));
+}
 
 export const getOverview: Service<typeof overviewEndpoint> = async (context, query) => {
   await freshenStandings(context);

@@ -5,16 +5,17 @@ import {
   DOCUMENT_TYPES,
   documentInput,
   documentName,
+  kindOf,
   type Document,
   type DocumentType,
 } from '@corporate-car/domain/documents';
-import { groupBy, unique } from '@corporate-car/domain/lists';
+import { unique } from '@corporate-car/domain/lists';
 import { bareWord } from '../../csv/table';
 import { invalid, validated } from '../../errors';
 import { documents, documentsOf, type DocumentRow } from '../../repositories/documents';
 import { everyVehicle } from '../../repositories/vehicles';
 import { draftRow } from '../documents/documents';
-import { refreshStandings } from '../documents/standings';
+import { documentsChanged } from '../documents/standings';
 import type { Importer } from './importer';
 import { driversAmong, Plates } from './lookups';
 
@@ -32,27 +33,10 @@ const TYPES = new Map(
 );
 
 type Item = DocumentRow & Pick<Document, 'ownerId' | 'ownerName'>;
-type Paper = Pick<Document, 'id' | 'ownerId' | 'type' | 'title' | 'number' | 'validFrom' | 'expiresOn'>;
+type Paper = Pick<Document, 'ownerId' | 'type' | 'title' | 'number' | 'expiresOn'>;
 
-const seriesOf = (paper: Paper): string => `${paper.ownerId} ${paper.type} ${documentName(paper).toLowerCase()}`;
-const identityOf = (paper: Paper): string => `${seriesOf(paper)} ${paper.expiresOn} ${paper.number.toLowerCase()}`;
-const inTimeOrder = (a: Paper, b: Paper): number =>
-  (a.expiresOn ?? '9').localeCompare(b.expiresOn ?? '9') || a.validFrom.localeCompare(b.validFrom);
-
-/** A later document of a kind renews the earlier, and a lapsed one from before those on file is kept as history. */
-function linkRenewals(items: Item[], filed: Document[], today: string): void {
-  const current = groupBy(
-    filed.filter((document) => !document.retired && !document.successorId),
-    seriesOf,
-  );
-  for (const [series, added] of groupBy(items, seriesOf)) {
-    let latest: Paper | undefined = current.get(series)?.sort(inTimeOrder).at(-1);
-    for (const item of added.sort(inTimeOrder)) {
-      if (!latest || inTimeOrder(latest, item) < 0) [item.predecessorId, latest] = [latest?.id ?? null, item];
-      else item.retired = item.expiresOn !== null && item.expiresOn < today;
-    }
-  }
-}
+const identityOf = (paper: Paper): string =>
+  `${paper.ownerId} ${kindOf(paper)} ${paper.expiresOn} ${paper.number.toLowerCase()}`;
 
 export const documentImporter: Importer<'documents', Item> = {
   kind: 'documents',
@@ -90,6 +74,7 @@ export const documentImporter: Importer<'documents', Item> = {
           type,
           title: text('title'),
           number: text('number'),
+          renews: true,
         });
         const item = { ...draftRow(randomUUID(), draft), ownerId: owner.ownerId, ownerName };
         const twin = seenAt.get(identityOf(item));
@@ -107,12 +92,11 @@ export const documentImporter: Importer<'documents', Item> = {
           item.expiresOn ? `expires ${formatDay(item.expiresOn)}` : 'no expiry',
         ].join(' · '),
       save: async (items) => {
-        linkRenewals(items, filed, context.today);
         await documents.insertMany(
           context,
           items.map(({ ownerId, ownerName, ...row }) => row),
         );
-        await refreshStandings(
+        documentsChanged(
           context,
           items.map((item) => item.ownerId),
         );
