@@ -45,6 +45,12 @@ export const companyEndpoints = {
     body: companySettings.partial(),
     response: companySchema,
   }),
+  requireDocuments: endpoint({
+    method: 'PATCH',
+    path: '/company/required-documents',
+    summary: 'Set the types of document that each vehicle and each driver must have',
+    body: companySettings.pick({ requiredVehicleDocuments: true, requiredDriverDocuments: true }).partial(),
+  }),
   runReminders: endpoint({
     method: 'POST',
     path: '/jobs/reminders',

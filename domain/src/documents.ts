@@ -146,7 +146,8 @@ export const documentEndpoints = {
   create: endpoint({
     method: 'POST',
     path: '/documents',
-    summary: 'Add a document, which takes its place among the terms of its type and title. Drivers add their own licence',
+    summary:
+      'Add a document, which takes its place among the terms of its type and title. Drivers add their own licence',
     body: documentInput.extend({ clientId }),
     response,
     creates: true,

@@ -53,7 +53,11 @@ function interleave<T extends TermFacts>(line: T[], run: T[]): T[] {
   const merged = [...line];
   let after = -1;
   for (const term of run) {
-    after = Math.max(after, merged.findLastIndex((other) => !isBefore(term, other))) + 1;
+    after =
+      Math.max(
+        after,
+        merged.findLastIndex((other) => !isBefore(term, other)),
+      ) + 1;
     merged.splice(after, 0, term);
   }
   return merged;

@@ -29,7 +29,9 @@ const standingSchema = z
     ownerId: field.id,
     ownerName: z.string(),
     state: z.enum(COVER_STATES),
-    cells: z.array(cellSchema).describe('One for each watched document, and for each required type that has none. By type, then worst first'),
+    cells: z
+      .array(cellSchema)
+      .describe('One for each watched document, and for each required type that has none. By type, then worst first'),
   })
   .meta({ id: 'Standing' });
 export type Standing = z.infer<typeof standingSchema>;

@@ -1,12 +1,7 @@
 import type { Document } from '@corporate-car/domain/documents';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import type { TermFacts } from '@corporate-car/domain/renewals';
-import {
-  CONCERNS,
-  type ConcernCounts,
-  type overviewEndpoint,
-  type Standing,
-} from '@corporate-car/domain/standings';
+import { CONCERNS, type ConcernCounts, type overviewEndpoint, type Standing } from '@corporate-car/domain/standings';
 import sql, { join, raw, type Sql } from 'sql-template-tag';
 import type { Context, Scope } from '../context';
 import { among, anyOf, manyValues, matching } from '../db/fragments';

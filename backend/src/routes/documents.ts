@@ -1,8 +1,10 @@
+import { companyEndpoints } from '@corporate-car/domain/companies';
 import { documentEndpoints as api } from '@corporate-car/domain/documents';
 import { importEndpoints } from '@corporate-car/domain/imports';
 import { FLEET, MANAGERS } from '@corporate-car/domain/members';
 import { overviewEndpoint } from '@corporate-car/domain/standings';
 import { csvDownload } from '../controllers/downloads';
+import { changeSettings } from '../services/companies';
 import * as documents from '../services/documents/documents';
 import { renewDocument, renewDocuments } from '../services/documents/renewals';
 import { getOverview } from '../services/documents/standings';
@@ -21,6 +23,11 @@ export const documentRoutes = [
     ownTransactions: true,
     recall: importRecall,
   }),
+  route(
+    companyEndpoints.requireDocuments,
+    MANAGERS,
+    async (context, input) => void (await changeSettings(context, input)),
+  ),
   route(api.renewMany, MANAGERS, renewDocuments),
   route(api.get, FLEET, documents.getDocument),
   route(api.create, FLEET, documents.createDocument),

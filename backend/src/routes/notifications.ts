@@ -1,5 +1,5 @@
 import { companyEndpoints } from '@corporate-car/domain/companies';
-import { ADMINS, EVERYONE, FLEET } from '@corporate-car/domain/members';
+import { EVERYONE, FLEET, MANAGERS } from '@corporate-car/domain/members';
 import { notificationEndpoints as api } from '@corporate-car/domain/notifications';
 import { reminderEndpoints as reminder } from '@corporate-car/domain/reminders';
 import { calendarDownload } from '../controllers/downloads';
@@ -18,7 +18,7 @@ export const notificationRoutes = [
   route(api.update, EVERYONE, notifications.updateNotification),
   rawRoute(api.events, EVERYONE, eventStream),
 
-  route(companyEndpoints.runReminders, ADMINS, runRemindersNow, { ownTransactions: true }),
+  route(companyEndpoints.runReminders, MANAGERS, runRemindersNow, { ownTransactions: true }),
   route(reminder.coming, FLEET, listComingReminders),
   route(reminder.feedStatus, FLEET, calendar.getFeedStatus),
   route(reminder.startFeed, FLEET, calendar.startFeed, { recall: AFRESH }),

@@ -1,6 +1,7 @@
 import { atomically, scopeOf, type Scope, type Work } from '../context';
 import { allCompanies } from '../repositories/companies';
 import { takeOutdated } from '../repositories/outdated';
+import { documentsChanged } from './documents/standings';
 import { finesChanged } from './fines/consequences';
 import { mileageChanged } from './maintenance/mileage';
 import { policiesChanged } from './policies';
@@ -14,6 +15,7 @@ const SUBJECTS: Record<string, Consequence> = {
   requests: requestsChanged,
   workshops: workshopsChanged,
   mileage: mileageChanged,
+  documents: documentsChanged,
   fines: finesChanged,
   policies: policiesChanged,
 };

@@ -32,12 +32,15 @@ describe('an import', () => {
     expect([await links(manager), await counts(manager), await manager.notices()]).toEqual([['P1>P2'], NONE, []]);
   });
 
-  test.each(['123', '132', '213', '231', '312', '321'])('of three years in the order %s is one history', async (order) => {
-    const { manager } = await newFleet(server);
-    for (const digit of order) await importRows(manager, year(`P${digit}`, 2025 + Number(digit)));
-    expect([await links(manager), await watched(manager)]).toEqual([['P1>P2', 'P2>P3'], ['P3']]);
-    expect(await manager.list('/documents')).toMatchObject(Array(3).fill({ retired: false }));
-  });
+  test.each(['123', '132', '213', '231', '312', '321'])(
+    'of three years in the order %s is one history',
+    async (order) => {
+      const { manager } = await newFleet(server);
+      for (const digit of order) await importRows(manager, year(`P${digit}`, 2025 + Number(digit)));
+      expect([await links(manager), await watched(manager)]).toEqual([['P1>P2', 'P2>P3'], ['P3']]);
+      expect(await manager.list('/documents')).toMatchObject(Array(3).fill({ retired: false }));
+    },
+  );
 
   test('of two titles watches both, shows both, and renews each by its own', async () => {
     const { manager, d1 } = await newFleet(server);

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import sql from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { addCar, newCompany } from '../support/fleet';
 import { ownServer } from '../support/server';
@@ -12,9 +13,9 @@ function modelRun(papers, today, hour) {
   return papers.flatMap((paper) => {
     const { successor, expires } = paper;
     const silent = paper.retired || (successor && (successor.from <= expires + 1 || successor.from <= today));
-    const due = [30, 7, 0].filter((stage) => stage >= expires - today && !paper.sent.includes(stage));
+    const due = [30, 7, 0].filter((stage) => stage >= expires - today && !paper.sent.includes(`${expires} ${stage}`));
     if (hour < 8 || silent || due.length === 0) return [];
-    paper.sent.push(...due);
+    paper.sent.push(...due.map((stage) => `${expires} ${stage}`));
     return `${paper.id} ${expires - today}`;
   });
 }
@@ -34,7 +35,7 @@ test.each([
   const between = (least, most) => least + (numbers.pop() % (most - least + 1));
   const server = await ownServer();
   const admin = await newCompany(server, { timeZone });
-  const owner = { ownerType: 'vehicle', ownerId: (await addCar(admin, 'SIM 1')).id, type: 'insurance' };
+  const owner = { ownerType: 'vehicle', ownerId: (await addCar(admin, 'SIM 1')).id, type: 'insurance', renews: false };
   const term = ({ from, expires }) => ({
     number: 'P',
     issuedOn: '2020-01-01',
@@ -50,16 +51,17 @@ test.each([
       const added = { from: today - 100, expires: today + between(-3, 90), sent: [] };
       papers.push({ ...added, id: (await admin.post('/documents', { ...owner, ...term(added) })).id });
     } else if (choice <= 6) {
-      const expires = Math.max(paper.from, paper.expires + between(-1, 1) * between(1, 25));
+      const expires = Math.max(paper.from, paper.old?.expires ?? 0, paper.expires + between(-1, 1) * between(1, 25));
       await admin.patch(`/documents/${paper.id}`, { expiresOn: iso(expires) });
-      Object.assign(paper, { sent: expires === paper.expires ? paper.sent : [], expires });
+      paper.expires = expires;
     } else if (choice <= 9) {
       const next = { from: paper.expires + between(-2, 4), expires: paper.expires + between(20, 120), sent: [] };
       papers.push(
-        (paper.successor = { ...next, id: (await admin.post(`/documents/${paper.id}/renew`, term(next))).id }),
+        (paper.successor = { ...next, old: paper, id: (await admin.post(`/documents/${paper.id}/renew`, term(next))).id }),
       );
     } else {
       paper.retired = (await admin.patch(`/documents/${paper.id}`, { retired: true })).retired;
+      if (paper.old && (today < paper.from || today <= paper.old.expires)) paper.old.successor = undefined;
     }
   }
 
@@ -77,9 +79,9 @@ test.each([
     expected.push(...modelRun(papers, today, parseInt(time)).map((notice) => `${server.now.toISOString()} ${notice}`));
   }
 
-  const sent = (await admin.notices()).map(
-    (notice) => `${notice.createdAt} ${notice.refPath.slice(-36)} ${daysLeftIn(notice)}`,
-  );
+  // Withdrawn ones too, which no list shows.
+  const notices = await server.work.db.rows(sql`SELECT iso(created_at) AS at, ref_path, body FROM notifications`);
+  const sent = notices.map((notice) => `${notice.at} ${notice.ref_path.slice(-36)} ${daysLeftIn(notice)}`);
   expect(expected.length).toBeGreaterThan(100);
   expect(sent.sort()).toEqual(expected.sort());
 });

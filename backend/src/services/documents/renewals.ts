@@ -19,7 +19,10 @@ async function addSuccessors(
   term: NewTerm,
 ): Promise<void> {
   const { issuedOn, validFrom, expiresOn, scanPath } = term;
-  const chains = await chainsOf(context, renewals.map(({ old }) => old.id));
+  const chains = await chainsOf(
+    context,
+    renewals.map(({ old }) => old.id),
+  );
   const rows = renewals.map(({ id, old }) => {
     const number = term.number ?? old.number;
     const row = draftRow(id, { ...old, number, issuedOn, validFrom, expiresOn, scanPath, renews: null });

@@ -50,7 +50,13 @@ async function workOutOwners(scope: Scope, ids: string[]): Promise<void> {
   const terms = owners.flatMap(({ ownerType, ownerId, name, active, lines }) =>
     lines
       .flat()
-      .map((term) => ({ ...term, ownerType, ownerId, ownerName: name, watched: active && isWatched(term, scope.today) })),
+      .map((term) => ({
+        ...term,
+        ownerType,
+        ownerId,
+        ownerName: name,
+        watched: active && isWatched(term, scope.today),
+      })),
   );
 
   const withStanding = standings.map(({ ownerId }) => ownerId);

@@ -1,11 +1,11 @@
 import type { companyEndpoints } from '@corporate-car/domain/companies';
 import { timeIn } from '@corporate-car/domain/dates';
 import { groupBy } from '@corporate-car/domain/lists';
-import { MANAGERS } from '@corporate-car/domain/members';
-import { documentReminder, REMINDER_TIME, stagesDue } from '@corporate-car/domain/reminders';
+import { REMINDER_TIME, stagesDue } from '@corporate-car/domain/reminders';
 import { atomically, type Scope } from '../../context';
 import { takeTurn } from '../../repositories/companies';
 import { lockDocumentsToRemind, setRemindedStages } from '../../repositories/documentReminders';
+import { reminderNotice } from '../documents/notices';
 import { freshenStandings } from '../documents/standings';
 import { announceDuePlans } from '../maintenance/planAlerts';
 import { commitWrite } from '../shared/attempts';
@@ -31,15 +31,7 @@ async function remindOfSomeDocuments(scope: Scope): Promise<number | null> {
   changed(scope, 'documents');
   return notify(
     scope,
-    due.map((document) => ({
-      ...documentReminder(document, today),
-      category: 'document',
-      groupKey: `documents:${today}`,
-      roles: MANAGERS,
-      ...(document.ownerType === 'vehicle'
-        ? { vehicleIds: [document.ownerId] }
-        : { userIds: [document.ownerId], aboutUserId: document.ownerId }),
-    })),
+    due.map((document) => reminderNotice(document, today)),
   );
 }
 
