@@ -16,7 +16,7 @@ test('a licence saved while the look at what is on file had failed still renews 
   await network('slow');
   await driver.save({ Number: 'L2', 'Issue date': day(0), 'Expiry date': day(900) });
   await network('up');
-  await driver.toast('Saved as the renewal of P1');
+  await driver.toast('Saved as a renewal');
   expect(await fleet.d1.api(`/documents/${id}`)).toMatchObject({ successorId: expect.any(String), watched: false });
 });
 

@@ -38,12 +38,18 @@ export function isWatched(term: Term, today: string): boolean {
 }
 
 /** For each kind that has run out by that day with nothing in its place, the term that ran out last. */
-export function lapsesBy<T extends Term & Pick<Document, 'type' | 'title'>>(documents: T[], day: string): T[] {
+export function lastTermsLapsedBy<T extends Term & Pick<Document, 'type' | 'title'>>(
+  documents: T[],
+  day: string,
+): (T & { expiresOn: string })[] {
   return [...groupBy(documents, kindOf).values()].flatMap((terms) => {
     if (terms.some((term) => isInForce(term, day))) return [];
     return terms
-      .filter((term) => !term.retired && !isReplaced(term, day) && statusOn(term.expiresOn, day) === 'expired')
-      .sort((a, b) => (a.expiresOn ?? '').localeCompare(b.expiresOn ?? ''))
+      .filter((term) => !term.retired && !isReplaced(term, day))
+      .flatMap((term) =>
+        term.expiresOn !== null && term.expiresOn < day ? { ...term, expiresOn: term.expiresOn } : [],
+      )
+      .sort((a, b) => a.expiresOn.localeCompare(b.expiresOn))
       .slice(-1);
   });
 }

@@ -185,6 +185,16 @@ describe('a reminder', () => {
   });
 });
 
+test('a visit warns of each policy that runs out before it, until that one is renewed', async () => {
+  const { manager, document, visit } = await newFleet(server);
+  await document({ title: 'Breakdown', expiresOn: '2028-01-01' });
+  const liability = await document({ title: 'Liability' });
+  const { path, warnings } = await visit('2027-07-05T09:00');
+  expect(warnings).toEqual(['Insurance (Liability) runs out on 30 Jun 2027, before this visit.']);
+  await manager.post(`${liability.path}/renew`, NEXT);
+  expect((await manager.get(path)).warnings).toEqual([]);
+});
+
 test('each counter counts what its list shows', async () => {
   const { admin, manager, document } = await newFleet(server);
   await admin.patch('/company', { requiredVehicleDocuments: ['registration'] });

@@ -57,7 +57,11 @@ test.each([
     } else if (choice <= 9) {
       const next = { from: paper.expires + between(-2, 4), expires: paper.expires + between(20, 120), sent: [] };
       papers.push(
-        (paper.successor = { ...next, old: paper, id: (await admin.post(`/documents/${paper.id}/renew`, term(next))).id }),
+        (paper.successor = {
+          ...next,
+          old: paper,
+          id: (await admin.post(`/documents/${paper.id}/renew`, term(next))).id,
+        }),
       );
     } else {
       paper.retired = (await admin.patch(`/documents/${paper.id}`, { retired: true })).retired;

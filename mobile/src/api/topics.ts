@@ -19,6 +19,8 @@ const KNOCKS_ON: Partial<Record<Topic, Topic[]>> = {
   odometer: ['vehicles', 'maintenancePlans'],
   expenses: ['maintenancePlans'],
   vehicles: ['documents', 'maintenancePlans', 'odometer'],
+  // A change to one term may change which others are renewed, watched and reminded of.
+  documents: ['documents', 'notifications'],
   fines: ['expenses'],
   company: ['documents'],
 };
@@ -40,7 +42,9 @@ export const tagsForChange = (type: Topic, id?: string): CacheTag[] =>
 
 export function tagsOfRead(url: string): CacheTag[] {
   const { topics, id = 'LIST' } = subjectOf(url);
-  return topics.map((type) => ({ type, id }));
+  const tags = topics.map((type) => ({ type, id }));
+  // A request, and the check of a slot for it, warn of the car's documents.
+  return url.startsWith('/service-requests/') ? [...tags, { type: 'documents', id: 'LIST' }] : tags;
 }
 
 export function tagsOfWrite(url: string): CacheTag[] {

@@ -52,6 +52,7 @@ export const STACK_ROUTES = {
   NewReading: at<{ vehicleId: string }>('vehicles/:vehicleId/odometer'),
   Glovebox: at('glovebox'),
   NewDocument: at<{ ownerType?: OwnerType; ownerId?: string; type?: DocumentType }>('documents/new'),
+  DocumentSettings: at('documents/settings', MANAGERS),
   RenewMany: at('documents/renew', MANAGERS),
   OwnerDocuments: at<{ ownerType: OwnerType; ownerId: string }>('documents/of/:ownerType/:ownerId'),
   Document: at<Id>('documents/:id'),

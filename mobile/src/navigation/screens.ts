@@ -3,6 +3,7 @@ import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { ChatScreen, ThreadScreen } from '../screens/chat/ChatScreen';
 import { CompanyScreen } from '../screens/company/CompanyScreen';
 import { DocumentScreen } from '../screens/documents/DocumentScreen';
+import { DocumentSettingsScreen } from '../screens/documents/DocumentSettingsScreen';
 import { DocumentsScreen, OwnerDocumentsScreen } from '../screens/documents/DocumentsScreen';
 import { DocumentStepScreen } from '../screens/documents/DocumentStepScreen';
 import { GloveboxScreen } from '../screens/documents/GloveboxScreen';
@@ -73,6 +74,7 @@ export const STACK_SCREENS: Record<keyof typeof STACK_ROUTES, ComponentType> = {
   NewReading: NewReadingScreen,
   Glovebox: GloveboxScreen,
   NewDocument: NewDocumentScreen,
+  DocumentSettings: DocumentSettingsScreen,
   RenewMany: RenewManyScreen,
   OwnerDocuments: OwnerDocumentsScreen,
   Document: DocumentScreen,

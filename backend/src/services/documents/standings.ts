@@ -48,15 +48,13 @@ async function workOutOwners(scope: Scope, ids: string[]): Promise<void> {
   const owners = (await lockOwners(scope, ids)).map((owner) => ({ ...owner, lines: linkTerms(owner.terms) }));
   const standings = owners.flatMap((owner) => standingOf(scope, owner, owner.lines) ?? []);
   const terms = owners.flatMap(({ ownerType, ownerId, name, active, lines }) =>
-    lines
-      .flat()
-      .map((term) => ({
-        ...term,
-        ownerType,
-        ownerId,
-        ownerName: name,
-        watched: active && isWatched(term, scope.today),
-      })),
+    lines.flat().map((term) => ({
+      ...term,
+      ownerType,
+      ownerId,
+      ownerName: name,
+      watched: active && isWatched(term, scope.today),
+    })),
   );
 
   const withStanding = standings.map(({ ownerId }) => ownerId);

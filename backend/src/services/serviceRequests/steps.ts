@@ -1,5 +1,5 @@
 import { dayIn, formatDay } from '@corporate-car/domain/dates';
-import { DOCUMENT_NAMES } from '@corporate-car/domain/documents';
+import { documentName, type DocumentType } from '@corporate-car/domain/documents';
 import { isManager, MANAGERS } from '@corporate-car/domain/members';
 import {
   partsIn,
@@ -9,7 +9,7 @@ import {
   type RequestStatus,
   type ServiceRequestDetail,
 } from '@corporate-car/domain/serviceRequests';
-import { isInForce } from '@corporate-car/domain/validity';
+import { lastTermsLapsedBy } from '@corporate-car/domain/validity';
 import { compact } from 'es-toolkit';
 import type { Context, Scope } from '../../context';
 import { conflict, forbidden, requireVersion } from '../../errors';
@@ -30,19 +30,16 @@ import { noticeAbout, stepPremise } from './notices';
 
 export const access = accessTo('service_requests', 'service request', findRequest);
 
+const NEEDED_ON_THE_ROAD: DocumentType[] = ['insurance', 'diagnostic_card'];
+
 /** The papers that the car needs on the road and that will have run out by the slot. */
 export async function lapsesBy(scope: Scope, vehicleId: string, slotAt: string): Promise<string[]> {
   const day = dayIn(slotAt, scope.company.timeZone);
-  const documents = await documentsOf(scope, [vehicleId]);
-  return (['insurance', 'diagnostic_card'] as const).flatMap((type) => {
-    const filed = documents.filter((document) => document.type === type && !document.retired);
-    const lastDay = filed
-      .flatMap(({ expiresOn }) => (expiresOn && expiresOn < day ? expiresOn : []))
-      .sort()
-      .at(-1);
-    if (!lastDay || filed.some((document) => isInForce(document, day))) return [];
-    return `${DOCUMENT_NAMES[type]} ${lastDay < scope.today ? 'ran' : 'runs'} out on ${formatDay(lastDay)}, before this visit.`;
-  });
+  const papers = (await documentsOf(scope, [vehicleId])).filter(({ type }) => NEEDED_ON_THE_ROAD.includes(type));
+  return lastTermsLapsedBy(papers, day).map(
+    (paper) =>
+      `${documentName(paper)} ${paper.expiresOn < scope.today ? 'ran' : 'runs'} out on ${formatDay(paper.expiresOn)}, before this visit.`,
+  );
 }
 
 export async function detailOf(context: Context, request: StoredRequest): Promise<ServiceRequestDetail> {

@@ -1,6 +1,6 @@
 import { formatDay } from '@corporate-car/domain/dates';
 import { documentName, type Document, type DocumentType, type OwnerType } from '@corporate-car/domain/documents';
-import { describeExpiry, describeGap, gapAfter, isWatched, statusOn } from '@corporate-car/domain/validity';
+import { describeExpiry, describeGap, gapAfter, statusOn } from '@corporate-car/domain/validity';
 import { sentenceCase } from '@corporate-car/domain/words';
 import type { ReactNode } from 'react';
 import { SmallButton } from '../../components/Button';
@@ -21,10 +21,10 @@ export const firstTypeFor = (ownerType?: OwnerType): DocumentType => (ownerType 
 
 function labelsOf(document: Document, today: string): Line[] {
   const { expiresOn, validFrom, nextReminderOn } = document;
-  const gap = isWatched(document, today) && gapAfter(document);
+  const gap = !document.retired && gapAfter(document);
   return [
     ['time-outline', expiresOn ? sentenceCase(describeExpiry(expiresOn, today)) : 'Does not expire'],
-    ['play-outline', validFrom > today && `Starts ${formatDay(validFrom, 'd MMM')}`, 'violet'],
+    ['play-outline', validFrom > today && !document.retired && `Starts ${formatDay(validFrom)}`, 'violet'],
     ['checkmark-done-outline', document.successorId && 'Renewed', 'good'],
     ['remove-circle-outline', gap && describeGap(gap), 'bad'],
     ['archive-outline', document.retired && 'No longer needed'],

@@ -4,10 +4,12 @@ import type { ReactNode } from 'react';
 import { useRead } from '../../api/reading';
 import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Card';
+import { ToggleField } from '../../components/form/ChoiceFields';
 import { finish, FormScreen } from '../../components/form/FormScreen';
 import { orBlank, useForm, valuesOf } from '../../components/form/useForm';
 import { PendingScreen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
+import { useKept } from '../../hooks/useKept';
 import { useParams } from '../../navigation/go';
 import { DocumentCard } from './DocumentCard';
 import { TermFields, TypeFields } from './TermFields';
@@ -19,6 +21,7 @@ function EditDocument({ document }: { document: Document }): ReactNode {
     defaults: {
       ...valuesOf(document, 'title', 'number', 'issuedOn', 'expiresOn', 'scanPath'),
       type: document.type,
+      renews: document.renews !== false,
       validFrom: document.validFrom === document.issuedOn ? null : document.validFrom,
     },
     save: (_values, { send, changes }) =>
@@ -33,6 +36,12 @@ function EditDocument({ document }: { document: Document }): ReactNode {
       >
         {useAccount().manager && (
           <TypeFields field={form.field} ownerType={document.ownerType} type={form.values.type} />
+        )}
+        {(document.predecessorId || document.renews === false) && (
+          <ToggleField
+            {...form.field('renews', 'It renews an earlier one')}
+            hint="Switch this off if it is a second document, to be watched beside the other."
+          />
         )}
       </Section>
       <TermFields field={form.field} type={form.values.type} />
@@ -50,6 +59,8 @@ function RenewDocument({ document }: { document: Document }): ReactNode {
     },
     save: (values, { send }) =>
       send(documentEndpoints.renew, { ...values, id: document.id }).then(() => finish('Renewed')),
+    amend: (_values, { send, changes, id }) =>
+      send(documentEndpoints.update, { ...changes, id }).then(() => finish('Renewed')),
   });
   const gap = gapAfter({ ...document, successorFrom: form.values.validFrom ?? form.values.issuedOn });
   return (
@@ -71,6 +82,7 @@ function RenewDocument({ document }: { document: Document }): ReactNode {
 export function DocumentStepScreen(): ReactNode {
   const [{ id, step }] = useParams('DocumentStep');
   const reading = useRead(documentEndpoints.get, { id });
+  const document = useKept(reading.data, id);
   const StepForm = step === 'renew' ? RenewDocument : EditDocument;
-  return reading.data ? <StepForm document={reading.data} /> : <PendingScreen title="Document" reading={reading} />;
+  return document ? <StepForm document={document} /> : <PendingScreen title="Document" reading={reading} />;
 }

@@ -1,4 +1,4 @@
-import { documentEndpoints, documentName } from '@corporate-car/domain/documents';
+import { documentEndpoints, documentName, kindOf } from '@corporate-car/domain/documents';
 import { isInForce, isReplaced } from '@corporate-car/domain/validity';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api/reading';
@@ -22,7 +22,7 @@ export function GloveboxScreen(): ReactNode {
     (old) =>
       old.validFrom <= today &&
       !isReplaced(old, today) &&
-      !inForce.some((each) => each.ownerId === old.ownerId && documentName(each) === documentName(old)),
+      !inForce.some((each) => each.ownerId === old.ownerId && kindOf(each) === kindOf(old)),
   );
   const shown = [...lapsed, ...inForce].sort(
     (a, b) => a.ownerType.localeCompare(b.ownerType) || a.ownerName.localeCompare(b.ownerName),

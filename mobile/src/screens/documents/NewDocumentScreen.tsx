@@ -1,9 +1,13 @@
 import { formatDay } from '@corporate-car/domain/dates';
-import { documentEndpoints, documentName, type Document, type OwnerType } from '@corporate-car/domain/documents';
-import type { ArgsOf } from '@corporate-car/domain/endpoint';
+import {
+  documentEndpoints,
+  documentName,
+  kindOf,
+  type Document,
+  type OwnerType,
+} from '@corporate-car/domain/documents';
 import { sentenceCase } from '@corporate-car/domain/words';
 import type { ReactNode } from 'react';
-import { readEveryPage } from '../../api/calls';
 import { useRead } from '../../api/reading';
 import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Card';
@@ -18,6 +22,11 @@ import { useParams } from '../../navigation/go';
 import { firstTypeFor } from './DocumentCard';
 import { TermFields, TypeFields } from './TermFields';
 
+function outcomeOf({ predecessorId, successorId }: Document): string {
+  if (successorId) return 'Saved as an earlier record';
+  return predecessorId ? 'Saved as a renewal' : 'Document saved';
+}
+
 export function NewDocumentScreen(): ReactNode {
   const [params] = useParams('NewDocument');
   const { manager, user } = useAccount();
@@ -30,19 +39,17 @@ export function NewDocumentScreen(): ReactNode {
       type: start.type ?? firstTypeFor(start.ownerType),
       renews: true,
     },
-    save: async (values, { send }): Promise<void> => {
-      // Saved without knowing what is on file, it would leave the old record reminding beside the new one.
-      const old =
-        alike && values.renews && (onFile.data?.items ?? (await readEveryPage(documentEndpoints.list, alike))).at(-1);
-      await (old ? send(documentEndpoints.renew, { ...values, id: old.id }) : send(documentEndpoints.create, values));
-      finish(old ? `Saved as the renewal of ${old.number}` : 'Document saved');
-    },
+    save: async (values, { send }) => finish(outcomeOf(await send(documentEndpoints.create, values))),
+    amend: async (_values, { send, changes, id }) =>
+      finish(outcomeOf(await send(documentEndpoints.update, { ...changes, id }))),
+    fixed: ['ownerType', 'ownerId'],
   });
-  const { ownerType, ownerId, type } = form.values;
-  const alike: ArgsOf<typeof documentEndpoints.list> | null =
-    ownerId && type !== 'other' ? { ownerId, type, renewable: true } : null;
-  const onFile = useRead(documentEndpoints.list, alike);
-  const existing = onFile.data?.items.at(-1);
+  const { ownerType, ownerId, type, title, renews } = form.values;
+  const onFile = useRead(documentEndpoints.list, ownerId ? { ownerId, type, renewable: true } : null);
+  const kind = kindOf({ type, title: title?.trim() ?? null });
+  // After an unanswered save, what is on file may be this very document.
+  const existing =
+    (!form.inDoubt || !renews) && onFile.data?.items.filter((document) => kindOf(document) === kind).at(-1);
   const OwnerField = ownerType === 'vehicle' ? VehicleField : DriverField;
 
   return (
@@ -69,7 +76,7 @@ export function NewDocumentScreen(): ReactNode {
         >
           <ToggleField
             {...form.field('renews', 'Renew it with this one')}
-            hint="The old record stays as history, and stops reminding."
+            hint="The earlier of the two stays as history, and stops reminding. Switch this off to watch both."
           />
         </Banner>
       )}

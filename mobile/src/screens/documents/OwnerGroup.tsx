@@ -16,7 +16,7 @@ import { go } from '../../navigation/go';
 import type { ParamsOf } from '../../navigation/routes';
 import { DocumentCard, firstTypeFor, mayWrite } from './DocumentCard';
 
-/** How many of an owner's types are in force, in the colour of its worst state. */
+/** How many of an owner's documents are in force, in the colour of its worst state. */
 export function CoverTag({ standing: { cells, state } }: { standing: Standing }): ReactNode {
   if (cells.length === 0) return <Tag label="None on file" tone="neutral" />;
   return <StatusTag status={state} label={`${cells.filter((cell) => cell.inForce).length} of ${cells.length}`} />;

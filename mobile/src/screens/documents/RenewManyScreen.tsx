@@ -2,6 +2,7 @@ import { formatDay } from '@corporate-car/domain/dates';
 import {
   DOCUMENT_NAMES,
   documentEndpoints,
+  kindOf,
   USUAL_TYPES,
   type Document,
   type DocumentType,
@@ -28,14 +29,14 @@ import { TermFields } from './TermFields';
 function DocumentsField({ candidates, ...props }: FieldProps & { candidates: Document[] }): ReactNode {
   const field = useField<Picked>(props);
   const matching = (search: string): Document[] =>
-    candidates.filter(({ ownerName, number }) =>
-      plateWithoutSpaces(ownerName + number).includes(plateWithoutSpaces(search)),
+    candidates.filter(({ ownerName, title, number }) =>
+      plateWithoutSpaces([ownerName, title, number].join('')).includes(plateWithoutSpaces(search)),
     );
   const useOptions = (search: string): OptionList => ({
-    data: matching(search).map(({ id, ownerName, number, expiresOn }) => ({
+    data: matching(search).map(({ id, ownerName, title, number, expiresOn }) => ({
       id,
       label: ownerName,
-      detail: `${number}${expiresOn ? ` · until ${formatDay(expiresOn)}` : ''}`,
+      detail: [title, number, expiresOn && `until ${formatDay(expiresOn)}`].filter(Boolean).join(' · '),
     })),
     failure: undefined,
     reload: async () => {},
@@ -69,13 +70,15 @@ function RenewMany({
     defaults: {
       ...valuesOf(nextTerm(first, useAccount().today), 'issuedOn', 'validFrom', 'expiresOn'),
       documentIds: candidates
-        .filter(({ expiresOn, title }) => expiresOn === first.expiresOn && title === first.title)
+        .filter((each) => each.expiresOn === first.expiresOn && kindOf(each) === kindOf(first))
         .map(({ id }) => id),
       number: orBlank<string>(),
       scanPath: orBlank<string>(),
     },
-    save: async (values, { send }) =>
-      finish(`${counted((await send(documentEndpoints.renewMany, values)).renewed, 'document')} renewed`),
+    save: async (values, { send }) => {
+      const { renewed, skipped } = await send(documentEndpoints.renewMany, values);
+      finish(`${counted(renewed, 'document')} renewed${skipped > 0 ? `, ${skipped} already renewed or retired` : ''}`);
+    },
   });
   const { documentIds, validFrom, issuedOn } = form.values;
   const chosen = new Set(documentIds);

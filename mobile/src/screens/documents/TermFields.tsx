@@ -25,7 +25,10 @@ export function TypeFields({
         {...field('type', 'Type')}
         choices={choicesOf(unique([...USUAL_TYPES[ownerType], type]), DOCUMENT_NAMES)}
       />
-      {type === 'other' && <TextField {...field('title', 'Title')} />}
+      <TextField
+        {...field('title', type === 'other' ? 'Title' : 'Title (optional)')}
+        hint={type === 'other' ? undefined : 'Only to tell two of this type apart, such as Liability and Breakdown.'}
+      />
     </>
   );
 }
