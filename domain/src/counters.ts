@@ -34,6 +34,8 @@ export const COUNTERS = {
   newRequests: counter('/service-requests', { queue: 'needs_slot' }),
   askedToMove: counter('/service-requests', { queue: 'asked_to_move' }),
   slotsPassed: counter('/service-requests', { queue: 'slot_passed' }),
+  lateVisits: counter('/service-requests', { queue: 'late' }),
+  misfitVisits: counter('/service-requests', { queue: 'misfit' }),
   unconfirmedVisits: counter('/service-requests', { queue: 'unconfirmed' }),
   visitsToday: counter('/service-requests', { queue: 'today' }),
   expiredDocuments: counter('/documents/overview', { concern: 'expired' }),

@@ -89,13 +89,6 @@ export function alignExpenses(scope: Scope, ids: string[]): Promise<string[]> {
     SELECT vehicle_id FROM removed UNION SELECT vehicle_id FROM written`);
 }
 
-export function countFines(context: Context): Promise<{ unpaid: number; toConfirm: number }> {
-  const count = sql`SELECT count(*) FROM fines f WHERE ${visible(context, 'fines', 'f')}`;
-  return context.db.one(
-    sql`SELECT (${count} AND f.status = 'unpaid') AS unpaid, (${count} AND f.status = 'pending_confirmation') AS "toConfirm"`,
-  );
-}
-
 /** Those of the references that are on file, in any letter case. */
 export function knownReferences({ db, company }: Scope, references: string[]): Promise<string[]> {
   return db.column(sql`

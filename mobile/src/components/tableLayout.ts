@@ -27,7 +27,7 @@ interface Stack<Item> {
 
 export const CELL_GAP = 12;
 export const ROW_PADDING = 16;
-const LEAST = { text: 100, tag: 132 };
+const LEAST = { text: 100, tag: 124 };
 const SCROLL_BAR = 18;
 
 /** Every column by itself, or else with some under others. Undefined when neither fits, as on a phone. */
@@ -40,7 +40,7 @@ export function useTableLayout<Item>(columns: TableColumn<Item>[]): Stack<Item>[
   const stack = (top: TableColumn<Item>, below: TableColumn<Item>[] = []): Stack<Item> => ({
     columns: [top, ...below],
     least: Math.max(...[top, ...below].map(leastOf)),
-    flex: top.flex ?? 1,
+    flex: top.flex ?? (top.tag ? 0.4 : 1),
   });
   const below = (top: TableColumn<Item>): TableColumn<Item>[] => columns.filter(({ under }) => under === top.label);
   const spread = columns.map((column) => stack(column));

@@ -1,8 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Screen } from '../components/Screen';
-import { EmptyState } from '../components/States';
+import { DeniedScreen } from '../components/DeniedScreen';
 import { useAccount } from '../hooks/useAccount';
-import { go } from './go';
 import { mayOpen, type RouteName } from './routes';
 
 interface Props {
@@ -11,18 +9,7 @@ interface Props {
 }
 
 function Guard({ route, children }: Props): ReactNode {
-  if (mayOpen(useAccount().user.role, route.name as RouteName, route.params)) return children;
-  return (
-    <Screen title="Not for your role">
-      <EmptyState
-        icon="lock-closed-outline"
-        tone="violet"
-        title="Access denied"
-        hint="Your role does not include this. An admin can tell you who looks after it."
-        action={{ label: 'Go to Home', onPress: () => go('Home') }}
-      />
-    </Screen>
-  );
+  return mayOpen(useAccount().user.role, route.name as RouteName, route.params) ? children : <DeniedScreen />;
 }
 
 /** Any address can be typed or followed, so each screen is checked against the roles of its route. */

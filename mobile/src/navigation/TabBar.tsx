@@ -11,14 +11,15 @@ import { Touchable } from '../components/Touchable';
 import { TOUCH, useTextScale, useTheme } from '../theme';
 import { outlined, useModules } from './modules';
 
-const LETTER_WIDTH = 9;
+const LETTER_WIDTH = 8;
 
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   const theme = useTheme();
   const tabs = useModules().filter((module) => module.isTab);
   const [{ width }, scale] = [useWindowDimensions(), useTextScale()];
-  // Each tab is as wide as its name needs. Where the names do not fit, the icons grow in their place.
-  const labelled = sumBy(tabs, ({ label }) => Math.max(TOUCH, label.length * LETTER_WIDTH * scale + 8)) <= width;
+  // A long name takes room from the short ones. Where they do not all fit, the icons grow in their place.
+  const roomFor = (label: string): number => Math.max(TOUCH, label.length * LETTER_WIDTH * scale + 4);
+  const labelled = sumBy(tabs, ({ label }) => roomFor(label)) <= width;
   return (
     <Row
       role="navigation"
@@ -35,7 +36,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
             aria-current={active}
             accessibilityState={{ selected: active }}
             onPress={() => navigation.dispatch(TabActions.jumpTo(name))}
-            style={styles.tab}
+            style={[styles.tab, labelled && { minWidth: roomFor(label) }]}
           >
             <Icon name={active ? icon : outlined(icon)} size={labelled ? 24 : 30} color={ink} />
             {labelled && (
@@ -54,6 +55,6 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  tab: { flexGrow: 1, minWidth: TOUCH, height: 64, gap: 2, alignItems: 'center', justifyContent: 'center' },
+  tab: { flex: 1, height: 64, gap: 2, alignItems: 'center', justifyContent: 'center' },
   count: { position: 'absolute', top: 4, left: '56%' },
 });

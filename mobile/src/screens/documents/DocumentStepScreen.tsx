@@ -4,6 +4,7 @@ import type { ReactNode } from 'react';
 import { useRead } from '../../api/reading';
 import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Card';
+import { DeniedScreen } from '../../components/DeniedScreen';
 import { ToggleField } from '../../components/form/ChoiceFields';
 import { finish, FormScreen } from '../../components/form/FormScreen';
 import { orBlank, useForm, valuesOf } from '../../components/form/useForm';
@@ -11,7 +12,7 @@ import { PendingScreen } from '../../components/Screen';
 import { useAccount } from '../../hooks/useAccount';
 import { useKept } from '../../hooks/useKept';
 import { useParams } from '../../navigation/go';
-import { DocumentCard } from './DocumentCard';
+import { DocumentCard, mayWrite } from './DocumentCard';
 import { TermFields, TypeFields } from './TermFields';
 
 function EditDocument({ document }: { document: Document }): ReactNode {
@@ -83,6 +84,8 @@ export function DocumentStepScreen(): ReactNode {
   const [{ id, step }] = useParams('DocumentStep');
   const reading = useRead(documentEndpoints.get, { id });
   const document = useKept(reading.data, id);
+  const account = useAccount();
+  if (document && !mayWrite(account, document)) return <DeniedScreen />;
   const StepForm = step === 'renew' ? RenewDocument : EditDocument;
   return document ? <StepForm document={document} /> : <PendingScreen title="Document" reading={reading} />;
 }

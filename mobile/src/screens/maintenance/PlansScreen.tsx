@@ -39,7 +39,7 @@ export function PlansScreen(): ReactNode {
         { label: 'Vehicle', text: ({ plate }) => plate, flex: 0.8 },
         { label: 'Due', text: describeDue, flex: 1.5 },
         { label: 'Progress', tag: (plan) => <PlanProgress plan={plan} />, flex: 1.8 },
-        { label: 'Estimate', text: ({ forecastOn }) => forecastOn && `About ${formatDay(forecastOn)}`, under: 'Due' },
+        { label: 'Estimate', text: ({ forecastOn }) => forecastOn && `Likely ${formatDay(forecastOn)}`, under: 'Due' },
         { label: 'State', tag: ({ state }) => <StatusTag status={state} />, least: 104, flex: 0.3 },
       ]}
     />

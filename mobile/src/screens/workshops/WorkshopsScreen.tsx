@@ -23,9 +23,16 @@ export function WorkshopsScreen(): ReactNode {
         { label: 'Name', text: ({ name }) => name },
         { label: 'Address', icon: 'location-outline', text: ({ address }) => address },
         { label: 'Phone', icon: 'call-outline', text: ({ phone }) => phone },
-        { label: 'Open', icon: 'time-outline', text: ({ openingHours }) => describeHours(openingHours), flex: 1.8 },
+        {
+          label: 'Open',
+          icon: 'time-outline',
+          text: ({ openingHours }) => describeHours(openingHours),
+          least: 150,
+          flex: 1.8,
+        },
         {
           label: 'Capacity',
+          under: 'Name',
           icon: 'car-outline',
           text: ({ capacity }) => capacity !== null && `${counted(capacity, 'car')} at once`,
         },
