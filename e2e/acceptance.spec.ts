@@ -83,7 +83,7 @@ test('checks 1 to 5: from a fresh install to a completed visit and an expiry rem
     await manager.tap('Edit');
     await manager.save({ 'Expiry date': day(7) });
     await manager.sees('Expires in 7 days');
-    await manager.menu('Company');
+    await manager.goTo('/documents/settings');
     await manager.tap('Run reminders now');
     await manager.toast(/reminders sent|Nothing was due/);
     await manager.tap('Run reminders now');

@@ -113,15 +113,20 @@ test('a required licence is missing until its driver adds it, and adding another
   fleet,
   open,
 }) => {
-  const [admin, driver] = [await open(fleet.admin), await open(fleet.d1)];
-  await admin.tap('Company');
-  await admin.field('Driving licence').click();
-  await admin.tap('Save');
-  await admin.sees('2 missing');
+  const [manager, driver] = [await open(fleet.manager), await open(fleet.d1)];
+  await manager.menu('Documents');
+  await manager.choose(/^Missing/);
+  await manager.sees('Nothing is required yet');
+  await manager.tap('Set required documents');
+  await manager.field('Driving licence').click();
+  await manager.tap('Save');
+  await manager.sees('Driving licence: missing');
+  await manager.menu('Home');
+  await manager.sees('2 missing');
   await driver.tap(/Documents need attention/);
   await driver.tap(/Driving licence Missing/);
   await driver.save({ Number: 'L1', 'Issue date': day(-900), 'Expiry date': day(5) });
-  await admin.sees('1 missing · 1 expiring');
+  await manager.sees('1 missing · 1 expiring');
   await driver.tap('Add my licence');
   await driver.sees('already on file');
   await driver.save({ Number: 'L2', 'Issue date': day(0), 'Expiry date': day(900) });
@@ -160,4 +165,54 @@ test('Renew many asks before a change of type drops what was typed', async ({ fl
   await manager.choose('Diagnostic card');
   await manager.answer('Discard');
   await manager.sees('Nothing to renew');
+});
+
+test('the overview shows each document that a counter counts, whatever was searched for before', async ({
+  fleet,
+  open,
+}) => {
+  await fleet.document({ type: 'other', title: 'Permit', expiresOn: day(-5) });
+  await fleet.document({ type: 'other', title: 'Toll tag', expiresOn: day(9) });
+  for (const title of ['Liability', 'Breakdown']) await fleet.document({ title, expiresOn: day(200) });
+  const manager = await open(fleet.manager);
+  await manager.menu('Documents');
+  await manager.fill({ 'Search by plate or driver': 'ZZ' });
+  await manager.sees('No matches');
+  await manager.menu('Home');
+  await manager.tap('1 Expiring documents');
+  for (const width of [360, 920, 1280]) {
+    await manager.page.setViewportSize({ width, height: 800 });
+    for (const text of [/Permit(: e|.?E)xpired/, /Toll tag(: expires in 9 days|.?Expiring)/, 'Liability', 'Breakdown'])
+      await manager.sees(text);
+    await inspect(manager, `overview at ${width}`);
+  }
+
+  const driver = await open(fleet.d1);
+  for (const path of ['/documents', '/glovebox']) {
+    await driver.goTo(path);
+    for (const name of ['Insurance (Liability)', 'Insurance (Breakdown)']) await driver.sees(name);
+  }
+});
+
+test('a gap stays in the history, with its year, once the late renewal is saved', async ({ fleet, open }) => {
+  const { id } = await fleet.document({ expiresOn: day(-4) });
+  const gap = new RegExp(`No cover \\d[^–]*–\\d+ \\w+ ${day(-1).slice(0, 4)}`);
+  const manager = await open(fleet.manager);
+  await manager.goTo(`/documents/${id}`);
+  await manager.tap('Renew');
+  await manager.sees(gap);
+  await manager.save({ Number: 'P2' }, 'Renew');
+  await manager.tap('Open the renewal');
+  await manager.sees('Earlier records');
+  await manager.sees(gap);
+});
+
+test('an open request stops warning as soon as the insurance is renewed', async ({ fleet, open }) => {
+  const [insurance, { id }] = [await fleet.document(), await fleet.request()];
+  await fleet.admin.api(`/service-requests/${id}/schedule`, { slotAt: `${day(25)}T09:00` });
+  const driver = await open(fleet.d1);
+  await driver.goTo(`/service-requests/${id}`);
+  await driver.sees('Insurance runs out');
+  await fleet.admin.api(`/documents/${insurance.id}/renew`, { number: 'P2', issuedOn: day(20), expiresOn: day(384) });
+  await driver.lacks('Insurance runs out');
 });

@@ -43,7 +43,7 @@ for (const [look, options] of [
     await app.save({ 'E-mail': `new.${fleet.d1.email}` }, 'Create invite');
     await shows(app.screen, 'Invite ready');
 
-    await app.goTo('/company');
+    await app.goTo('/documents/settings');
     await app.tap('Run reminders now');
     await app.toast('Nothing was due');
     await inspect(app, 'a toast that confirms');

@@ -13,14 +13,24 @@ import { RemoveButton } from '../../components/RemoveButton';
 import { PendingScreen, Screen } from '../../components/Screen';
 import { Tag } from '../../components/Tag';
 import { Hint, Text } from '../../components/Text';
+import { showDone } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useSeen } from '../../hooks/useSeen';
 import { go, useParams } from '../../navigation/go';
 import { DocumentCard, mayWrite } from './DocumentCard';
 
+async function toggleRetired({ id, version, retired, predecessorId }: DocumentDetail): Promise<void> {
+  const saved = await write(documentEndpoints.update, { id, version, retired: !retired });
+  if (!saved.retired) showDone('Brought back');
+  else
+    showDone(
+      predecessorId && !saved.predecessorId ? 'Called off. The term before it is watched again.' : 'No longer watched',
+    );
+}
+
 function Actions({ document }: { document: DocumentDetail }): ReactNode {
   const account = useAccount();
-  const { id, version, retired, successorId, inspectionId } = document;
+  const { id, retired, successorId, inspectionId } = document;
   const writer = mayWrite(account, document);
   const needsInspection =
     document.type === 'diagnostic_card' &&
@@ -58,14 +68,11 @@ function Actions({ document }: { document: DocumentDetail }): ReactNode {
       {writer && (
         <Row wrap>
           {(!successorId || retired) && (
-            <SmallButton
-              label={retired ? 'Bring back' : 'No longer needed'}
-              onPress={() => write(documentEndpoints.update, { id, version, retired: !retired })}
-            />
+            <SmallButton label={retired ? 'Bring back' : 'No longer needed'} onPress={() => toggleRetired(document)} />
           )}
           <RemoveButton
             label="Delete document"
-            warning={`It goes for good, with its scan.${document.predecessorId ? ' The one that it renewed counts again.' : ''}`}
+            warning={`It goes for good, with its scan.${document.predecessorId && !successorId ? ' The one that it renewed counts again.' : ''}`}
             remove={() => write(documentEndpoints.remove, { id })}
           />
         </Row>

@@ -1,6 +1,6 @@
 import { formatDay } from '@corporate-car/domain/dates';
 import { documentName } from '@corporate-car/domain/documents';
-import type { Concern, CoverCell, Standing } from '@corporate-car/domain/standings';
+import type { Concern, CoverCell, CoverState, Standing } from '@corporate-car/domain/standings';
 import { describeExpiry, describeGap } from '@corporate-car/domain/validity';
 import type { ReactNode } from 'react';
 import { Column } from '../../components/Layout';
@@ -13,6 +13,10 @@ import { CoverTag } from './OwnerGroup';
 
 export const openOwner = ({ ownerType, ownerId }: Standing): void => go('OwnerDocuments', { ownerType, ownerId });
 
+/** An answer that release 1.0.0 kept on the device has only the state. */
+const concernsOf = ({ concerns, state }: Pick<CoverCell, 'state'> & Partial<CoverCell>): Concern[] =>
+  concerns ?? (state === 'valid' ? [] : [state]);
+
 function lineOf(cell: CoverCell, concern: Concern, today: string): Line {
   const { gap, expiresOn } = cell;
   const expiry = expiresOn && describeExpiry(expiresOn, today);
@@ -23,7 +27,7 @@ function lineOf(cell: CoverCell, concern: Concern, today: string): Line {
 /** One line for each thing that the counters count, and one for all that is in order. */
 export function StandingCard({ standing }: { standing: Standing }): ReactNode {
   const { today } = useAccount();
-  const worries = standing.cells.flatMap((cell) => cell.concerns.map((concern) => lineOf(cell, concern, today)));
+  const worries = standing.cells.flatMap((cell) => concernsOf(cell).map((concern) => lineOf(cell, concern, today)));
   const valid = standing.cells.filter((cell) => cell.state === 'valid');
   const [until] = valid.flatMap((cell) => cell.expiresOn ?? []).sort();
   const inOrder = `${until ? `Valid until ${formatDay(until)}` : 'Valid'}: ${valid.map(documentName).join(', ')}`;
@@ -39,9 +43,10 @@ export function StandingCard({ standing }: { standing: Standing }): ReactNode {
   );
 }
 
-function CoverMark({ cell: { title, concerns, expiresOn, gap } }: { cell: CoverCell }): ReactNode {
-  const states = concerns.length > 0 ? concerns : (['valid'] as const);
-  const detail = (state: (typeof states)[number]): string | null | false =>
+function CoverMark({ cell }: { cell: CoverCell }): ReactNode {
+  const { title, expiresOn, gap } = cell;
+  const states: CoverState[] = cell.state === 'valid' ? ['valid'] : concernsOf(cell);
+  const detail = (state: CoverState): string | null | false =>
     state === 'gap' ? gap && describeGap(gap) : state !== 'missing' && expiresOn && formatDay(expiresOn);
   return (
     <Column gap={2}>
