@@ -5,10 +5,9 @@ const DOUBLE_TAP = { ms: 400, points: 24 };
 interface Press {
   pageX?: number;
   pageY?: number;
-  /** In a browser, the count of clicks in a row, by the system's own measure. */
+  /** For a browser's click, its place in a series, by the system's own measure. Taps go by time and place. */
   detail?: number;
   pointerType?: string;
-  type?: string;
 }
 
 let last = { at: 0, x: 0, y: 0 };
@@ -18,12 +17,11 @@ let last = { at: 0, x: 0, y: 0 };
  * has done its job, and which may have made way for another control.
  */
 export function isSecondClick(event?: GestureResponderEvent): boolean {
-  const { pageX: x, pageY: y, detail = 0, pointerType, type }: Press = event?.nativeEvent ?? {};
-  if (detail > 1) return true;
-  if (x === undefined || y === undefined || pointerType === 'mouse' || pointerType === '' || type === 'mouseup')
-    return false;
+  const { pageX: x, pageY: y, detail, pointerType }: Press = event?.nativeEvent ?? {};
+  if (x === undefined || y === undefined) return false;
   const at = Date.now();
-  if (Math.abs(at - last.at) < DOUBLE_TAP.ms && Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.points) return true;
-  last = { at, x, y };
-  return false;
+  const follows = Math.abs(at - last.at) < DOUBLE_TAP.ms && Math.hypot(x - last.x, y - last.y) < DOUBLE_TAP.points;
+  const second = detail === undefined || pointerType === 'touch' ? follows : detail > 1;
+  if (!second) last = { at, x, y };
+  return second;
 }
