@@ -65,6 +65,10 @@ export function wallTime(at: Instant, timeZone: string): string {
 export const dayIn = (at: Instant, timeZone: string): string => wallTime(at, timeZone).slice(0, 10);
 export const timeIn = (at: Instant, timeZone: string): string => wallTime(at, timeZone).slice(11);
 
+/** Whether it waited for longer than typing it, or a clock that is slightly off, would explain. */
+export const arrivedLate = (writtenAt: string, arrivedAt: string): boolean =>
+  Date.parse(arrivedAt) - Date.parse(writtenAt) > 5 * MINUTE_MS;
+
 /** "Thu 3 Jun 2027, 09:00" in company time. */
 export const formatInstant = (at: Instant, timeZone: string, pattern = 'EEE d MMM yyyy'): string =>
   `${formatDay(dayIn(at, timeZone), pattern)}, ${timeIn(at, timeZone)}`;

@@ -5,12 +5,13 @@ import * as field from './fields';
 import { photoPath } from './media';
 
 export const MAX_MESSAGE_LENGTH = 4000;
-export const mayStillDelete = (sentAt: string, now: number): boolean => now - Date.parse(sentAt) <= 5 * MINUTE_MS;
+export const deletableUntil = (sentAt: string): number => Date.parse(sentAt) + 5 * MINUTE_MS;
 
 const threadSchema = z
   .object({
     id: field.id.describe('The driver’s id'),
     driverName: z.string(),
+    driverStatus: z.enum(['pending', 'active', 'removed']).describe('Only an active driver is notified'),
     lastText: z.string().nullable(),
     lastMessageAt: field.instant.nullable(),
     unanswered: z.boolean().describe('The last message is the driver’s'),
@@ -28,7 +29,8 @@ const messageSchema = z
     senderName: z.string(),
     text: z.string(),
     photoPath: z.string().nullable(),
-    sentAt: field.instant,
+    writtenAt: field.instant,
+    sentAt: field.instant.describe('When it arrived'),
     clientId: z.string().nullable(),
     readBy: z.array(field.id),
   })
@@ -63,10 +65,12 @@ export const threadEndpoints = {
     body: z.object({
       text: field.text(0, MAX_MESSAGE_LENGTH).default(''),
       photoPath: photoPath.nullish(),
+      writtenAt: field.instantInput.optional().describe('When it was written, if it had to wait'),
       clientId: field.clientId.optional(),
     }),
     response: messageSchema,
     creates: true,
+    tells: true,
   }),
   removeMessage: endpoint({
     method: 'DELETE',

@@ -8,7 +8,7 @@ import { Json } from './json';
 export type JsonPage<T> = Json<Page<T>>;
 
 /** Expressions that together tell any two rows apart, each with its SQL type. */
-export type Order = Record<string, 'text' | 'uuid' | 'date' | 'timestamptz' | 'bigint'>;
+export type Order = Record<string, 'text' | 'uuid' | 'date' | 'timestamptz' | 'bigint' | 'boolean'>;
 
 export interface Listing {
   columns: Sql;

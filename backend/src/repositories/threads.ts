@@ -7,11 +7,14 @@ import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { visible } from './visibility';
 
-export const messages = writesTo<Omit<Message, 'senderName' | 'readBy'>>('messages');
+export const messages = writesTo<Omit<Message, 'senderName' | 'readBy' | 'writtenAt'> & { writtenAt?: string }>(
+  'messages',
+);
 
 // Unread means written by the other side: the driver for a manager, any manager for the driver.
 const threadColumns = ({ actor }: Context): Sql => sql`
-  u.id, u.display_name AS "driverName", iso(t.last_message_at) AS "lastMessageAt", t.unanswered IS TRUE AS unanswered,
+  u.id, u.display_name AS "driverName", u.status AS "driverStatus", iso(t.last_message_at) AS "lastMessageAt",
+  t.unanswered IS TRUE AS unanswered,
   (SELECT left(text, 200) FROM messages WHERE thread_id = u.id ORDER BY seq DESC LIMIT 1) AS "lastText",
   (SELECT count(*) FROM messages WHERE thread_id = u.id AND (sender_id = u.id) <> (u.id = ${actor.id})
      AND seq > coalesce((SELECT seq FROM thread_reads WHERE thread_id = u.id AND user_id = ${actor.id}), 0)) AS unread`;
@@ -19,7 +22,8 @@ const threadColumns = ({ actor }: Context): Sql => sql`
 const messageColumns = sql`
   m.id, m.thread_id AS "threadId", m.seq, m.sender_id AS "senderId",
   (SELECT display_name FROM users WHERE id = m.sender_id) AS "senderName", m.text, m.photo_path AS "photoPath",
-  iso(m.sent_at) AS "sentAt", m.client_id AS "clientId", m.sender_id || ARRAY(
+  iso(coalesce(m.written_at, m.sent_at)) AS "writtenAt", iso(m.sent_at) AS "sentAt",
+  m.client_id AS "clientId", m.sender_id || ARRAY(
     SELECT user_id FROM thread_reads WHERE thread_id = m.thread_id AND seq >= m.seq AND user_id <> m.sender_id) AS "readBy"`;
 
 export function pageOfThreads(
@@ -92,6 +96,16 @@ export function lastMessageSeq({ db, company }: Scope, threadId: string): Promis
 
 export function findMessage({ db, company }: Scope, id: string): Promise<Message | undefined> {
   return db.maybe(sql`SELECT ${messageColumns} FROM messages m WHERE m.id = ${id} AND m.company_id = ${company.id}`);
+}
+
+/** Hides a deleted message's notices for good, since no premise of a thread is `deleted`. Returns who had them. */
+export function retractMessageNotices(
+  { db, company, now }: Scope,
+  { refPath, key }: { refPath: string; key: string },
+): Promise<string[]> {
+  return db.column(sql`
+    UPDATE notifications SET body = '', premise = 'deleted', withdrawn_at = ${now}
+    WHERE ref_path = ${refPath} AND key = ${key} AND company_id = ${company.id} RETURNING user_id`);
 }
 
 /** Returns whether the mark moved. */

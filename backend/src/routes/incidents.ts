@@ -7,6 +7,7 @@ export const incidentRoutes = [
   route(api.list, FLEET, incidents.listIncidents),
   route(api.get, FLEET, incidents.getIncident),
   route(api.create, FLEET, incidents.reportIncident),
+  route(api.correct, FLEET, incidents.correctIncident),
   route(api.addPhoto, FLEET, incidents.addIncidentPhoto),
   route(api.update, MANAGERS, incidents.updateIncident),
 ];

@@ -1,5 +1,5 @@
 import { isManager, MANAGERS } from '@corporate-car/domain/members';
-import { mayStillDelete, type Thread, type threadEndpoints as api } from '@corporate-car/domain/threads';
+import { deletableUntil, type Thread, type threadEndpoints as api } from '@corporate-car/domain/threads';
 import { shortened } from '@corporate-car/domain/words';
 import type { Context } from '../context';
 import { conflict, forbidden, invalid, notFound } from '../errors';
@@ -10,13 +10,15 @@ import {
   messages,
   nextMessageSeq,
   pageOfMessages,
+  retractMessageNotices,
   setReadMark,
   summarizeThread,
 } from '../repositories/threads';
 import { attach, detach } from './media/attachments';
 import { markNotificationsRead } from './notifications';
 import { accessTo } from './shared/access';
-import { changed, notify, withdrawNotices } from './shared/live';
+import { readPastInstant } from './shared/input';
+import { changed, notify } from './shared/live';
 import { once, type Service } from './shared/service';
 
 export { pageOfThreads as listThreads } from '../repositories/threads';
@@ -28,6 +30,7 @@ const messageAccess = accessTo('messages', 'message', findMessage);
 export const getThread = (context: Context, which: { id: string }): Promise<Thread> => threadAccess.get(context, which);
 
 const pathOf = (id: string): string => `/threads/${id}`;
+const noticeOf = (threadId: string, id: string) => ({ refPath: pathOf(threadId), key: `message:${id}` });
 const threadChanged = (context: Context, id: string): void => changed(context, 'threads', { id, userIds: [id] });
 
 export const listMessages: Service<typeof api.messages> = async (context, query) => {
@@ -35,9 +38,10 @@ export const listMessages: Service<typeof api.messages> = async (context, query)
   return pageOfMessages(context, query);
 };
 
-export const sendMessage: Service<typeof api.send> = (context, { id: threadId, text, photoPath = null, clientId }) =>
+export const sendMessage: Service<typeof api.send> = (context, { id: threadId, clientId, ...input }) =>
   once(context, { kind: 'message', clientId, find: findMessage }, async (id) => {
     const { actor, now } = context;
+    const { text, photoPath = null, writtenAt } = input;
     await getThread(context, { id: threadId });
     if (!text && !photoPath) throw invalid({ text: 'Write something, or add a photo.' });
     await attach(context, { holder: 'messages', ids: [id], field: 'photoPath', paths: photoPath });
@@ -50,6 +54,7 @@ export const sendMessage: Service<typeof api.send> = (context, { id: threadId, t
       text,
       photoPath,
       clientId: clientId ?? null,
+      writtenAt: writtenAt && readPastInstant(context, 'writtenAt', writtenAt),
       sentAt: now.toISOString(),
     });
     await summarizeThread(context, threadId);
@@ -57,8 +62,7 @@ export const sendMessage: Service<typeof api.send> = (context, { id: threadId, t
       category: 'chat',
       title: `Message from ${actor.displayName}`,
       body: shortened(text) || 'Photo',
-      refPath: pathOf(threadId),
-      key: `message:${id}`,
+      ...noticeOf(threadId, id),
       aboutUserId: actor.id,
       exceptUserId: actor.id,
       ...(isManager(actor.role) ? { userIds: [threadId] } : { roles: MANAGERS }),
@@ -70,13 +74,16 @@ export const removeMessage: Service<typeof api.removeMessage> = async (context, 
   const message = await messageAccess.lock(context, { id });
   if (message.threadId !== threadId) throw notFound('message');
   if (message.senderId !== context.actor.id) throw forbidden('You can delete only your own messages.');
-  if (!mayStillDelete(message.sentAt, context.now.getTime()))
+  if (context.now.getTime() > deletableUntil(message.sentAt))
     throw conflict('too_late', 'A message can be deleted only in its first five minutes.');
   await keepRemains(context, { ...message, text: '', photoPath: null });
   await messages.remove(context, id);
   await detach(context, [id]);
   await summarizeThread(context, threadId);
-  await withdrawNotices(context, { refPath: pathOf(threadId), key: `message:${id}` });
+  changed(context, 'notifications', {
+    roles: [],
+    userIds: await retractMessageNotices(context, noticeOf(threadId, id)),
+  });
   threadChanged(context, threadId);
 };
 

@@ -29,6 +29,7 @@ const TABLE = {
     PATCH /service-requests/:id, POST /service-requests/:id/photos, POST /service-requests/:id/cancel,
     GET /documents/:id, POST /documents, PATCH /documents/:id, DELETE /documents/:id, POST /documents/:id/renew,
     GET /fines/:id, POST /fines/:id/mark-paid, POST /fines/:id/dispute, GET /incidents/:id, POST /incidents/:id/photos,
+    POST /incidents/:id/correct,
     GET /threads/:id, GET /threads/:id/messages, POST /threads/:id/messages, POST /threads/:id/read,
     POST /fines/:id/correct-payment, GET /threads/:id/events, GET /media/:name`,
   'admin manager other': `

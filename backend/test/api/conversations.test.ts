@@ -1,3 +1,4 @@
+import sql from 'sql-template-tag';
 import { describe, expect, test } from 'vitest';
 import { refused } from '../support/client';
 import { join, newFleet } from '../support/fleet';
@@ -38,6 +39,37 @@ describe('chat', () => {
       [{ text: 'Kept' }],
       [{ body: 'Kept' }],
     ]);
+  });
+
+  test('hides a deleted message’s notices, and keeps who was told but not what it said', async () => {
+    const { manager, d1 } = await newFleet(server);
+    const messages = `/threads/${d1.id}/messages`;
+    const { id } = await d1.post(messages, { text: 'My PIN is 1234' });
+    await d1.delete(`${messages}/${id}`);
+    expect([await manager.notices(), (await manager.get('/home')).unreadNotifications]).toEqual([[], 0]);
+    expect(
+      await server.work.db.rows(sql`SELECT body, read_at FROM notifications WHERE ref_path = ${`/threads/${d1.id}`}`),
+    ).toEqual(Array(2).fill({ body: '', read_at: null }));
+  });
+
+  test('keeps when a message was written, beside when it arrived', async () => {
+    const { d1 } = await newFleet(server);
+    const send = (writtenAt?) => d1.post(`/threads/${d1.id}/messages`, { text: 'Hello', writtenAt });
+    const sentAt = '2027-06-01T08:00:00.000Z';
+    const late = await send('2027-05-31T20:15:00.000Z');
+    expect(late).toMatchObject({ writtenAt: '2027-05-31T20:15:00.000Z', sentAt });
+    for (const writtenAt of [undefined, '2027-06-02T08:00:00Z'])
+      expect(await send(writtenAt)).toMatchObject({ writtenAt: sentAt, sentAt });
+    await d1.delete(`/threads/${d1.id}/messages/${late.id}`);
+  });
+
+  test('says that a message to a removed member reached nobody', async () => {
+    const { manager, d1 } = await newFleet(server);
+    const send = async () => (await manager.post(`/threads/${d1.id}/messages`, { text: 'Hello' })).told;
+    expect(await send()).toMatchObject({ reached: [{ id: d1.id }], unreached: [] });
+    await manager.delete(`/members/${d1.id}`);
+    expect(await send()).toMatchObject({ reachedCount: 0, unreached: [{ id: d1.id, why: 'removed' }] });
+    expect((await manager.get(`/threads/${d1.id}`)).driverStatus).toBe('removed');
   });
 
   test('streams each message once and in order, and catches up from the last one seen', async () => {

@@ -11,6 +11,12 @@ export function readInstant({ company }: Scope, field: string, value: string): s
   return instant.toISOString();
 }
 
+/** For a time that a device stamped. Its clock may run fast, so a later one counts as `latest` and is not refused. */
+export function readPastInstant(scope: Scope, field: string, value: string, latest = scope.now.toISOString()): string {
+  const instant = readInstant(scope, field, value);
+  return instant < latest ? instant : latest;
+}
+
 export function requireNotFuture({ today }: Scope, field: string, day: string | null | undefined): void {
   if (day && day > today) throw invalid({ [field]: 'Choose today or an earlier day.' });
 }

@@ -1,4 +1,4 @@
-import { MAX_MESSAGE_LENGTH, mayStillDelete, threadEndpoints, type Message } from '@corporate-car/domain/threads';
+import { MAX_MESSAGE_LENGTH, deletableUntil, threadEndpoints, type Message } from '@corporate-car/domain/threads';
 import { useEffect, useState, type ReactNode } from 'react';
 import { FlatList, ScrollView } from 'react-native';
 import { refetch, write } from '../../api/calls';
@@ -32,7 +32,7 @@ function MessageBubble({ message }: { message: Message }): ReactNode {
   }
   return (
     <Row gap={0} top style={{ justifyContent: own ? 'flex-end' : 'flex-start' }}>
-      {own && mayStillDelete(sentAt, Date.now()) && (
+      {own && Date.now() <= deletableUntil(sentAt) && (
         <IconButton label="Delete message" icon="trash-outline" onPress={remove} />
       )}
       <Bubble
