@@ -45,7 +45,7 @@ const RECORD_PATHS = {
     '/maintenance-plans': [],
     '/fines': [],
     '/fines?status=paid': ['/fines/:id/correct-payment', '/fines/:id/reopen'],
-    '/incidents': [],
+    '/incidents': ['/incidents/:id/correct'],
     '/threads': [],
     '/members': [],
     '/support-tickets': [],

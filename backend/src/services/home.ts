@@ -7,7 +7,7 @@ import { unionBy } from 'es-toolkit';
 import type { Context } from '../context';
 import { itemsOf } from '../db/pages';
 import { pageOfDocuments } from '../repositories/documents';
-import { pageOfIncidents } from '../repositories/incidents';
+import { mostUrgentAccidents } from '../repositories/incidents';
 import { pageOfPlans, vehiclesUnreadSince } from '../repositories/maintenancePlans';
 import { managersToCall } from '../repositories/members';
 import { countUnread, countUnreadRows } from '../repositories/notifications';
@@ -69,7 +69,7 @@ export const getHome: Service<typeof homeEndpoint> = async (context) => {
         : itemsOf(pageOfDocuments(context, { watched: true, limit: 1 })).then(([next]) => next ?? null),
     }),
     incidents: gather({
-      accidents: itemsOf(pageOfIncidents(context, { kind: 'accident', status: 'reported', open: true, limit: 3 })),
+      accidents: mostUrgentAccidents(context),
     }),
     threads: gather({
       unread: manager ? 0 : findThread(context, actor.id).then((thread) => thread?.unread ?? 0),

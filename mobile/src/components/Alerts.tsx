@@ -1,4 +1,4 @@
-import { incidentEndpoints } from '@corporate-car/domain/incidents';
+import { incidentEndpoints, incidentName, type Incident } from '@corporate-car/domain/incidents';
 import { counted } from '@corporate-car/domain/words';
 import { useRoute } from '@react-navigation/native';
 import type { ReactNode } from 'react';
@@ -7,14 +7,16 @@ import { useAccount } from '../hooks/useAccount';
 import { useHome } from '../hooks/useHome';
 import { useStale } from '../hooks/useStale';
 import { go } from '../navigation/go';
+import { isUnsentAccident } from '../offline/queueItems';
 import { useSession } from '../store/store';
 import { GUTTER, useTheme, type Tone } from '../theme';
+import { useIsOverdue, useWaysToReach } from './Accident';
 import { Button, type Action } from './Button';
 import { Icon, type IconName } from './Icon';
 import { Row } from './Layout';
-import { isUnsentAccident } from './Queued';
 import { tryAgain } from './States';
 import { Text } from './Text';
+import { showDone } from './Toasts';
 
 function Strip({
   tone,
@@ -55,32 +57,59 @@ function Strip({
   );
 }
 
+const open = ({ id }: Incident): Action => ({ label: 'Open', onPress: () => go('Incident', { id }) });
+
+function AccidentsToAcknowledge({ first, count }: { first: Incident; count: number }): ReactNode {
+  const acknowledge = async (): Promise<void> =>
+    showDone(
+      `Acknowledged: ${first.plate}`,
+      await write(incidentEndpoints.update, { id: first.id, status: 'acknowledged' }),
+    );
+  const all = { label: `See all ${count}`, onPress: () => go('Incidents', { show: 'accidents' }) };
+  return (
+    <Strip
+      tone="bad"
+      icon="warning"
+      text={`${incidentName(first)}: ${first.plate}${count > 1 ? ` · 1 of ${count} accidents` : ''}`}
+      actions={[open(first), { label: 'Acknowledge', onPress: acknowledge }, ...(count > 1 ? [all] : [])]}
+    />
+  );
+}
+
+function OwnAccident({ accident }: { accident: Incident }): ReactNode {
+  const [overdue, ways] = [useIsOverdue(accident), useWaysToReach(accident)];
+  return (
+    <Strip
+      tone={overdue ? 'bad' : 'amber'}
+      icon="time"
+      text="No manager has acknowledged your accident yet"
+      actions={overdue && ways ? [ways.call, ways.text] : [open(accident)]}
+    />
+  );
+}
+
 /** What must be seen on every screen: an unacknowledged accident, anything unsent, and that the data may be old. */
 export function Alerts(): ReactNode {
   const { manager } = useAccount();
-  const [accident] = useHome().data?.incidents.accidents ?? [];
+  const [home, route] = [useHome().data, useRoute()];
+  const accident = home?.incidents.accidents.find(({ loggedById }) => manager || loggedById === null);
+  const { id: shownId }: { id?: string } = route.params ?? {};
   const [offline, queue] = [useSession((session) => session.offline), useSession((session) => session.queue)];
   const stale = useStale();
   const unsentAccident = queue.some(isUnsentAccident);
   const failed = queue.filter((item) => item.failure).length;
-  const review = useRoute().name === 'Outbox' ? [] : [{ label: 'Review', onPress: () => go('Outbox') }];
+  const review = route.name === 'Outbox' ? [] : [{ label: 'Review', onPress: () => go('Outbox') }];
 
   return (
     <>
       {manager && accident && (
-        <Strip
-          tone="bad"
-          icon="warning"
-          text={`Accident${accident.injuries ? ' with injuries' : ''}: ${accident.plate}`}
-          actions={[
-            { label: 'Open', onPress: () => go('Incident', { id: accident.id }) },
-            {
-              label: 'Acknowledge',
-              onPress: () => write(incidentEndpoints.update, { id: accident.id, status: 'acknowledged' }),
-            },
-          ]}
+        <AccidentsToAcknowledge
+          key={accident.id}
+          first={accident}
+          count={home?.counters.unacknowledgedAccidents ?? 1}
         />
       )}
+      {!manager && accident && accident.id !== shownId && <OwnAccident key={accident.id} accident={accident} />}
       {(unsentAccident || failed > 0) && (
         <Strip
           tone="bad"

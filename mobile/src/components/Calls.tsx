@@ -4,7 +4,13 @@ import { useAccount } from '../hooks/useAccount';
 import { useHome } from '../hooks/useHome';
 import { Button, SmallButton } from './Button';
 
-const dial = (phone: string): Promise<unknown> => openURL(`tel:${phone.replace('(0)', '').replace(/[^\d+]/g, '')}`);
+const digitsOf = (phone: string): string => phone.replace('(0)', '').replace(/[^\d+]/g, '');
+
+export const dial = (phone: string): Promise<unknown> => openURL(`tel:${digitsOf(phone)}`);
+
+/** Android reads the body after `?` and iOS after `&`, so the address has both. */
+export const writeText = (phone: string, body: string): Promise<unknown> =>
+  openURL(`sms:${digitsOf(phone)}?&body=${encodeURIComponent(body)}`);
 
 export const Call = ({ who, phone }: { who: string; phone: string | null }): ReactNode =>
   phone && (

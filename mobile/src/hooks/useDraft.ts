@@ -1,16 +1,15 @@
-import { queuedPhotos } from '../offline/outbox';
-import type { QueuedKind, QueueItem } from '../offline/queue';
+import { useRoute } from '@react-navigation/native';
+import { copiesOfPhotos } from '../offline/outbox';
+import type { QueuedKind, QueueItem } from '../offline/queueItems';
 import { useQueued } from './useQueued';
 import { useResolved } from './useResolved';
 
 export type Draft<Kind extends QueuedKind> = Extract<QueueItem, { kind: Kind }> & { photoUris: string[] };
 
-/** A refused item that is being edited. Undefined while it loads, and null if there is none. */
-export function useDraft<Kind extends QueuedKind>(
-  kind: Kind,
-  clientId: string | undefined,
-): Draft<Kind> | null | undefined {
-  const item = useQueued(kind).find((each) => each.clientId === clientId);
-  const draft = useResolved(clientId, async () => item && { ...item, photoUris: await queuedPhotos(item) });
+/** The unsent item that this screen was opened to edit, as it was then. Undefined while it loads, and null if there is none. */
+export function useDraft<Kind extends QueuedKind>(kind: Kind): Draft<Kind> | null | undefined {
+  const { draft: clientId }: { draft?: string } = useRoute().params ?? {};
+  const item = useQueued(kind).find((each) => each.clientId === clientId && !each.recordId);
+  const draft = useResolved(clientId, async () => item && { ...item, photoUris: await copiesOfPhotos(item) });
   return clientId ? draft : null;
 }

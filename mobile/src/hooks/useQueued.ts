@@ -1,4 +1,4 @@
-import type { QueuedKind, QueueItem } from '../offline/queue';
+import type { QueuedKind, QueueItem } from '../offline/queueItems';
 import { useSession } from '../store/store';
 
 export function useQueued<Kind extends QueuedKind>(kind: Kind): Extract<QueueItem, { kind: Kind }>[] {

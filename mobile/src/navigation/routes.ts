@@ -21,6 +21,8 @@ const driversMay =
     steps.includes(step) ? FLEET : MANAGERS;
 
 type Id = { id: string };
+/** The unsent item that is being edited. */
+type Draft = { draft?: string };
 /** A list keeps its search in the address beside its filter, so that a link to the list replaces both. */
 type Search = { q?: string };
 
@@ -37,7 +39,7 @@ export const STACK_ROUTES = {
   NewRequest: at<{ vehicleId?: string; planId?: string; documentId?: string; text?: string; draft?: string }>(
     'service-requests/new',
   ),
-  Request: at<Id>('service-requests/:id'),
+  Request: at<Id & Draft>('service-requests/:id'),
   RequestStep: at<Id & { step: 'book' | 'edit' | 'ask-to-move' | 'progress' | 'complete' | 'correct-cost' | 'cancel' }>(
     'service-requests/:id/:step(book|edit|ask-to-move|progress|complete|correct-cost|cancel)',
     driversMay('edit', 'ask-to-move', 'cancel'),
@@ -73,10 +75,11 @@ export const STACK_ROUTES = {
     'fines/:id/:step',
     driversMay('mark-paid', 'correct-payment', 'dispute'),
   ),
-  Incidents: at<{ show?: 'open' | 'resolved' }>('incidents'),
+  Incidents: at<{ show?: 'open' | 'accidents' | 'resolved' }>('incidents'),
   Report: at<{ kind?: Incident['kind']; draft?: string }>('incidents/new'),
+  CorrectReport: at<Id>('incidents/:id/correct'),
   Incident: at<Id>('incidents/:id'),
-  Thread: at<Id>('threads/:id'),
+  Thread: at<Id & Draft>('threads/:id'),
   Policies: at('policies'),
   PolicyForm: at<Partial<Id>>('policies/edit', MANAGERS),
   Policy: at<Id>('policies/:id'),

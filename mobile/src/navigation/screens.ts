@@ -17,6 +17,7 @@ import { FinesScreen } from '../screens/fines/FinesScreen';
 import { FineStepScreen } from '../screens/fines/FineStepScreen';
 import { HomeScreen } from '../screens/home/HomeScreen';
 import { ImportScreen } from '../screens/imports/ImportScreen';
+import { CorrectReportScreen } from '../screens/incidents/CorrectReportScreen';
 import { IncidentScreen } from '../screens/incidents/IncidentScreen';
 import { IncidentsScreen } from '../screens/incidents/IncidentsScreen';
 import { ReportScreen } from '../screens/incidents/ReportScreen';
@@ -91,6 +92,7 @@ export const STACK_SCREENS: Record<keyof typeof STACK_ROUTES, ComponentType> = {
   FineStep: FineStepScreen,
   Incidents: IncidentsScreen,
   Report: ReportScreen,
+  CorrectReport: CorrectReportScreen,
   Incident: IncidentScreen,
   Thread: ThreadScreen,
   Policies: PoliciesScreen,

@@ -1,3 +1,4 @@
+import { sortBy } from 'es-toolkit';
 import { readValue, removeValuesUnder, writeValue } from '../storage/values';
 
 /** Android cannot read back a stored entry over 2 MB, and a character takes up to three bytes. */
@@ -7,8 +8,19 @@ const PASSING = /[?&](cursor|q)=|\/(free-slots|slot-check)/;
 /** What a driver needs at the roadside is never pushed out. */
 const PINNED = ['/glovebox', '/home'];
 
+/** Raise it when answers gain fields that screens rely on. Only the pinned ones outlive that, so their screens must take either. */
+const FORMAT = 2;
+
+interface Answer {
+  data: unknown;
+  size: number;
+  format?: number;
+}
+
 /** By address, oldest first. */
-const answers = new Map<string, { data: unknown; size: number }>();
+const answers = new Map<string, Answer>();
+/** These go only when nothing else makes room. */
+const kept = new Set<string>();
 let storageKey: string | undefined;
 let saving: ReturnType<typeof setTimeout> | undefined;
 
@@ -22,6 +34,12 @@ function saveSoon(): void {
 
 export const recallAnswer = (url: string): unknown => answers.get(url)?.data;
 
+/** Returns a function that lets it go. */
+export function keepAnswer(url: string): () => void {
+  kept.add(url);
+  return () => void kept.delete(url);
+}
+
 export function forgetAnswer(url: string): void {
   if (answers.delete(url)) saveSoon();
 }
@@ -29,9 +47,9 @@ export function forgetAnswer(url: string): void {
 export function rememberAnswer(url: string, data: unknown): void {
   if (!storageKey || PASSING.test(url)) return;
   answers.delete(url);
-  answers.set(url, { data, size: JSON.stringify(data).length + url.length });
+  answers.set(url, { data, format: FORMAT, size: JSON.stringify(data).length + url.length });
   let total = [...answers.values()].reduce((sum, { size }) => sum + size, 0);
-  for (const [oldest, { size }] of answers) {
+  for (const [oldest, { size }] of sortBy([...answers], [([each]) => Number(kept.has(each))])) {
     if (total > MAX_CHARACTERS && !PINNED.includes(oldest) && answers.delete(oldest)) total -= size;
   }
   saveSoon();
@@ -40,8 +58,9 @@ export function rememberAnswer(url: string, data: unknown): void {
 export async function openCache(owner: string): Promise<void> {
   storageKey = PREFIX + owner;
   answers.clear();
-  const stored = await readValue<Parameters<typeof answers.set>[]>(storageKey).catch(() => undefined);
-  for (const [url, answer] of stored ?? []) answers.set(url, answer);
+  const stored = await readValue<[string, Answer][]>(storageKey).catch(() => undefined);
+  for (const [url, answer] of stored ?? [])
+    if (answer.format === FORMAT || PINNED.includes(url)) answers.set(url, answer);
 }
 
 /** Gives the cache's room on the device to something that matters more. */

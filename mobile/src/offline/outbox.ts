@@ -1,13 +1,15 @@
 import { randomUUID } from 'expo-crypto';
 import { upload, write } from '../api/calls';
 import { refusal, SIGNED_OUT } from '../api/failure';
+import { call } from '../api/http';
 import { fileUri, readBytes, removeFiles, writeFile } from '../storage/files';
 import { acrossWindows } from '../storage/locks';
 import { readValuesUnder, removeValue, writeValue } from '../storage/values';
 import { queueChanged } from '../store/session';
 import { store } from '../store/store';
 import { dropStoredCache } from './cache';
-import { SendQueue, type QueuedArgs, type QueuedKind, type QueueItem } from './queue';
+import { SendQueue } from './queue';
+import { isUnsentAccident, type QueuedArgs, type QueuedKind, type QueueItem } from './queueItems';
 
 /** How long a form waits to hear whether its record arrived. */
 const PATIENCE_MS = 3000;
@@ -25,15 +27,17 @@ export function openOutbox(owner: string): void {
       await removeValue(prefix + clientId);
       await removeFiles('queue', (name) => name.startsWith(clientId));
     },
-    exclusively: (work) => acrossWindows(prefix, work),
-    send: (endpoint, args) => write(endpoint, args as never),
+    exclusively: (track, work) => acrossWindows(prefix + track, work),
+    // It is the clientId that makes a repeat safe here, also after a restart.
+    send: (endpoint, args) =>
+      endpoint.method === 'GET' ? call(endpoint, args) : write(endpoint, args, { key: randomUUID() }),
     upload: async (file) =>
       upload(
         (await fileUri('queue', file)) ?? (await Promise.reject(refusal('The photo is no longer on this device.'))),
       ),
     onChange: (items) => store.dispatch(queueChanged(items)),
     onAttempt: (item) => waiting.get(item.clientId)?.(item),
-    retryDelay: (failures) => Math.min(30_000, 500 * 2 ** failures),
+    retryDelay: (failures, item) => Math.min(isUnsentAccident(item) ? 5000 : 30_000, 500 * 2 ** failures),
   });
   flushOutbox();
 }
@@ -47,15 +51,29 @@ export const flushOutbox = (): void => void queue?.flush();
 export const retryQueued = async (item: QueueItem): Promise<void> => queue?.retry(item);
 export const discardQueued = async (item: QueueItem): Promise<void> => queue?.discard(item);
 
-export async function queuedPhotos({ photos }: QueueItem): Promise<string[]> {
-  return (await Promise.all(photos.map(({ file }) => fileUri('queue', file)))).flatMap((uri) => uri ?? []);
+/** Photos that are stuck go with their record, so a change to it is a reason to try them again. */
+export function retryPhotosOf(recordId: string): void {
+  const stuck = store.getState().session.queue.find((item) => item.recordId === recordId);
+  if (stuck?.failure ?? stuck?.setback) retryQueued(stuck).catch(() => {});
 }
 
-/** Resolves once the item and its photos are safely on the device. */
+/** Copies, since the item may be sent, and its own files removed, while it is being looked at or edited. */
+export async function copiesOfPhotos({ photos }: QueueItem): Promise<string[]> {
+  const copies = [];
+  for (const { file } of photos) {
+    const uri = !(await fileUri('viewed', file)) && (await fileUri('queue', file));
+    if (uri) await writeFile('viewed', file, await readBytes(uri));
+    copies.push(await fileUri('viewed', file));
+  }
+  return copies.flatMap((uri) => uri ?? []);
+}
+
+/** Resolves once the item and its photos are safely on the device, in the place of `edited` if that is given. */
 export async function enqueue<Kind extends QueuedKind>(
   kind: Kind,
   args: QueuedArgs<Kind>,
-  photoUris: string[] = [],
+  photoUris: string[],
+  edited?: QueueItem | null,
   clientId = randomUUID(),
 ): Promise<void> {
   const target = queue;
@@ -66,7 +84,7 @@ export async function enqueue<Kind extends QueuedKind>(
     await writeFile('queue', file, await readBytes(uri));
     photos.push({ file });
   }
-  await target.add({ clientId, kind, args: args as QueueItem['args'], photos });
+  await target.add({ clientId, kind, args: args as QueueItem['args'], photos }, edited ?? undefined);
 }
 
 /** For a form: gives the record's id if it arrives at once, or nothing if it waits. A refusal goes back to the form. */
@@ -74,15 +92,17 @@ export async function sendOrQueue<Kind extends QueuedKind>(
   kind: Kind,
   args: QueuedArgs<Kind>,
   photoUris: string[],
+  edited?: QueueItem | null,
 ): Promise<string | undefined> {
   const clientId = randomUUID();
   const attempt = new Promise<QueueItem | undefined>((resolve) => waiting.set(clientId, resolve));
-  await enqueue(kind, args, photoUris, clientId);
+  await enqueue(kind, args, photoUris, edited, clientId);
   const timer = setTimeout(() => waiting.get(clientId)?.(), PATIENCE_MS);
   const item = await attempt;
   clearTimeout(timer);
   waiting.delete(clientId);
   if (!item?.failure) return item?.recordId;
-  await discardQueued(item);
+  // What was in the queue before stays there, in case the form is closed.
+  if (!edited) await discardQueued(item);
   throw item.failure;
 }

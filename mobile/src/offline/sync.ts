@@ -16,9 +16,10 @@ import { CAN_SCHEDULE } from '../services/deviceNotifications';
 import { pushChannel } from '../services/pushChannel';
 import { updateAccount } from '../store/account';
 import { store } from '../store/store';
+import { useKeptForTheRoad } from './kept';
 import { keepScans } from './media';
 import { scheduleReminders } from './notices';
-import { flushOutbox } from './outbox';
+import { flushOutbox, retryPhotosOf } from './outbox';
 
 const GATHER_MS = 60;
 /** However busy the company is, a screen fetches at most about twice a second. */
@@ -38,6 +39,7 @@ function followServer(): () => void {
   const close = openStream('/events', (name, data) => {
     const event = (name === 'resync' ? { type: name } : data) as LiveEvent;
     if (event.type === 'resync') flushOutbox();
+    if (event.type === 'change' && event.id) retryPhotosOf(event.id);
     stale.push(
       ...(event.type === 'resync'
         ? TOPICS
@@ -62,9 +64,10 @@ function useEachAnswer<E extends Endpoint>(endpoint: E | false, act: (answer: Re
   useEffect(() => onAnswer(), [fulfilledTimeStamp]);
 }
 
-/** Keeps the screens, the account, the glovebox and the phone's own reminders up to date while signed in. */
+/** Keeps the screens, the account, the glovebox, what else a driver needs on the road and the phone's own reminders up to date while signed in. */
 export function useSync(inFleet: boolean): void {
   useEffect(followServer, []);
+  useKeptForTheRoad();
   useEachAnswer(accountEndpoints.me, (user) => updateAccount({ user }));
   useEachAnswer(companyEndpoints.get, (company) => updateAccount({ company }));
   useEachAnswer(inFleet && documentEndpoints.glovebox, ({ items }) =>

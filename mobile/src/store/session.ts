@@ -1,7 +1,7 @@
 import type { User } from '@corporate-car/domain/accounts';
 import type { Company } from '@corporate-car/domain/companies';
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { QueueItem } from '../offline/queue';
+import type { QueueItem } from '../offline/queueItems';
 
 export interface Account {
   server: string;

@@ -30,7 +30,7 @@ function phoneOf(driver, nextFault) {
       load: async () => [...phone.disk.values()].reverse().map((text) => JSON.parse(text)),
       save: async (item) => (dead ? forever : void phone.disk.set(item.clientId, JSON.stringify(item))),
       remove: async (item) => void phone.disk.delete(item.clientId),
-      exclusively: (work) => work(),
+      exclusively: (_track, work) => work(),
       send: (endpoint, args) => overLink(() => driver.post(httpCall(endpoint, args).url, args)),
       upload: () => overLink(() => driver.upload()),
       onChange() {},

@@ -1,10 +1,9 @@
-import { useRoute } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useAccount } from '../../hooks/useAccount';
 import { useDraft, type Draft } from '../../hooks/useDraft';
 import { useHome } from '../../hooks/useHome';
 import { go } from '../../navigation/go';
-import type { QueuedKind } from '../../offline/queue';
+import type { QueuedKind } from '../../offline/queueItems';
 import { Screen } from '../Screen';
 import { EmptyState, noVehicles, Pending } from '../States';
 
@@ -24,8 +23,7 @@ interface Props<Kind extends QueuedKind> {
 /** Opens the form for a request or a report once there is a vehicle that it can be about. */
 export function AboutVehicle<Kind extends QueuedKind>({ kind, title, form: Form, meanwhile }: Props<Kind>): ReactNode {
   const [home, { manager }] = [useHome(), useAccount()];
-  const params: { draft?: string } = useRoute().params ?? {};
-  const draft = useDraft(kind, params.draft);
+  const draft = useDraft(kind);
   const ownCar = home.data?.vehicles[0]?.id;
   // A form that is open stays so, with what was typed, even if the car is taken away.
   const [opened, setOpened] = useState(false);

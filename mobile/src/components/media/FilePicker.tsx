@@ -1,10 +1,13 @@
 import { counted } from '@corporate-car/domain/words';
 import { useState, type ReactNode } from 'react';
+import { ActivityIndicator } from 'react-native';
 import { asFailure } from '../../api/failure';
 import { compressPhoto, pickPdf, pickPhotos } from '../../services/photos';
+import { TOUCH } from '../../theme';
 import { SmallButton } from '../Button';
 import { FieldError } from '../form/Field';
 import { Row } from '../Layout';
+import { Hint } from '../Text';
 import { Attachments } from './Attachments';
 import { Camera } from './Camera';
 
@@ -18,6 +21,7 @@ interface Props {
 
 export function FilePicker({ files, onChange, most, allowPdf }: Props): ReactNode {
   const [shooting, setShooting] = useState(false);
+  const [preparing, setPreparing] = useState(false);
   const [problem, setProblem] = useState<string>();
 
   async function compressed(sources: string[]): Promise<string[]> {
@@ -32,16 +36,27 @@ export function FilePicker({ files, onChange, most, allowPdf }: Props): ReactNod
     }
     return [...files, ...added.flatMap((uri) => uri ?? [])];
   }
-  const add = async (sources: string[]): Promise<void> => void (await onChange(compressed(sources)));
+
+  async function add(sources: string[]): Promise<void> {
+    if (sources.length === 0) return;
+    setPreparing(true);
+    await onChange(compressed(sources).finally(() => setPreparing(false)));
+  }
 
   return (
     <>
       <Attachments
         files={files}
         name={allowPdf ? 'File' : 'Photo'}
-        onRemove={(gone) => onChange(Promise.resolve(files.filter((file) => file !== gone)))}
+        onRemove={preparing ? undefined : (gone) => onChange(Promise.resolve(files.filter((file) => file !== gone)))}
       />
-      {files.length < most && (
+      {preparing && (
+        <Row aria-live="polite" style={{ minHeight: TOUCH }}>
+          <ActivityIndicator aria-hidden />
+          <Hint>Preparing the photo…</Hint>
+        </Row>
+      )}
+      {!preparing && files.length < most && (
         <Row wrap>
           <SmallButton label="Camera" icon="camera-outline" onPress={() => setShooting(true)} />
           <SmallButton

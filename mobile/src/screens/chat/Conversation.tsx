@@ -1,29 +1,38 @@
-import { MAX_MESSAGE_LENGTH, deletableUntil, threadEndpoints, type Message } from '@corporate-car/domain/threads';
-import { useEffect, useState, type ReactNode } from 'react';
-import { FlatList, ScrollView } from 'react-native';
+import { arrivedLate } from '@corporate-car/domain/dates';
+import { deletableUntil, threadEndpoints, type Message } from '@corporate-car/domain/threads';
+import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { ScrollView } from 'react-native';
 import { refetch, write } from '../../api/calls';
 import { usePages, useRead } from '../../api/reading';
 import { openStream } from '../../api/stream';
 import { tagsForChange } from '../../api/topics';
+import { Banner } from '../../components/Banner';
 import { IconButton } from '../../components/Button';
 import { Composer } from '../../components/Composer';
 import { confirmed } from '../../components/Dialog';
 import { Column, Row } from '../../components/Layout';
 import { Attachment } from '../../components/media/Attachments';
-import { FilePicker } from '../../components/media/FilePicker';
 import { Queued } from '../../components/Queued';
 import { Frame, pageStyle } from '../../components/Screen';
 import { EmptyState, Pending, PendingPart } from '../../components/States';
 import { useAccount } from '../../hooks/useAccount';
+import { useHasPassed } from '../../hooks/useHasPassed';
 import { useQueued } from '../../hooks/useQueued';
 import { useInView } from '../../hooks/useSeen';
-import { discardQueued, enqueue } from '../../offline/outbox';
 import { reportError } from '../../services/crashReports';
 import { Bubble } from './Bubble';
+import { MessageList } from './MessageList';
 
-function MessageBubble({ message }: { message: Message }): ReactNode {
+const UNREACHABLE = {
+  pending: { title: 'has not joined yet', text: 'They are not notified, and find your messages here once they join.' },
+  removed: { title: 'has been removed', text: 'Messages no longer reach them.' },
+};
+
+const MessageBubble = memo(function MessageBubble({ message }: { message: Message }): ReactNode {
   const { user, when } = useAccount();
-  const { id: messageId, threadId: id, photoPath, sentAt } = message;
+  const { id: messageId, threadId: id, photoPath, writtenAt, sentAt } = message;
+  const tooLate = useHasPassed(deletableUntil(sentAt));
+  const time = arrivedLate(writtenAt, sentAt) ? `${when(writtenAt)} · arrived ${when(sentAt)}` : when(sentAt);
   const own = message.senderId === user.id;
   const read = message.readBy.some((reader) => (reader === id) !== (message.senderId === id));
   async function remove(): Promise<void> {
@@ -32,19 +41,17 @@ function MessageBubble({ message }: { message: Message }): ReactNode {
   }
   return (
     <Row gap={0} top style={{ justifyContent: own ? 'flex-end' : 'flex-start' }}>
-      {own && Date.now() <= deletableUntil(sentAt) && (
-        <IconButton label="Delete message" icon="trash-outline" onPress={remove} />
-      )}
+      {own && !tooLate && <IconButton label="Delete message" icon="trash-outline" onPress={remove} />}
       <Bubble
         own={own}
         text={message.text}
-        caption={own ? `${when(sentAt)}${read ? ' · Read' : ''}` : `${message.senderName} · ${when(sentAt)}`}
+        caption={own ? `${time}${read ? ' · Read' : ''}` : `${message.senderName} · ${time}`}
       >
         {photoPath && <Attachment file={photoPath} label="Photo" />}
       </Bubble>
     </Row>
   );
-}
+});
 
 /** While the thread is in view, follows its own stream and marks what has come as read. */
 function useLiveThread(id: string, newest: number | undefined): void {
@@ -69,39 +76,25 @@ export function Conversation({ id }: { id: string }): ReactNode {
   const queued = useQueued('message').filter(
     (item) => item.args.id === id && !messages.some(({ clientId }) => clientId === item.clientId),
   );
-  const draft = useState<string>();
-  const [photos, setPhotos] = useState<string[]>();
+  const list = useRef<{ showNewest: () => void }>(null);
   useLiveThread(id, messages[0]?.seq);
 
-  async function send(text: string): Promise<void> {
-    await enqueue('message', { id, text }, photos);
-    setPhotos(undefined);
-  }
-
   const rows = [...queued.reverse(), ...messages];
+  const unreachable = thread && thread.driverStatus !== 'active' && UNREACHABLE[thread.driverStatus];
   return (
     <Frame title={thread?.driverName ?? 'Chat'}>
       {rows.length > 0 ? (
-        <FlatList
-          inverted
-          tabIndex={0}
-          data={rows}
-          keyExtractor={(row) => ('seq' in row ? row.id : row.clientId)}
-          onEndReached={pages.loadMore}
-          ListFooterComponent={
+        <MessageList
+          ref={list}
+          rows={rows}
+          keyOf={(row) => ('seq' in row ? row.id : row.clientId)}
+          draw={(row) => ('seq' in row ? <MessageBubble message={row} /> : <Queued item={row} inPlace />)}
+          top={
             !pages.data || pages.hasMore ? (
               <PendingPart reading={{ ...pages, data: undefined }} name="Earlier messages" />
             ) : null
           }
-          windowSize={7}
-          contentContainerStyle={[pageStyle('form'), { gap: 10, paddingVertical: 10 }]}
-          renderItem={({ item }) =>
-            'seq' in item ? (
-              <MessageBubble message={item} />
-            ) : (
-              <Queued item={item} onEdit={() => discardQueued(item).then(() => draft[1](item.args.text))} />
-            )
-          }
+          onNearTop={pages.loadMore}
         />
       ) : (
         <ScrollView>
@@ -121,20 +114,15 @@ export function Conversation({ id }: { id: string }): ReactNode {
         </ScrollView>
       )}
       <Column gap={8} style={[pageStyle('form'), { paddingVertical: 8 }]}>
-        {photos && <FilePicker files={photos} most={1} onChange={async (coming) => setPhotos(await coming)} />}
-        <Composer
-          label="Write a message"
-          maxLength={MAX_MESSAGE_LENGTH}
-          draft={draft}
-          send={send}
-          hasMore={Boolean(photos?.length)}
-        >
-          <IconButton
-            label={photos ? 'No photo' : 'Add a photo'}
-            icon={photos ? 'close-outline' : 'camera-outline'}
-            onPress={() => setPhotos(photos ? undefined : [])}
+        {unreachable && (
+          <Banner
+            tone="amber"
+            icon="person-remove"
+            title={`${thread.driverName} ${unreachable.title}`}
+            text={unreachable.text}
           />
-        </Composer>
+        )}
+        <Composer kind="message" id={id} onSent={() => list.current?.showNewest()} />
       </Column>
     </Frame>
   );

@@ -1,20 +1,10 @@
-import {
-  INCIDENT_NAMES,
-  incidentEndpoints,
-  statusesAfter,
-  type Incident,
-  type IncidentStatus,
-} from '@corporate-car/domain/incidents';
+import { arrivedLate } from '@corporate-car/domain/dates';
+import { INCIDENT_NAMES, incidentEndpoints, mayCorrect } from '@corporate-car/domain/incidents';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api/reading';
 import { Call, CallManagers } from '../../components/Calls';
-import { Section } from '../../components/Card';
-import { choicesOf } from '../../components/Chips';
 import { Facts } from '../../components/Facts';
-import { ChoiceField } from '../../components/form/ChoiceFields';
-import { Submit } from '../../components/form/FormScreen';
-import { TextField } from '../../components/form/TextFields';
-import { useForm } from '../../components/form/useForm';
+import { editAction } from '../../components/form/AddOrEdit';
 import { Attachments } from '../../components/media/Attachments';
 import { PhotosToFollow } from '../../components/Queued';
 import { RecordCard } from '../../components/RecordCard';
@@ -22,41 +12,30 @@ import { PendingScreen, Screen } from '../../components/Screen';
 import { StatusTag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
-import { showDone } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { useSeen } from '../../hooks/useSeen';
-import { useParams } from '../../navigation/go';
+import { go, useParams } from '../../navigation/go';
 import { describePosition } from '../../services/location';
-
-function StatusForm({ incident, next }: { incident: Incident; next: IncidentStatus }): ReactNode {
-  const form = useForm({
-    defaults: { status: next, resolution: incident.resolution },
-    save: async (values, { send }) => {
-      await send(incidentEndpoints.update, { ...values, id: incident.id, version: incident.version });
-      form.prefill({ ...values, status: statusesAfter(values.status)[0] });
-      showDone('The driver has been told');
-    },
-  });
-  return (
-    <Section icon="flag" title="Next step">
-      <ChoiceField {...form.field('status', 'Status')} choices={choicesOf(statusesAfter(incident.status))} />
-      {form.values.status === 'resolved' && <TextField {...form.field('resolution', 'Resolution')} kind="long" />}
-      <Submit form={form} action="Set status" />
-    </Section>
-  );
-}
+import { Acknowledgement } from './Acknowledgement';
+import { StatusForm } from './StatusForm';
 
 export function IncidentScreen(): ReactNode {
   const [{ id }] = useParams('Incident');
-  const { manager, when } = useAccount();
+  const { manager, user, when } = useAccount();
   const reading = useRead(incidentEndpoints.get, { id });
   useSeen(`/incidents/${id}`);
   const incident = reading.data;
   if (!incident) return <PendingScreen title="Incident" reading={reading} />;
-  const { kind, lat, lng, injuries } = incident;
-  const [next] = statusesAfter(incident.status);
+  const { kind, lat, lng, injuries, createdAt, occurredAt } = incident;
+  const open = incident.status !== 'resolved';
+  const ownAccident = !manager && kind === 'accident' && !incident.loggedById;
   return (
-    <Screen title={INCIDENT_NAMES[kind]} reload={reading.reload}>
+    <Screen
+      title={INCIDENT_NAMES[kind]}
+      reload={reading.reload}
+      actions={[mayCorrect(incident, user) && editAction(() => go('CorrectReport', { id }))]}
+    >
+      {open && ownAccident && <Acknowledgement accident={incident} />}
       <RecordCard
         icon="warning"
         gradient="red"
@@ -64,12 +43,13 @@ export function IncidentScreen(): ReactNode {
         tag={<StatusTag status={incident.status} />}
         lines={[
           ['person-outline', incident.driverName],
-          ['time-outline', when(incident.createdAt)],
+          ['time-outline', when(occurredAt)],
         ]}
       >
         <Text selectable>{incident.description}</Text>
         <Facts
           facts={{
+            'Report arrived': arrivedLate(occurredAt, createdAt) && when(createdAt),
             Injuries: kind === 'accident' && (injuries ? 'Yes' : 'No'),
             Location: incident.locationText,
             Coordinates: lat === null || lng === null ? 'Not recorded' : describePosition({ lat, lng }),
@@ -80,8 +60,8 @@ export function IncidentScreen(): ReactNode {
         <Attachments files={incident.photoPaths} />
       </RecordCard>
       <PhotosToFollow recordId={id} />
-      {next && (manager ? <Call who="driver" phone={incident.driverPhone} /> : <CallManagers />)}
-      {next && manager && <StatusForm incident={incident} next={next} />}
+      {open && !ownAccident && (manager ? <Call who="driver" phone={incident.driverPhone} /> : <CallManagers />)}
+      {manager && <StatusForm incident={incident} />}
       <Timeline entries={incident.timeline} />
     </Screen>
   );

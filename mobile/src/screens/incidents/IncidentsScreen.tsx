@@ -1,4 +1,5 @@
-import { INCIDENT_NAMES, incidentEndpoints } from '@corporate-car/domain/incidents';
+import { COUNTERS } from '@corporate-car/domain/counters';
+import { incidentEndpoints, incidentName } from '@corporate-car/domain/incidents';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api/reading';
 import { ALL, choicesOf, Filters } from '../../components/Chips';
@@ -9,6 +10,13 @@ import { useAccount } from '../../hooks/useAccount';
 import { useQueued } from '../../hooks/useQueued';
 import { go, useParams } from '../../navigation/go';
 
+const NAMES = { open: 'Open', accidents: 'Accidents to acknowledge', resolved: 'Resolved' };
+const QUERIES = {
+  open: COUNTERS.openIncidents.filter,
+  accidents: COUNTERS.unacknowledgedAccidents.filter,
+  resolved: { open: false },
+};
+
 export function IncidentsScreen(): ReactNode {
   const [{ show }, setParams] = useParams('Incidents');
   const { when } = useAccount();
@@ -17,14 +25,14 @@ export function IncidentsScreen(): ReactNode {
       title="Incidents"
       icon="warning"
       gradient="red"
-      pages={usePages(incidentEndpoints.list, { open: show && show === 'open' })}
+      pages={usePages(incidentEndpoints.list, show ? QUERIES[show] : {})}
       open={({ id }) => go('Incident', { id })}
       filtered={show}
       add={{ label: 'Report a problem', onPress: () => go('Report') }}
       header={
         <>
           <Filters
-            choices={[ALL, ...choicesOf(['open', 'resolved'])]}
+            choices={[ALL, ...choicesOf(['open', 'accidents', 'resolved'], NAMES)]}
             value={show}
             onChange={(chosen) => setParams({ show: chosen })}
           />
@@ -39,7 +47,7 @@ export function IncidentsScreen(): ReactNode {
         hint: 'Technical problems and accidents are logged here.',
       }}
       columns={[
-        { label: 'Type', text: ({ kind, injuries }) => `${INCIDENT_NAMES[kind]}${injuries ? ' with injuries' : ''}` },
+        { label: 'Type', text: incidentName },
         { label: 'Description', icon: 'chatbox-outline', text: ({ description }) => description, flex: 2 },
         {
           label: 'Vehicle',
@@ -47,7 +55,7 @@ export function IncidentsScreen(): ReactNode {
           text: ({ plate, driverName }) => `${plate} · ${driverName}`,
           flex: 1.3,
         },
-        { label: 'Reported', icon: 'time-outline', text: ({ createdAt }) => when(createdAt) },
+        { label: 'When', icon: 'time-outline', text: ({ occurredAt }) => when(occurredAt) },
         { label: 'Status', tag: ({ status }) => <StatusTag status={status} /> },
       ]}
     />

@@ -8,6 +8,7 @@ import { useSession } from '../../store/store';
 
 export function OutboxScreen(): ReactNode {
   const queue = useSession((session) => session.queue);
+  const failed = queue.filter(({ failure }) => failure).length;
   return (
     <Screen title="Waiting to be sent">
       {queue.length === 0 ? (
@@ -18,7 +19,12 @@ export function OutboxScreen(): ReactNode {
           action={{ label: 'Go to Home', onPress: () => go('Home') }}
         />
       ) : (
-        <Hint>These are saved on this device, and go by themselves when there is a connection.</Hint>
+        <>
+          <Hint>{failed > 0 && 'What has failed stays on this device until you retry, edit or discard it.'}</Hint>
+          <Hint>
+            {failed < queue.length && 'What is waiting is saved on this device, and goes by itself when it can.'}
+          </Hint>
+        </>
       )}
       {queue.map((item) => (
         <Queued key={item.clientId} item={item} />

@@ -21,7 +21,7 @@ import { PendingPart } from '../../components/States';
 import { useAccount } from '../../hooks/useAccount';
 import { useVehicle } from '../../hooks/useVehicle';
 import { go, goOnTo, useParams } from '../../navigation/go';
-import { discardQueued, sendOrQueue } from '../../offline/outbox';
+import { sendOrQueue } from '../../offline/outbox';
 
 export function RequestFields({ field }: Fields<'type' | 'description' | 'preferredDate'>): ReactNode {
   return (
@@ -52,13 +52,15 @@ function NewRequest({ draft, ownCar }: VehicleFormProps<'request'>): ReactNode {
     },
     save: async ({ photos, ...values }) => {
       // A refused draft may have been refused for these links, so it goes without them.
-      const links = values.vehicleId === vehicleId && !draft && { planIds: start.planIds, documentId };
+      const linked = values.vehicleId === start.vehicleId && !draft?.failure;
+      const links = linked && { planIds: start.planIds, documentId: start.documentId };
+      const takenAt = (values.odometerKm === draft?.args.odometerKm && draft.args.takenAt) || new Date().toISOString();
       const id = await sendOrQueue(
         'request',
-        checked(serviceRequestEndpoints.create, { ...values, ...links, takenAt: new Date().toISOString() }),
+        checked(serviceRequestEndpoints.create, { ...values, ...links, takenAt }),
         photos,
+        draft,
       );
-      if (draft) await discardQueued(draft);
       if (id) goOnTo('Request', { id });
       else finish('Saved. It will be sent as soon as there is a connection.');
     },

@@ -1,7 +1,7 @@
 import { formatDay } from '@corporate-car/domain/dates';
 import { partsIn, serviceRequestEndpoints, type ServiceRequest } from '@corporate-car/domain/serviceRequests';
 import { kilometres } from '@corporate-car/domain/words';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useRead } from '../../api/reading';
 import { Banner } from '../../components/Banner';
 import { Call } from '../../components/Calls';
@@ -20,7 +20,6 @@ import { useAccount, type AccountView } from '../../hooks/useAccount';
 import { useQueued } from '../../hooks/useQueued';
 import { useSeen } from '../../hooks/useSeen';
 import { go, useParams } from '../../navigation/go';
-import { discardQueued, enqueue } from '../../offline/outbox';
 import { RequestActions } from './RequestActions';
 import { Tracker } from './Tracker';
 import { VisitCard } from './VisitCard';
@@ -41,23 +40,13 @@ function whatHappensNext(
 }
 
 function Comments({ id }: { id: string }): ReactNode {
-  const draft = useState<string>();
   const queued = useQueued('comment').filter(({ args }) => args.id === id);
   return (
     <>
       {queued.map((item) => (
-        <Queued
-          key={item.clientId}
-          item={item}
-          onEdit={() => discardQueued(item).then(() => draft[1](item.args.text))}
-        />
+        <Queued key={item.clientId} item={item} inPlace />
       ))}
-      <Composer
-        label="Write a comment"
-        maxLength={2000}
-        draft={draft}
-        send={(text) => enqueue('comment', { id, text })}
-      />
+      <Composer kind="comment" id={id} />
     </>
   );
 }
