@@ -1,7 +1,7 @@
 import { anotherTab, expect, photoFile, test } from './support/app';
-import { newFleet } from './support/fleet';
+import { day, newFleet } from './support/fleet';
 import { inspect } from './support/inspect';
-import { isApi } from './support/network';
+import { isApi, savedOnDevice } from './support/network';
 
 const stored = (member, list) => expect.poll(async () => (await member.api(list)).items, { timeout: 60_000 });
 
@@ -132,4 +132,34 @@ test('sign-in tells a wrong password from no connection', async ({ fleet, server
   await app.setOffline(true);
   await app.tap('Sign in');
   await app.sees('No connection to the server');
+});
+
+test('a visit that moves while its driver is on Home, and a required policy, open without a signal', async ({
+  fleet,
+  open,
+}) => {
+  const { manager } = fleet;
+  const workshop = await manager.api('/workshops', {
+    name: 'Garage',
+    address: '1 Dock Road',
+    phone: '+49 30 23125 200',
+  });
+  const visit = `/service-requests/${(await fleet.request()).id}`;
+  const book = (time) => manager.api(`${visit}/schedule`, { slotAt: `${day(3)}T${time}`, workshopId: workshop.id });
+  await book('09:10');
+  const rule = { kind: 'rule', title: 'Winter', bodyMd: 'Carry snow chains', requiresAck: true };
+  const policy = `/policies/${(await manager.api('/policies', rule)).id}`;
+  await manager.api(`${policy}/publish`, {});
+
+  const driver = await open(fleet.d1);
+  await savedOnDevice(driver, [visit, policy]);
+  const fetchedAgain = driver.page.waitForResponse((response) => response.url().endsWith(visit));
+  await book('11:20');
+  await fetchedAgain;
+  await driver.page.waitForFunction(() => Object.values(localStorage).join().includes('"kind":"moved"'));
+  await driver.page.route(isApi, (route) => route.abort());
+  await driver.goTo(visit);
+  await driver.sees(/goes to Garage on .*11:20.*1 Dock Road.*Call workshop/);
+  await driver.goTo(policy);
+  await driver.sees('Carry snow chains');
 });

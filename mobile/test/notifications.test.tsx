@@ -64,3 +64,20 @@ test('the background fetch shows each new notice once, a group as one, and none 
   await admin.api('/jobs/reminders', {});
   expect(await runInBackground()).toHaveLength(2);
 });
+
+test('an accident is announced however many notices have followed it, and nothing from before the last look is', async () => {
+  const { admin, d1: driver, vehicleId } = await newFleet();
+  const write = (text) => driver.api(`/threads/${driver.id}/messages`, { text });
+  await write('Old');
+  const withdrawn = await write('Deleted');
+  const app = await launch(admin);
+  await app.waitFor(() => expect(device.values.has('notices:position')).toBe(true));
+  await kill();
+  // As if every notice of the last look had been withdrawn since.
+  await driver.api(`/threads/${driver.id}/messages/${withdrawn.id}`, undefined, 'DELETE');
+  device.values.set('notices:seen', '["gone"]');
+
+  await driver.api('/incidents', accidentIn(vehicleId));
+  for (let count = 0; count < 35; count += 1) await write('More');
+  expect(await runInBackground()).toEqual([...Array(35).fill('Message from Driver One'), 'Accident: AB 123 C']);
+});

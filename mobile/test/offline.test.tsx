@@ -56,9 +56,11 @@ test('a queue saved by release 1.0.0 is sent whole', async () => {
     { photoPaths },
   ]);
   expect((await admin.api(`/service-requests/${id}`)).timeline[1].text).toBe('Keys at reception');
-  expect((await admin.api('/incidents')).items).toMatchObject([{ injuries: true, lat: 52.52 }]);
+  expect((await admin.api('/incidents')).items).toMatchObject([
+    { injuries: true, lat: 52.52, occurredAt: '2027-01-07T00:00:00.004Z' },
+  ]);
   expect((await admin.api(`/threads/${driver.id}/messages`)).items).toMatchObject([
-    { text: 'Hello', photoPath: photoPaths[0] },
+    { text: 'Hello', photoPath: photoPaths[0], writtenAt: '2027-01-07T00:00:00.005Z' },
   ]);
 });
 

@@ -1,6 +1,8 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from 'vitest';
 import { refused } from '../support/client';
 import { newCompany, newFleet } from '../support/fleet';
+import { upgradedServer } from '../support/released';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -111,4 +113,26 @@ test('a corrected report raises the alarm that it should have, and takes back th
   });
   await manager.patch(path, { status: 'resolved', resolution: 'Bumper replaced' });
   await refused(correct({ description: 'Something else' }), 403);
+});
+
+test('an upgrade dates reports on their arrival, and withdraws the alarms that were answered', async () => {
+  const waiting = randomUUID();
+  const { signIn } = await upgradedServer((rows) => {
+    const [answered] = rows.incidents;
+    rows.incidents.push({ ...answered, id: waiting, seq: 100, status: 'reported' });
+    answered.status = 'acknowledged';
+    for (const notice of rows.notifications.filter(({ urgent }) => urgent))
+      rows.notifications.push({
+        ...notice,
+        id: randomUUID(),
+        seq: 1000 + notice.seq,
+        ref_path: `/incidents/${waiting}`,
+      });
+  });
+  const manager = await signIn('manager');
+  const alarms = async () => (await manager.notices('incident')).filter(({ urgent }) => urgent);
+  const { occurredAt, createdAt } = await manager.post(`/incidents/${waiting}/correct`, { locationText: 'Depot' });
+  expect([occurredAt, await alarms()]).toMatchObject([createdAt, [{ refPath: `/incidents/${waiting}` }]]);
+  await manager.patch(`/incidents/${waiting}`, { status: 'acknowledged' });
+  expect(await alarms()).toEqual([]);
 });

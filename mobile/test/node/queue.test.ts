@@ -1,7 +1,7 @@
 import { httpCall } from '@corporate-car/domain/endpoint';
 import fc from 'fast-check';
-import { expect, test } from 'vitest';
-import { newFleet } from '../../../backend/test/support/fleet';
+import { describe, expect, onTestFinished, test } from 'vitest';
+import { addCar, newFleet } from '../../../backend/test/support/fleet';
 import { useServer } from '../../../backend/test/support/server';
 import { OFFLINE } from '../../src/api/failure';
 import { SendQueue } from '../../src/offline/queue';
@@ -9,17 +9,26 @@ import { SendQueue } from '../../src/offline/queue';
 const server = useServer();
 
 /** The app's queue, on a link to the real server where `nextFault` decides what becomes of each call. */
-function phoneOf(driver, nextFault) {
-  const phone = { disk: new Map(), queue: undefined };
+function phoneOf(driver, nextFault, retryDelay = 0) {
+  const phone = {
+    disk: new Map(),
+    queue: undefined,
+    items: () => [...phone.disk.values()].map((text) => JSON.parse(text)),
+  };
+  onTestFinished(() => phone.queue.stop());
 
   function launch() {
     let dead = false;
     const forever = new Promise(() => {});
-    async function overLink(send) {
-      const fault = nextFault();
+    const alive = (work) => async (given) => (dead ? forever : work(given));
+    async function overLink(what, send) {
+      const fault = dead ? 'stalls' : nextFault(what);
+      if (fault === 'stalls') return forever;
       if (fault === 'request lost') throw OFFLINE;
       if (fault === '503') throw { status: 503 };
+      if (fault === '507') throw { status: 507, message: 'The server is full.' };
       const answer = await send();
+      if (dead) return forever;
       if (fault === 'reply lost') throw OFFLINE;
       if (fault !== 'killed') return answer;
       dead = true;
@@ -27,15 +36,18 @@ function phoneOf(driver, nextFault) {
       return forever;
     }
     phone.queue = new SendQueue({
-      load: async () => [...phone.disk.values()].reverse().map((text) => JSON.parse(text)),
-      save: async (item) => (dead ? forever : void phone.disk.set(item.clientId, JSON.stringify(item))),
-      remove: async (item) => void phone.disk.delete(item.clientId),
+      load: alive(() => phone.items().reverse()),
+      save: alive((item) => void phone.disk.set(item.clientId, JSON.stringify(item))),
+      remove: alive((item) => void phone.disk.delete(item.clientId)),
       exclusively: (_track, work) => work(),
-      send: (endpoint, args) => overLink(() => driver.post(httpCall(endpoint, args).url, args)),
-      upload: () => overLink(() => driver.upload()),
+      send(endpoint, args) {
+        const { method, url, body } = httpCall(endpoint, args);
+        return overLink(url, () => driver.ok(method, url, body && JSON.parse(body)));
+      },
+      upload: () => overLink('/media', () => driver.upload()),
       onChange() {},
       onAttempt() {},
-      retryDelay: () => 0,
+      retryDelay: () => retryDelay,
     });
     void phone.queue.flush();
   }
@@ -66,9 +78,124 @@ test('a refused item stays with its reason, and blocks nothing', async () => {
   for (const text of ['', 'After']) await phone.queue.add(message(d1, text));
   await phone.queue.flush();
   expect(await arrived(d1)).toMatchObject([{ text: 'After' }]);
-  expect([...phone.disk.values()].map((text) => JSON.parse(text))).toMatchObject([
-    { failure: { status: 400, fields: { text: expect.any(String) } } },
-  ]);
+  expect(phone.items()).toMatchObject([{ failure: { status: 400, fields: { text: expect.any(String) } } }]);
+});
+
+const photos = [{ file: 'photo' }];
+const report = (clientId, car, more = {}) => ({
+  clientId,
+  kind: 'incident',
+  args: { vehicleId: car.id, kind: 'accident', description: `Report ${clientId}`, ...more },
+  photos: [],
+});
+const request = (clientId, car, more = {}) => ({
+  clientId,
+  kind: 'request',
+  args: {
+    vehicleId: car.id,
+    type: 'repair',
+    description: 'Brakes',
+    odometerKm: 45_000,
+    preferredDate: '2027-06-03',
+    ...more,
+  },
+  photos: [],
+});
+
+test('an accident and its photo overtake a stalled upload, a stalled report and a stalled accident', async () => {
+  const { d1, car } = await newFleet(server);
+  let stalled = 0;
+  const phone = phoneOf(d1, () => stalled < 3 && ++stalled && 'stalls');
+  await phone.queue.add({ ...message(d1, 'Look'), photos });
+  await phone.queue.add(report('a', car, { kind: 'technical' }));
+  await phone.queue.add(report('b', car));
+  await expect.poll(() => stalled).toBe(3);
+  await phone.queue.add({ ...report('c', car), photos });
+  await expect
+    .poll(() => d1.list('/incidents'))
+    .toMatchObject([{ description: 'Report c', photoPaths: [expect.any(String)] }]);
+});
+
+test('a photo that the server has no room for says so, and discarding it lets later messages go', async () => {
+  const { d1 } = await newFleet(server);
+  const phone = phoneOf(d1, (url) => url === '/media' && '507', 60_000);
+  await phone.queue.add({ ...message(d1, 'Look'), photos });
+  await phone.queue.add(message(d1, 'Later'));
+  await phone.queue.flush();
+  expect([phone.items()[0].setback, await arrived(d1)]).toMatchObject([{ message: 'The server is full.' }, []]);
+  await phone.queue.discard(phone.items()[0]);
+  await expect.poll(() => arrived(d1)).toMatchObject([{ text: 'Later' }]);
+});
+
+test('discarding a photo whose upload has stalled frees the way for the next', async () => {
+  const { d1 } = await newFleet(server);
+  const faults = ['stalls'];
+  const phone = phoneOf(d1, () => faults.pop());
+  for (const text of ['First', 'Second']) await phone.queue.add({ ...message(d1, text), photos });
+  await expect.poll(() => faults).toEqual([]);
+  await phone.queue.discard(phone.items()[0]);
+  await expect.poll(() => arrived(d1)).toMatchObject([{ text: 'Second', photoPath: expect.any(String) }]);
+});
+
+test('the waiting photos of a deleted request go with it, though they cannot be uploaded', async () => {
+  const { d1, car } = await newFleet(server);
+  const phone = phoneOf(d1, (url) => url === '/media' && '507', 60_000);
+  await phone.queue.add({ ...request('a', car), photos });
+  await phone.queue.flush();
+  await d1.delete(`/service-requests/${phone.items()[0].recordId}`);
+  await phone.queue.flush();
+  expect(phone.items()).toEqual([]);
+});
+
+describe.each(['request lost', 'reply lost', 'sent meanwhile'])('an edit after "%s"', (fault) => {
+  /** Sends the first wording into the fault, and then the second in its place. */
+  async function edit(driver, first, second, meanwhile?) {
+    let faulty = true;
+    const phone = phoneOf(driver, (url) => faulty && url !== '/media' && fault, 60_000);
+    await phone.queue.add(first);
+    const [opened] = phone.items();
+    await phone.queue.flush();
+    faulty = false;
+    meanwhile?.();
+    await phone.queue.add(second, opened);
+    await phone.queue.flush();
+    expect(phone.items()).toEqual([]);
+  }
+
+  test('stores one report, as it was last written', async () => {
+    const { d1, manager, car } = await newFleet(server);
+    const edited = { ...report('b', car, { injuries: true }), photos };
+    await edit(d1, { ...report('a', car, { kind: 'technical' }), photos }, edited);
+    expect(await d1.list('/incidents')).toMatchObject([{ ...edited.args, photoPaths: [expect.any(String)] }]);
+    expect(await manager.titles()).toEqual(['Accident with injuries: AB 123 C']);
+  });
+
+  test('stores one request, as it was last written', async () => {
+    const { d1, car } = await newFleet(server);
+    const edited = { ...request('b', car, { description: 'Wipers', type: 'maintenance' }), photos };
+    await edit(d1, { ...request('a', car), photos }, edited);
+    expect(await d1.list('/service-requests')).toMatchObject([{ ...edited.args, photoPaths: [expect.any(String)] }]);
+  });
+
+  test('stores one request, for the car that was chosen last', async () => {
+    const { d1, manager, car } = await newFleet(server);
+    const van = await addCar(manager, 'VAN 1', { driverIds: [d1.id] });
+    await edit(d1, request('a', car), request('b', van));
+    expect(await d1.list('/service-requests')).toMatchObject([{ vehicleId: van.id }]);
+  });
+
+  test('stores one message, as it was last written', async () => {
+    const { d1, manager } = await newFleet(server);
+    await edit(d1, { ...message(d1, 'Tpyo'), photos }, { ...message(d1, 'Typo'), photos });
+    expect(await arrived(d1)).toMatchObject([{ text: 'Typo', photoPath: expect.any(String) }]);
+    expect(await manager.notices()).toMatchObject([{ body: 'Typo' }]);
+  });
+
+  test('lets a message follow a first wording that it is too late to delete', async () => {
+    const { d1 } = await newFleet(server);
+    await edit(d1, message(d1, 'Tpyo'), message(d1, 'Typo'), () => server.setTime('2027-06-01T08:06:00Z'));
+    expect((await arrived(d1)).map(({ text }) => text)).toEqual(fault === 'request lost' ? ['Typo'] : ['Tpyo', 'Typo']);
+  });
 });
 
 test('1,000 items arrive once each and in order, through lost requests, lost replies, 503s and restarts', async () => {

@@ -89,9 +89,15 @@ jest.mock('expo-localization', () => ({
   getLocales: () => [{ languageTag: 'en-GB' }],
   getCalendars: () => [{ timeZone: 'Europe/Berlin' }],
 }));
-jest.mock('expo-location', () => ({ requestForegroundPermissionsAsync: async () => ({ granted: false }) }));
+jest.mock('expo-location', () => ({
+  Accuracy: { High: 4 },
+  requestForegroundPermissionsAsync: async () => ({ granted: Boolean(global.device.gps) }),
+  getLastKnownPositionAsync: async () => global.device.gps.recent ?? null,
+  getCurrentPositionAsync: () => global.device.gps.fix(),
+}));
 jest.mock('expo-linking', () => ({
   parse: jest.requireActual('expo-linking').parse,
+  openURL: async (url) => void (global.device.opened = url),
   useLinkingURL: () => global.device.link,
 }));
 jest.mock('expo-image-picker', () => ({
@@ -100,7 +106,12 @@ jest.mock('expo-image-picker', () => ({
 jest.mock('expo-image-manipulator', () => ({
   SaveFormat: { JPEG: 'jpeg' },
   ImageManipulator: {
-    manipulate: (uri) => ({ renderAsync: async () => ({ width: 40, height: 30, saveAsync: async () => ({ uri }) }) }),
+    manipulate: (uri) => ({
+      renderAsync: async () => {
+        await global.device.whileDecoding;
+        return { width: 40, height: 30, saveAsync: async () => ({ uri }) };
+      },
+    }),
   },
 }));
 jest.mock('expo-image', () => ({ Image: 'Image' }));
