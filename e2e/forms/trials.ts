@@ -18,13 +18,14 @@ export async function visit(app, path) {
   const here = () => app.page.url().replace(/^.*?\/app\/?/, '/');
   if (await app.page.getByRole('dialog').isVisible()) await app.answer('Close');
   if (await app.button('Sign in').isVisible()) return app.goTo(path);
+  // Before moving, since a click on news also opens its record.
+  await toasts(app).evaluateAll((all) => all.forEach((toast) => toast.click()));
   const discard = app.page.getByRole('dialog').getByRole('button', { name: 'Discard', exact: true });
   for (const step of ['/', path]) {
     if (here() === step) continue;
     const moved = app.moveTo(step).then(() => true);
     while (!(await Promise.race([moved, setTimeout(100)]))) if (await discard.isVisible()) await discard.click();
   }
-  await toasts(app).evaluateAll((all) => all.forEach((toast) => toast.click()));
 }
 
 /** The first save from now on gets no answer. With `arrives`, the server has carried it out. */
