@@ -36,7 +36,7 @@ const filter = z
 export type ExpenseFilter = z.infer<typeof filter>;
 
 export const isPeriod = ({ from, to }: ExpenseFilter): boolean => !from || !to || from <= to;
-export const NOT_A_PERIOD = { path: ['to'], message: 'Choose an end that is not before the start.' };
+export const NOT_A_PERIOD = 'Choose an end that is not before the start.';
 
 const expenseInput = z.object({
   vehicleId: field.id,
@@ -53,14 +53,14 @@ export const expenseEndpoints = {
     method: 'GET',
     path: '/expenses',
     summary: 'List expenses, newest first, with the totals of the whole period (both ends included)',
-    query: pageQuery.extend(filter.shape).refine(isPeriod, NOT_A_PERIOD),
+    query: pageQuery.extend(filter.shape).refine(isPeriod, { path: ['to'], error: NOT_A_PERIOD }),
     response: pageOf(response).extend({ totalMinor: z.number(), byCategory: z.record(category, z.number()) }),
   }),
   export: endpoint({
     method: 'GET',
     path: '/expenses/export',
     summary: 'Expenses as CSV',
-    query: filter.refine(isPeriod, NOT_A_PERIOD),
+    query: filter.refine(isPeriod, { path: ['to'], error: NOT_A_PERIOD }),
     produces: 'text/csv',
   }),
   get: endpoint({ method: 'GET', path: '/expenses/:id', summary: 'One expense', response: detail }),

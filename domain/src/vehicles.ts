@@ -58,6 +58,9 @@ const use = z.object({
 });
 export type VehicleUse = z.infer<typeof use>;
 
+export const describeOpenWork = (plate: string): string =>
+  `${plate} has an open service request or incident. Finish or cancel that first.`;
+
 export const vehicleEndpoints = {
   list: endpoint({
     method: 'GET',
@@ -91,7 +94,7 @@ export const vehicleEndpoints = {
     summary: 'Edit a vehicle, assign its drivers, archive or restore it',
     body: vehicleInput
       .extend({
-        replacesOdometer: z.boolean().describe('With odometerKm: the figure shown so far was a mistake, and is voided'),
+        mistakenKm: field.odometerKm.describe('With odometerKm: a lower reading that was a mistake, and is voided'),
         archived: z.boolean(),
         version: field.version,
       })

@@ -1,5 +1,6 @@
 import { unique } from '@corporate-car/domain/lists';
 import {
+  describeOpenWork,
   plateWithoutSpaces,
   type Vehicle,
   type vehicleEndpoints as api,
@@ -86,8 +87,7 @@ export const getVehicleUse: Service<typeof api.use> = async (context, which) =>
 async function requireIdle(context: Context, { id, plate }: Vehicle): Promise<VehicleUse> {
   await lockVehicleUse(context, id);
   const use = await useOfVehicle(context, id);
-  if (use.hasOpenWork)
-    throw conflict('in_use', `${plate} has an open service request or incident. Finish or cancel that first.`);
+  if (use.hasOpenWork) throw conflict('in_use', describeOpenWork(plate));
   return use;
 }
 
@@ -103,7 +103,7 @@ function newlyClaimed(before: Vehicle, { plate, vin, archived }: Vehicle): Parti
 
 export const updateVehicle: Service<typeof api.update> = async (
   context,
-  { id, version, driverIds, replacesOdometer, ...input },
+  { id, version, driverIds, mistakenKm, ...input },
 ) => {
   const vehicle = await access.lock(context, { id });
   requireVersion(vehicle, version);
@@ -115,7 +115,7 @@ export const updateVehicle: Service<typeof api.update> = async (
   await requireUnclaimed(context, newlyClaimed(vehicle, edited));
 
   await vehicles.update(context, id, changes);
-  if (odometerKm !== undefined) await correctOdometer(context, vehicle, odometerKm, replacesOdometer);
+  if (odometerKm !== undefined) await correctOdometer(context, id, odometerKm, mistakenKm);
   await assign(context, vehicle, edited.archived ? [] : (driverIds ?? vehicle.driverIds));
   return access.reread(context, { id });
 };

@@ -1,39 +1,31 @@
 import { expect, test } from 'vitest';
 import { refused } from '../support/client';
-import { addCar, newFleet } from '../support/fleet';
+import { addCar } from '../support/fleet';
+import { newFleetAt } from '../support/mileage';
 import { useServer } from '../support/server';
 
 const server = useServer();
 
-async function fleetAt(odometerKm) {
-  const fleet = await newFleet(server, {}, { odometerKm });
-  const vehicle = `/vehicles/${fleet.car.id}`;
-  return {
-    ...fleet,
-    vehicle,
-    log: (km, takenAt?) => fleet.d1.post(`${vehicle}/odometer-readings`, { km, takenAt }),
-    odometer: async () => (await fleet.manager.get(vehicle)).odometerKm,
-  };
-}
+const fleetAt = (km) => newFleetAt(server, km);
 
 test('a plan goes from ok to due soon to overdue, and then counts from the actual completion', async () => {
   const { manager, d1, plan, log, visit } = await fleetAt(43_500);
   const { path, id } = await plan({ everyMonths: 12, lastDoneOn: '2026-08-31', lastDoneKm: 30_000 });
-  for (const [km, state] of [
-    [43_999, 'ok'],
-    [44_000, 'due_soon'],
-    [45_000, 'due_soon'],
-    [45_001, 'overdue'],
+  for (const [km, state, alerts] of [
+    [43_999, 'ok', []],
+    [44_000, 'due_soon', ['Service due soon: AB 123 C']],
+    [45_000, 'due_soon', ['Service due soon: AB 123 C']],
+    [45_001, 'overdue', ['Service overdue: AB 123 C']],
   ]) {
     await log(km);
-    expect((await d1.get(path)).state).toBe(state);
+    expect([(await d1.get(path)).state, await d1.titles('maintenance')]).toEqual([state, alerts]);
   }
   const booked = await visit('2027-06-10T09:00', {}, { planIds: [id], odometerKm: 45_001 });
   expect((await d1.get(path)).openRequestId).toBe(booked.id);
   server.setTime('2027-06-10T12:00Z');
   await manager.post(`${booked.path}/complete`, { costMinor: 100, odometerKm: 45_400 });
   expect(await d1.get(path)).toMatchObject({ state: 'ok', dueKm: 60_400, dueOn: '2028-06-10', openRequestId: null });
-  expect(await d1.titles('maintenance')).toEqual(['Service due soon: AB 123 C', 'Service overdue: AB 123 C']);
+  expect(await d1.titles('maintenance')).toEqual([]);
 });
 
 test('the list of each state holds the plans in that state, on the days either side of a change', async () => {
@@ -64,16 +56,18 @@ test('a plan by months clamps to the month’s end and ignores kilometres, and o
   expect(await manager.get(path)).toMatchObject({ dueOn: '2028-02-29', dueKm: null, state: 'ok' });
   await refused(plan({ everyKm: null }), 400, 'everyKm');
   await refused(manager.patch(path, { everyMonths: null }), 400, 'everyKm');
-  for (const [day, notices] of [
-    ['01-29', 0],
-    ['01-30', 1],
-    ['02-29', 1],
-    ['03-01', 2],
-    ['03-02', 2],
+  const sent = new Set();
+  for (const [day, standing, everSent] of [
+    ['01-29', [], 0],
+    ['01-30', ['Service due soon: AB 123 C'], 1],
+    ['02-29', ['Service due soon: AB 123 C'], 1],
+    ['03-01', ['Service overdue: AB 123 C'], 2],
+    ['03-02', ['Service overdue: AB 123 C'], 2],
   ]) {
     server.setTime(`2028-${day}T10:00Z`);
     await server.runJob();
-    expect(await d1.notices('maintenance')).toHaveLength(notices);
+    for (const { id } of await d1.notices('maintenance')) sent.add(id);
+    expect([await d1.titles('maintenance'), sent.size]).toEqual([standing, everSent]);
   }
 });
 
@@ -159,4 +153,77 @@ test('readings give a forecast, and Home asks for one after 30 days', async () =
   expect((await d1.get('/home')).maintenance.readingWantedFor).toEqual([car.id]);
   await log(48_000);
   expect(await d1.get(path)).toMatchObject({ forecastOn: '2027-10-29', state: 'ok' });
+});
+
+test('a plan needs a name of its own on its car, and a last service that the odometer has reached', async () => {
+  const { manager, plan } = await fleetAt(45_000);
+  await plan();
+  const { path } = await plan({ name: 'Brakes' });
+  await refused(plan({ name: 'service' }), 409, 'name', /AB 123 C already has/);
+  await refused(manager.patch(path, { name: 'Service' }), 409, 'name');
+  expect((await manager.patch(path, { name: 'BRAKES' })).name).toBe('BRAKES');
+  await refused(plan({ name: 'Oil', lastDoneKm: 45_001 }), 400, 'lastDoneKm', /45,000 km/);
+  await refused(manager.patch(path, { lastDoneKm: 450_000 }), 400, 'lastDoneKm');
+});
+
+test('the same plan applied or added twice at once is there once', async () => {
+  const { admin, manager, car } = await fleetAt(45_000);
+  const vehicleIds = [car.id, (await addCar(manager, 'V 2')).id];
+  const both = (path, body) => Promise.all([admin, manager].map((who) => who.send('POST', path, body)));
+  for (const name of ['A', 'B', 'C']) {
+    const applied = await both('/maintenance-plans/apply', { name, everyKm: 9000, vehicleIds });
+    expect(applied.map(({ body }) => body.created).sort()).toEqual([0, 2]);
+    const added = await both('/maintenance-plans', { name: `${name}2`, everyKm: 9000, vehicleId: car.id });
+    expect(added.map(({ status }) => status).sort()).toEqual([201, 409]);
+  }
+});
+
+test('a past “last done” takes each car’s reading of that day, and asks where there is none', async () => {
+  server.setTime('2027-01-01T08:00Z');
+  const { manager, car, plan, log } = await fleetAt(30_000);
+  server.setTime('2027-06-01T08:00Z');
+  await log(30_950, '2027-01-20T17:00');
+  await log(45_000);
+  const newcomer = await addCar(manager, 'V 2');
+  const oil = { name: 'Oil', everyKm: 15_000, lastDoneOn: '2027-01-20' };
+  const apply = (...cars) => manager.post('/maintenance-plans/apply', { ...oil, vehicleIds: cars.map(({ id }) => id) });
+  await refused(apply(car, newcomer), 400, 'lastDoneOn', /V 2 has no reading as old as 20 Jan 2027/);
+  await refused(plan({ ...oil, vehicleId: newcomer.id }), 400, 'lastDoneKm');
+  const byTime = await plan({ ...oil, vehicleId: newcomer.id, everyKm: null, everyMonths: 12 });
+  await refused(manager.patch(byTime.path, { everyKm: 15_000 }), 400, 'lastDoneKm');
+
+  await apply(car);
+  const [applied] = await manager.list(`/maintenance-plans?vehicleId=${car.id}`);
+  expect(applied).toMatchObject({ dueKm: 45_950, state: 'due_soon', lastDoneKmGiven: false });
+  const edit = async (changes) => (await manager.patch(`/maintenance-plans/${applied.id}`, changes)).lastDoneKm;
+  expect(await edit({ lastDoneOn: '2027-01-10' })).toBe(30_000);
+  expect(await edit({ lastDoneKm: 30_400 })).toBe(30_400);
+  expect(await edit({ lastDoneOn: '2027-01-21' })).toBe(30_400);
+  expect(await edit({ lastDoneKm: null })).toBe(30_950);
+});
+
+test('deleting a plan, or its car, withdraws its alerts', async () => {
+  const { manager, d1, plan, vehicle } = await fleetAt(45_000);
+  const [oil] = [await plan({ name: 'Oil', lastDoneKm: 0 }), await plan({ lastDoneKm: 0 })];
+  await manager.delete(oil.path);
+  expect(await d1.titles()).toEqual(['Service overdue: AB 123 C']);
+  expect(await manager.get(`${vehicle}/use`)).toEqual({
+    hasOpenWork: false,
+    hasHistory: false,
+    planNames: ['Service'],
+  });
+  await manager.delete(vehicle);
+  expect([await d1.titles(), await manager.titles()]).toEqual([[], []]);
+});
+
+test('a plan’s alert leaves a driver with the car, and rests while the car is archived', async () => {
+  const { manager, d1, d2, plan, vehicle } = await fleetAt(45_000);
+  await plan({ lastDoneKm: 0 });
+  const counts = () => Promise.all([manager, d1, d2].map(async (who) => (await who.notices('maintenance')).length));
+  await manager.patch(vehicle, { driverIds: [d2.id] });
+  expect(await counts()).toEqual([1, 0, 1]);
+  await manager.patch(vehicle, { archived: true });
+  expect(await counts()).toEqual([0, 0, 0]);
+  await manager.patch(vehicle, { archived: false, driverIds: [d2.id] });
+  expect(await counts()).toEqual([1, 0, 1]);
 });

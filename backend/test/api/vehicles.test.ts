@@ -19,12 +19,12 @@ test('search takes an exact plate first, then any part of a plate, make or name 
   const admin = await newCompany(server);
   await Promise.all([
     addCar(admin, 'B AB 123'),
-    addCar(admin, 'BA B 123', { make: 'Škoda' }),
+    addCar(admin, 'BA B 1234', { make: 'Škoda' }),
     join(admin, 'driver', 'Özlem Test'),
   ]);
   expect(await plates(admin, 'q=b-ab-123')).toEqual(['B AB 123']);
-  expect(await plates(admin, 'q=ab12')).toEqual(['B AB 123', 'BA B 123']);
-  expect(await plates(admin, 'q=škod')).toEqual(['BA B 123']);
+  expect(await plates(admin, 'q=ab12')).toEqual(['B AB 123', 'BA B 1234']);
+  expect(await plates(admin, 'q=škod')).toEqual(['BA B 1234']);
   expect(await plates(admin, `q=${encodeURIComponent("%' | \\")}`)).toEqual([]);
   expect(await admin.list('/members?q=öZL')).toMatchObject([{ displayName: 'Özlem Test' }]);
 });
@@ -90,4 +90,54 @@ test('a stale edit is refused, and a refused edit changes nothing', async () => 
   await refused(manager.patch(path, { model: 'Fabia', version: car.version }), 409);
   await refused(manager.patch(path, { model: 'Fabia', driverIds: [(await newCompany(server)).id] }), 400, 'driverIds');
   expect((await manager.get(path)).model).toBe('Superb');
+});
+
+const VIN = 'WVWZZZ1JZXW000001';
+
+test('a plate that differs only in its spaces, or a VIN in use, is refused with the other car’s name', async () => {
+  const admin = await newCompany(server);
+  const first = await addCar(admin, 'AB 123 C', { vin: VIN });
+  const second = `/vehicles/${(await addCar(admin, 'X 2')).id}`;
+  await refused(addCar(admin, 'AB123C'), 409, 'plate', /AB 123 C/);
+  await refused(addCar(admin, 'X 3', { vin: VIN.toLowerCase() }), 409, 'vin', /AB 123 C/);
+  await refused(admin.patch(second, { plate: 'AB12 3C' }), 409, 'plate', /AB 123 C/);
+  await refused(admin.patch(second, { vin: VIN }), 409, 'vin', /AB 123 C/);
+  expect((await admin.patch(`/vehicles/${first.id}`, { plate: 'AB123 C' })).plate).toBe('AB123 C');
+
+  await admin.patch(`/vehicles/${first.id}`, { archived: true });
+  await admin.patch(second, { vin: VIN });
+  await refused(admin.patch(`/vehicles/${first.id}`, { archived: false }), 409, 'vin', /X 2/);
+});
+
+test('an import refuses the rows whose plate or VIN is on file or on an earlier line', async () => {
+  const admin = await newCompany(server);
+  await addCar(admin, 'AB 123 C', { vin: VIN });
+  const other = VIN.replace(/1$/, '2');
+  const rows = [`X 1,${VIN.toLowerCase()}`, `X 2,${other}`, `X 3,${other}`, 'X2,', 'ab-123c,'];
+  const csv = ['plate,vin,make,model,year,km', ...rows.map((row) => `${row},VW,Golf,2020,1`)].join('\n');
+  const { rejected } = await admin.post('/vehicles/import', csv);
+  expect(
+    rejected.map(({ line, message }) => [line, /: ([^:]*) is already on (line \d|file)/.exec(message).slice(1)]),
+  ).toEqual([
+    [2, ['AB 123 C', 'file']],
+    [4, ['X 2', 'line 3']],
+    [5, ['X 2', 'line 3']],
+    [6, ['AB 123 C', 'file']],
+  ]);
+  expect(await plates(admin)).toEqual(['AB 123 C', 'X 2']);
+});
+
+test('of several who claim one plate or VIN at once, one gets it', async () => {
+  const admin = await newCompany(server);
+  for (const n of [1, 2, 3]) {
+    const vin = VIN.replace(/1$/, n);
+    await Promise.allSettled([
+      addCar(admin, `AB ${n}`),
+      addCar(admin, `AB${n}`),
+      admin.post('/vehicles/import', `plate,make,model,year,km\nA B${n},VW,Golf,2020,1`),
+      addCar(admin, `V ${n}`, { vin }),
+      addCar(admin, `W ${n}`, { vin }),
+    ]);
+    expect(await plates(admin)).toHaveLength(2 * n);
+  }
 });

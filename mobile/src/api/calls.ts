@@ -68,6 +68,10 @@ export async function write<E extends Endpoint>(
   return result;
 }
 
+/** One answer straight from the server, where a cached one will not do. */
+export const readNow = <E extends Endpoint & { method: 'GET' }>(endpoint: E, args: ArgsOf<E>): Promise<ResultOf<E>> =>
+  call(endpoint, args);
+
 export async function readEveryPage<E extends Endpoint>(endpoint: E, args: ArgsOf<E>): Promise<ItemOf<E>[]> {
   const items: ItemOf<E>[] = [];
   for (let cursor: string | null = ''; cursor !== null;) {

@@ -16,8 +16,8 @@ const READS: Record<string, Topic[]> = {
 /** What else a write may change. The event stream says so too, but it may be down. */
 const KNOCKS_ON: Partial<Record<Topic, Topic[]>> = {
   serviceRequests: ['expenses', 'maintenancePlans'],
-  odometer: ['vehicles', 'maintenancePlans'],
-  expenses: ['maintenancePlans'],
+  odometer: ['odometer', 'vehicles', 'expenses', 'serviceRequests', 'maintenancePlans'],
+  expenses: ['maintenancePlans', 'odometer', 'vehicles'],
   vehicles: ['documents', 'maintenancePlans', 'odometer'],
   // A change to one term may change which others are renewed, watched and reminded of.
   documents: ['documents', 'notifications'],

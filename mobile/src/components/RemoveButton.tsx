@@ -6,14 +6,15 @@ import { confirmed } from './Dialog';
 interface Props {
   label: string;
   /** What will happen, for the question. */
-  warning: string;
+  warning: string | (() => Promise<string>);
   remove: () => Promise<unknown>;
 }
 
 /** Asks, removes the record, and leaves its screen. */
 export function RemoveButton({ label, warning, remove }: Props): ReactNode {
   async function press(): Promise<void> {
-    if (!(await confirmed({ title: `${label}?`, text: warning, yes: label }))) return;
+    const text = typeof warning === 'string' ? warning : await warning();
+    if (!(await confirmed({ title: `${label}?`, text, yes: label }))) return;
     await remove();
     goBack();
   }

@@ -40,7 +40,7 @@ function dismiss(message: Message): void {
 export function showDone(title: string, answer?: unknown): void {
   const body = describeTold(answer);
   const tone = toldIn(answer)?.unreached.length ? 'caution' : 'good';
-  const seconds = tone === 'caution' ? 8 : body ? 4 : 2.5;
+  const seconds = tone === 'caution' ? 8 : title.length > 40 ? 6 : body ? 4 : 2.5;
   show({ kind: 'answer', tone, icon: 'checkmark-circle', seconds, title, body });
 }
 

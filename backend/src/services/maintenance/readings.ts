@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import type { Vehicle } from '@corporate-car/domain/vehicles';
 import type { Context } from '../../context';
 import {
   deleteRecordReading,
@@ -68,9 +67,14 @@ export const vehicleReading = ({ actor, now }: Context, vehicleId: string, km: n
   status: 'accepted',
 });
 
-/** Any higher reading must have been wrong. A lower one was too, if the manager says that this `replaces` it. */
-export async function correctOdometer(context: Context, vehicle: Vehicle, km: number, replaces = false): Promise<void> {
-  if (replaces) await voidAcceptedReadings(context, vehicle.id, vehicle.odometerKm);
-  await readings.insert(context, { ...vehicleReading(context, vehicle.id, km), overrules: true });
-  mileageChanged(context, [vehicle.id]);
+/** Any higher reading must have been wrong. A lower one was too, if the manager names it. */
+export async function correctOdometer(
+  context: Context,
+  vehicleId: string,
+  km: number,
+  mistakenKm?: number,
+): Promise<void> {
+  if (mistakenKm !== undefined) await voidAcceptedReadings(context, vehicleId, mistakenKm);
+  await readings.insert(context, { ...vehicleReading(context, vehicleId, km), overrules: true });
+  mileageChanged(context, [vehicleId]);
 }

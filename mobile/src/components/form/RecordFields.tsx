@@ -1,10 +1,12 @@
-import { memberEndpoints } from '@corporate-car/domain/members';
+import { FLEET, memberEndpoints, type Member } from '@corporate-car/domain/members';
 import { vehicleEndpoints } from '@corporate-car/domain/vehicles';
+import { difference } from 'es-toolkit';
 import type { ReactNode } from 'react';
-import { readEveryPage } from '../../api/calls';
+import { readEveryPage, readNow } from '../../api/calls';
 import { usePages, useRead } from '../../api/reading';
 import { useAccount } from '../../hooks/useAccount';
 import { useHome } from '../../hooks/useHome';
+import { useResolved } from '../../hooks/useResolved';
 import { useVehicle } from '../../hooks/useVehicle';
 import { noVehicles } from '../States';
 import { useField, type FieldState } from './Field';
@@ -73,23 +75,30 @@ export const VehicleField = ({
   <VehiclePicker field={useField(props)} evenArchived={evenArchived} />
 );
 
+function memberOption({ userId, displayName, status, role, email }: Member): Option {
+  const detail = status === 'pending' ? 'Invited' : email;
+  const mayDrive = status !== 'removed' && FLEET.includes(role);
+  return { id: userId, label: displayName, detail: mayDrive ? detail : 'Can no longer be a driver' };
+}
+
 export function DriverField({ none, ...props }: FieldProps & { none?: string }): ReactNode {
   const field = useField<Picked>(props);
   const [userId] = idsIn(field.value);
   const first = useRead(memberEndpoints.get, userId ? { userId } : null).data;
   function useOptions(q: string): OptionList {
     const pages = usePages(memberEndpoints.list, { assignable: true, q });
-    return {
-      ...pages,
-      data: withNone(
-        pages.data?.map((member) => ({
-          id: member.userId,
-          label: member.displayName,
-          detail: member.status === 'pending' ? 'Invited' : member.email,
-        })),
-        none,
-      ),
-    };
+    // Whoever is chosen is offered too, so that somebody who has been removed meanwhile can be unticked.
+    const unlisted =
+      q || !pages.data
+        ? []
+        : difference(
+            idsIn(field.value),
+            pages.data.map((member) => member.userId),
+          );
+    const chosen = useResolved(unlisted.join(), () =>
+      Promise.all(unlisted.map((id) => readNow(memberEndpoints.get, { userId: id }))),
+    );
+    return { ...pages, data: withNone(pages.data && [...(chosen ?? []), ...pages.data].map(memberOption), none) };
   }
   return (
     <Picker

@@ -1,9 +1,10 @@
 import {
   EXPENSE_CATEGORIES,
   expenseEndpoints,
-  type Expense,
   type ExpenseCategory,
+  type ExpenseDetail,
 } from '@corporate-car/domain/expenses';
+import { kilometres } from '@corporate-car/domain/words';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { write } from '../../api/calls';
 import { Section } from '../../components/Card';
@@ -19,26 +20,55 @@ import { RemoveButton } from '../../components/RemoveButton';
 import { useAccount } from '../../hooks/useAccount';
 import { useParams } from '../../navigation/go';
 import { PlansField } from '../maintenance/PlansField';
+import { readingRemark, withRemark } from '../maintenance/unusualReading';
 
-function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
+interface Service {
+  category: ExpenseCategory | null;
+  odometerKm: number | null;
+  planIds: string[];
+}
+
+/** Only a service shows a reading and plans, so they come and go with that category. */
+function withService<Given extends Partial<Service>>(given: Given, { category, odometerKm, planIds }: Service): Given {
+  if (!given.category) return given;
+  return { ...given, ...(category === 'service' ? { odometerKm, planIds } : { odometerKm: null, planIds: [] }) };
+}
+
+const describeRemoval = ({ reading, planIds }: ExpenseDetail): string =>
+  [
+    'It leaves the totals for good.',
+    reading && `Its reading of ${kilometres(reading.km)} goes with it.`,
+    planIds.length > 0 && 'The maintenance that it completed counts from the service before.',
+  ]
+    .filter(Boolean)
+    .join(' ');
+
+const finishWith = ({ reading }: ExpenseDetail): void => finish(withRemark('Expense saved', reading?.status));
+
+function ExpenseForm({ expense }: { expense?: ExpenseDetail }): ReactNode {
   const [{ planId, ...params }] = useParams('ExpenseForm');
   const start = { date: useAccount().today, category: 'fuel' as ExpenseCategory, ...params, ...expense };
+  const planIds = expense?.planIds ?? (planId ? [planId] : []);
   const form = useForm({
     defaults: {
       ...valuesOf(start, 'vehicleId', 'date', 'category', 'amountMinor', 'note'),
-      odometerKm: orBlank<number>(),
-      planIds: planId ? [planId] : [],
+      odometerKm: orBlank(expense?.reading?.km),
+      planIds,
     },
-    save: async ({ odometerKm, planIds, ...values }, { send, changes }) => {
-      await (expense
-        ? send(expenseEndpoints.update, { ...changes, id: expense.id })
-        : send(expenseEndpoints.create, { ...values, ...(values.category === 'service' && { odometerKm, planIds }) }));
-      finish('Expense saved');
-    },
+    save: async (values, { send, changes }) =>
+      finishWith(
+        await (expense
+          ? send(expenseEndpoints.update, { ...withService(changes, values), id: expense.id })
+          : send(expenseEndpoints.create, withService(values, values))),
+      ),
+    amend: async (values, { send, changes, id }) =>
+      finishWith(await send(expenseEndpoints.update, { ...withService(changes, values), id })),
   });
-  const { vehicleId, category } = form.values;
-  const forgetPlans = useEffectEvent(() => vehicleId !== start.vehicleId && form.prefill({ planIds: [] }));
-  useEffect(() => void forgetPlans(), [vehicleId]);
+  const { vehicleId, category, odometerKm } = form.values;
+  const keepOwnPlans = useEffectEvent(() =>
+    form.set({ planIds: vehicleId === (start.vehicleId ?? null) ? planIds : [] }),
+  );
+  useEffect(() => void keepOwnPlans(), [vehicleId]);
 
   return (
     <FormScreen
@@ -48,22 +78,25 @@ function ExpenseForm({ expense }: { expense?: Expense }): ReactNode {
         expense && (
           <RemoveButton
             label="Delete expense"
-            warning="It leaves the totals for good."
+            warning={describeRemoval(expense)}
             remove={() => write(expenseEndpoints.remove, expense)}
           />
         )
       }
     >
-      <Section icon="cash" title={expense?.plate ?? 'Expense'}>
-        {!expense && <VehicleField {...form.field('vehicleId', 'Vehicle')} />}
+      <Section icon="cash" title="Expense">
+        <VehicleField {...form.field('vehicleId', 'Vehicle')} evenArchived />
         <ChoiceField {...form.field('category', 'Category')} choices={choicesOf(EXPENSE_CATEGORIES)} />
         <MoneyField {...form.field('amountMinor', 'Amount')} />
         <DateField {...form.field('date', 'Date')} />
         <TextField {...form.field('note', 'Note (optional)')} />
       </Section>
-      {!expense && category === 'service' && (
+      {category === 'service' && (
         <Section icon="construct" title="Service">
-          <NumberField {...form.field('odometerKm', 'Odometer (km, optional)')} />
+          <NumberField
+            {...form.field('odometerKm', 'Odometer (km, optional)')}
+            hint={odometerKm === expense?.reading?.km ? readingRemark(expense.reading.status) : undefined}
+          />
           <PlansField {...form.field('planIds', 'Maintenance that this completes')} vehicleId={vehicleId} />
         </Section>
       )}

@@ -1,4 +1,4 @@
-import { odometerEndpoints } from '@corporate-car/domain/odometer';
+import { odometerEndpoints, type OdometerReading } from '@corporate-car/domain/odometer';
 import { kilometres } from '@corporate-car/domain/words';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/Card';
@@ -8,16 +8,18 @@ import { orBlank, useForm } from '../../components/form/useForm';
 import { PendingScreen } from '../../components/Screen';
 import { useVehicle } from '../../hooks/useVehicle';
 import { useParams } from '../../navigation/go';
+import { askAboutReading, withRemark } from './unusualReading';
+
+const finishWith = ({ km, status }: OdometerReading): void => finish(withRemark(`${kilometres(km)} saved`, status));
 
 export function NewReadingScreen(): ReactNode {
   const [{ vehicleId }] = useParams('NewReading');
   const reading = useVehicle(vehicleId);
   const form = useForm({
     defaults: { km: orBlank<number>() },
-    save: async ({ km }, { send }) => {
-      const { status } = await send(odometerEndpoints.log, { id: vehicleId, km });
-      finish(status === 'held' ? 'Saved. It looks unusual, so a manager will check it.' : 'Reading saved');
-    },
+    ask: ({ km }) => askAboutReading(reading.data, km),
+    save: async ({ km }, { send }) => finishWith(await send(odometerEndpoints.log, { id: vehicleId, km })),
+    amend: async ({ km }, { send, id }) => finishWith(await send(odometerEndpoints.update, { id, km })),
   });
   const vehicle = reading.data;
   if (!vehicle) return <PendingScreen title="Log odometer" reading={reading} />;

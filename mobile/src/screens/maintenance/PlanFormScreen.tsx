@@ -1,22 +1,32 @@
 import { maintenancePlanEndpoints, type MaintenancePlan } from '@corporate-car/domain/maintenancePlans';
-import { counted } from '@corporate-car/domain/words';
+import { counted, kilometres } from '@corporate-car/domain/words';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/Card';
 import { AddOrEdit } from '../../components/form/AddOrEdit';
+import { ALREADY_SAVED } from '../../components/form/attempts';
 import { DateField } from '../../components/form/DateFields';
 import { finish, FormScreen } from '../../components/form/FormScreen';
 import { VehicleField } from '../../components/form/RecordFields';
 import { NumberField, TextField } from '../../components/form/TextFields';
 import { useForm, valuesOf } from '../../components/form/useForm';
 import { Grid } from '../../components/Layout';
+import { useAccount } from '../../hooks/useAccount';
 import { useParams } from '../../navigation/go';
+
+function describeBlankKm(day: string | null, plan: MaintenancePlan | undefined): string | undefined {
+  if (!day) return undefined;
+  const known = plan?.lastDoneOn === day && !plan.lastDoneKmGiven;
+  return `Left blank, it is the last reading by that day${known ? `: ${kilometres(plan.lastDoneKm)}` : ''}.`;
+}
 
 function PlanForm({ plan }: { plan?: MaintenancePlan }): ReactNode {
   const [{ vehicleId }] = useParams('PlanForm');
+  const { today } = useAccount();
   const form = useForm({
     record: plan,
     defaults: {
-      ...valuesOf(plan, 'name', 'everyKm', 'everyMonths', 'lastDoneOn', 'lastDoneKm'),
+      ...valuesOf(plan, 'name', 'everyKm', 'everyMonths', 'lastDoneOn'),
+      lastDoneKm: plan?.lastDoneKmGiven ? plan.lastDoneKm : null,
       vehicleIds: vehicleId ? [vehicleId] : [],
     },
     save: async (values, { send, changes }) => {
@@ -29,6 +39,12 @@ function PlanForm({ plan }: { plan?: MaintenancePlan }): ReactNode {
       }
       finish('Plan saved');
     },
+    amend: async ({ lastDoneOn }, { send, changes, id, answerTo }) => {
+      if (!answerTo(maintenancePlanEndpoints.create)) throw ALREADY_SAVED;
+      await send(maintenancePlanEndpoints.update, { ...changes, lastDoneOn: lastDoneOn ?? today, id });
+      finish('Plan saved');
+    },
+    fixed: ['vehicleIds'],
   });
   const many = form.values.vehicleIds.length > 1;
   return (
@@ -49,7 +65,12 @@ function PlanForm({ plan }: { plan?: MaintenancePlan }): ReactNode {
         }
       >
         <DateField {...form.field('lastDoneOn', 'Last done on')} clearable={!plan} />
-        {!many && <NumberField {...form.field('lastDoneKm', 'Last done at (km)')} />}
+        {!many && (
+          <NumberField
+            {...form.field('lastDoneKm', 'Last done at (km)')}
+            hint={describeBlankKm(form.values.lastDoneOn, plan)}
+          />
+        )}
       </Section>
     </FormScreen>
   );

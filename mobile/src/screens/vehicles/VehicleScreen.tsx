@@ -2,7 +2,7 @@ import { serviceRequestEndpoints } from '@corporate-car/domain/serviceRequests';
 import { overviewEndpoint } from '@corporate-car/domain/standings';
 import { vehicleEndpoints } from '@corporate-car/domain/vehicles';
 import type { ReactNode } from 'react';
-import { write } from '../../api/calls';
+import { readNow, write } from '../../api/calls';
 import { useRead } from '../../api/reading';
 import { Button, SmallButton } from '../../components/Button';
 import { Facts } from '../../components/Facts';
@@ -18,6 +18,7 @@ import { go, useParams } from '../../navigation/go';
 import { CoverTag } from '../documents/OwnerGroup';
 import { VisitCard } from '../requests/VisitCard';
 import { VehicleCard } from './VehicleCard';
+import { describeRemoval } from './warnings';
 
 export function VehicleScreen(): ReactNode {
   const [{ id }] = useParams('Vehicle');
@@ -56,7 +57,7 @@ export function VehicleScreen(): ReactNode {
         ) : (
           <RemoveButton
             label="Delete vehicle"
-            warning="A vehicle with any history is archived instead, and keeps its records."
+            warning={async () => describeRemoval(vehicle, await readNow(vehicleEndpoints.use, { id }))}
             remove={() => write(vehicleEndpoints.remove, { id })}
           />
         ))}
