@@ -1,12 +1,12 @@
 import { day } from '../support/fleet';
 import { expect, formCase } from './harness';
 
-const NEXT = { issuedOn: day(0), validFrom: day(20), expiresOn: day(384) };
+const NEXT = { issuedOn: day(0), validFrom: day(61), expiresOn: day(384) };
 
 /** A new car with one document, and a way to read all of that car's documents, soonest expiry first. */
 async function filed({ admin, car, document }, more = {}) {
   const vehicle = await car();
-  const { id } = await document({ ownerId: vehicle.id, ...more });
+  const { id } = await document({ ownerId: vehicle.id, expiresOn: day(60), ...more });
   return { id, vehicle, stored: async () => (await admin.api(`/documents?ownerId=${vehicle.id}`)).items };
 }
 
@@ -14,7 +14,7 @@ formCase('Add document', 'NewDocumentScreen', async (world) => {
   const { vehicle, stored } = await filed(world);
   return {
     path: `/documents/new?ownerType=vehicle&ownerId=${vehicle.id}`,
-    fill: { Number: 'P2', 'Issue date': day(20), 'Expiry date': day(3000) },
+    fill: { Number: 'P2', 'Issue date': day(61), 'Expiry date': day(3000) },
     says: 'Saved as a renewal',
     stored,
     saved: [{ watched: false }, { number: 'P2', expiresOn: day(3000) }],
@@ -54,7 +54,7 @@ formCase('Renew', 'RenewDocument', async (world) => {
     saved: [{ number: 'P1' }, { number: 'P22', predecessorId: id }],
     edit: {
       fill: { Number: 'P2' },
-      stored: [{ number: 'P1' }, { number: 'P2', validFrom: day(20), predecessorId: id }],
+      stored: [{ number: 'P1' }, { number: 'P2', validFrom: day(61), predecessorId: id }],
     },
     meanwhile: {
       change: () => world.admin.api(`/documents/${id}/renew`, { ...NEXT, number: 'THEIRS' }),
@@ -66,9 +66,9 @@ formCase('Renew', 'RenewDocument', async (world) => {
 
 formCase('Renew many', 'RenewMany', async (world) => {
   // The form ticks those that run out first, and other cases leave documents behind.
-  for (const { id } of (await world.admin.api('/documents?renewable=true&status=expired')).items)
-    await world.admin.api(`/documents/${id}`, { retired: true }, 'PATCH');
-  const both = { issuedOn: day(-800), expiresOn: day(-400) };
+  for (const { id, expiresOn } of (await world.admin.api('/documents?renewable=true')).items)
+    if (expiresOn && expiresOn <= day(40)) await world.admin.api(`/documents/${id}`, { retired: true }, 'PATCH');
+  const both = { expiresOn: day(40) };
   const [first, second] = [await filed(world, both), await filed(world, both)];
   const renewals = async () => [(await first.stored()).slice(1), (await second.stored()).slice(1)].flat();
   return {

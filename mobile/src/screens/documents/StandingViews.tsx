@@ -1,6 +1,12 @@
 import { formatDay } from '@corporate-car/domain/dates';
 import { documentName } from '@corporate-car/domain/documents';
-import type { Concern, CoverCell, CoverState, Standing } from '@corporate-car/domain/standings';
+import {
+  CONCERNS,
+  type Concern,
+  type CoverCell,
+  type CoverState,
+  type Standing,
+} from '@corporate-car/domain/standings';
 import { describeExpiry, describeGap } from '@corporate-car/domain/validity';
 import type { ReactNode } from 'react';
 import { Column } from '../../components/Layout';
@@ -27,7 +33,9 @@ function lineOf(cell: CoverCell, concern: Concern, today: string): Line {
 /** One line for each thing that the counters count, and one for all that is in order. */
 export function StandingCard({ standing }: { standing: Standing }): ReactNode {
   const { today } = useAccount();
-  const worries = standing.cells.flatMap((cell) => concernsOf(cell).map((concern) => lineOf(cell, concern, today)));
+  const worries = CONCERNS.flatMap((concern) =>
+    standing.cells.filter((cell) => concernsOf(cell).includes(concern)).map((cell) => lineOf(cell, concern, today)),
+  );
   const valid = standing.cells.filter((cell) => cell.state === 'valid');
   const [until] = valid.flatMap((cell) => cell.expiresOn ?? []).sort();
   const inOrder = `${until ? `Valid until ${formatDay(until)}` : 'Valid'}: ${valid.map(documentName).join(', ')}`;

@@ -27,7 +27,7 @@ export function TypeFields({
       />
       <TextField
         {...field('title', type === 'other' ? 'Title' : 'Title (optional)')}
-        hint={type === 'other' ? undefined : 'Only to tell two of this type apart, such as Liability and Breakdown.'}
+        hint={type === 'insurance' ? 'To tell two policies apart, such as Liability and Breakdown.' : undefined}
       />
     </>
   );
