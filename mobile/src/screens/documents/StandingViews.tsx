@@ -19,10 +19,6 @@ import { CoverTag } from './OwnerGroup';
 
 export const openOwner = ({ ownerType, ownerId }: Standing): void => go('OwnerDocuments', { ownerType, ownerId });
 
-/** An answer that release 1.0.0 kept on the device has only the state. */
-const concernsOf = ({ concerns, state }: Pick<CoverCell, 'state'> & Partial<CoverCell>): Concern[] =>
-  concerns ?? (state === 'valid' ? [] : [state]);
-
 function lineOf(cell: CoverCell, concern: Concern, today: string): Line {
   const { gap, expiresOn } = cell;
   const expiry = expiresOn && describeExpiry(expiresOn, today);
@@ -34,7 +30,7 @@ function lineOf(cell: CoverCell, concern: Concern, today: string): Line {
 export function StandingCard({ standing }: { standing: Standing }): ReactNode {
   const { today } = useAccount();
   const worries = CONCERNS.flatMap((concern) =>
-    standing.cells.filter((cell) => concernsOf(cell).includes(concern)).map((cell) => lineOf(cell, concern, today)),
+    standing.cells.filter((cell) => cell.concerns.includes(concern)).map((cell) => lineOf(cell, concern, today)),
   );
   const valid = standing.cells.filter((cell) => cell.state === 'valid');
   const [until] = valid.flatMap((cell) => cell.expiresOn ?? []).sort();
@@ -53,7 +49,7 @@ export function StandingCard({ standing }: { standing: Standing }): ReactNode {
 
 function CoverMark({ cell }: { cell: CoverCell }): ReactNode {
   const { title, expiresOn, gap } = cell;
-  const states: CoverState[] = cell.state === 'valid' ? ['valid'] : concernsOf(cell);
+  const states: CoverState[] = cell.state === 'valid' ? ['valid'] : cell.concerns;
   const detail = (state: CoverState): string | null | false =>
     state === 'gap' ? gap && describeGap(gap) : state !== 'missing' && expiresOn && formatDay(expiresOn);
   return (
