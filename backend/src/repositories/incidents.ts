@@ -46,6 +46,3 @@ export function findIncident({ db, company }: Scope, id: string): Promise<Incide
     sql`SELECT ${columns}, ${timelineOf(sql`i.id`)} AS timeline FROM ${from} WHERE i.id = ${id} AND i.company_id = ${company.id}`,
   );
 }
-
-export const countOpenIncidents = (context: Context): Promise<number> =>
-  context.db.value(sql`SELECT count(*) FROM incidents i WHERE ${visible(context, 'incidents', 'i')} AND ${isOpen}`);

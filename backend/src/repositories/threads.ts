@@ -56,9 +56,6 @@ export function findThread(context: Context, id: string): Promise<Thread | undef
       AND (t.id IS NOT NULL OR (u.role = 'driver' AND u.status <> 'removed'))`);
 }
 
-export const countUnanswered = (context: Context): Promise<number> =>
-  context.db.value(sql`SELECT count(*) FROM threads t WHERE ${visible(context, 'threads', 't')} AND t.unanswered`);
-
 /** Also locks the thread, so that its messages commit in the order of their numbers. */
 export function nextMessageSeq({ db, company }: Scope, threadId: string): Promise<number> {
   return db.value(sql`

@@ -8,12 +8,13 @@ import { Tag } from '../../components/Tag';
 import { Hint, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { go } from '../../navigation/go';
-import { useTextScale } from '../../theme';
+import { useTextScale, useWide } from '../../theme';
 import { ATTENTION, openCounter, TILES } from './counters';
 import { TodaysVisits } from './TodaysVisits';
 
 export function ManagerHome({ home }: { home: Home }): ReactNode {
-  const scale = useTextScale();
+  // Five to a row on a wide window, and two on a phone.
+  const tileWidth = (useWide() ? 116 : 150) * useTextScale();
   const attention = ATTENTION.filter(({ name }) => home.counters[name] > 0);
   return (
     <>
@@ -36,9 +37,9 @@ export function ManagerHome({ home }: { home: Home }): ReactNode {
             testID={`counter-${name}`}
             stripe={tone}
             onPress={() => openCounter(name)}
-            style={{ flexGrow: 1, flexBasis: 150 * scale, gap: 6, borderLeftWidth: 3 }}
+            style={{ flexGrow: 1, flexBasis: tileWidth, gap: 6, borderLeftWidth: 3 }}
           >
-            <Row gap={12}>
+            <Row wrap gap={12}>
               <IconSquare name={icon} tone={tone} />
               <Text type="title">{home.counters[name].toLocaleString()}</Text>
             </Row>
