@@ -78,6 +78,70 @@ test('a clash shows before saving, and a stale form says what to do and keeps wh
   await manager.sees('09:30 at Garage (overbooked)');
 });
 
+test('a manager’s request is for the car’s driver, takes no past date, and its held reading and photos can be edited', async ({
+  fleet,
+  open,
+}) => {
+  await fleet.admin.api(`/vehicles/${fleet.vehicleId}`, { driverIds: [fleet.d2.id] }, 'PATCH');
+  const manager = await open(fleet.manager);
+  await manager.goTo(`/service-requests/new?vehicleId=${fleet.vehicleId}`);
+  await expect(manager.screen.getByRole('radio', { name: 'Driver Two' })).toBeChecked();
+  await manager.save({ Description: 'Scratch on the door', 'Preferred date': day(-1) }, 'Send request');
+  await manager.sees('Choose today or a later day');
+  await manager.save({ 'Preferred date': day(0), 'Odometer (km)': 451_000 }, 'Send request');
+  await manager.answer('Yes, save it');
+  await manager.sees(/Driver Two.*451,000 km is held/);
+
+  await manager.tap('Edit');
+  await manager.attach('Gallery', photoFile());
+  await manager.save({ 'Odometer (km)': 45_100 });
+  await manager.toast('Request saved');
+  await manager.lacks('is held');
+  expect((await fleet.admin.api('/service-requests')).items).toMatchObject([
+    { driverId: fleet.d2.id, odometerKm: 45_100, photoPaths: { length: 1 } },
+  ]);
+});
+
+test('the second manager to mark a visit done can add an invoice and a note to the first one’s', async ({
+  fleet,
+  open,
+}) => {
+  const path = `/service-requests/${(await fleet.request()).id}`;
+  await fleet.admin.api(`${path}/schedule`, { slotAt: `${day(3)}T09:00` });
+  const manager = await open(fleet.manager);
+  await manager.goTo(`${path}/complete`);
+  await manager.tap('Mark done');
+  await manager.sees('Enter an amount');
+  await manager.fill({ 'Cost (EUR)': 90, 'Work done (optional)': 'Pads changed' });
+  await manager.attach('Gallery', photoFile());
+  await fleet.admin.api(`${path}/complete`, { costMinor: 9000 });
+  await manager.tap('Mark done');
+  await manager.sees('is already done');
+  await manager.tap('Save as a correction');
+  await manager.toast('Correction saved');
+  const done = { costMinor: 9000, note: 'Pads changed', invoicePath: expect.any(String) };
+  expect(await fleet.admin.api(path)).toMatchObject(done);
+});
+
+test('time passing on an open screen takes Confirm away and makes a car late, and times name their zone', async ({
+  fleet,
+  open,
+}) => {
+  const soon = (minutes) => new Date(Date.now() + minutes * 60_000).toISOString();
+  const [first, second] = [await fleet.request(), await fleet.request()].map(({ id }) => `/service-requests/${id}`);
+  await fleet.admin.api(`${first}/schedule`, { slotAt: soon(5) });
+  await fleet.admin.api(`${second}/schedule`, { slotAt: soon(6), overbook: true });
+  await fleet.admin.api(`${second}/start`, { expectedReadyAt: soon(7) });
+  const driver = await open(fleet.d1, { ...DESK, timezoneId: 'America/Los_Angeles' });
+  await driver.page.clock.install();
+  await driver.goTo(first);
+  await expect(driver.button('Confirm')).toBeVisible();
+  await driver.page.clock.fastForward('10:00');
+  await expect(driver.button('Confirm')).toBeHidden();
+  await driver.moveTo('/service-requests');
+  await driver.sees(/Visit \(Berlin time\).*Was due.*Late/);
+});
+
 test('a mistyped odometer reading waits for the manager', async ({ fleet, open }) => {
   const [manager, driver] = [await open(fleet.manager), await open(fleet.d1)];
   await driver.tap('Log odometer: AB 123 C');

@@ -5,6 +5,7 @@ import { endpoint, pageOf, pageQuery } from './endpoint';
 import * as field from './fields';
 import { mediaPath, photoPath } from './media';
 import { isManager, type Role } from './members';
+import { recordReadingSchema } from './odometer';
 import { timelineEntrySchema } from './timeline';
 
 export const MAX_REQUEST_PHOTOS = 5;
@@ -91,6 +92,8 @@ const response = serviceRequestSchema
   .extend({
     timeline: z.array(timelineEntrySchema),
     vehicleDriverIds: z.array(field.id),
+    reading: recordReadingSchema.nullable().describe('The request’s own, unless the car already showed that figure'),
+    workReading: recordReadingSchema.nullable().describe('The one entered with the finished work'),
     workshopAddress: z.string().nullable(),
     workshopPhone: z.string().nullable(),
     warnings: z.array(z.string()).describe('Documents that will have run out by the slot'),
@@ -130,8 +133,18 @@ const place = { workshopId: field.id.nullish(), workshop: field.text(1, 100).nul
 const details = z.object({
   type: requestType,
   description: field.description,
+  odometerKm: field.odometerKm,
   preferredDate: field.date,
   photoPaths: z.array(photoPath).max(MAX_REQUEST_PHOTOS, `Add at most ${MAX_REQUEST_PHOTOS} photos.`).optional(),
+});
+const outcome = z.object({
+  costMinor: field.amountMinor,
+  completedOn: field.date.optional(),
+  odometerKm: field.odometerKm.nullish(),
+  note,
+  invoicePath: mediaPath.nullish(),
+  planIds,
+  version,
 });
 const progress = z.object({ expectedReadyAt: field.instantInput.nullish(), note, version });
 
@@ -162,7 +175,6 @@ export const serviceRequestEndpoints = {
     summary: 'Request service',
     body: details.extend({
       vehicleId: field.id,
-      odometerKm: field.odometerKm,
       takenAt: field.instantInput.optional().describe('When the odometer was read, if the request was queued'),
       driverId: field.id.nullish(),
       planIds,
@@ -252,27 +264,17 @@ export const serviceRequestEndpoints = {
     method: 'POST',
     path: '/service-requests/:id/complete',
     summary: 'Finish the visit and record its one expense. `planIds` defaults to the plans that the request named',
-    body: z.object({
-      costMinor: field.amountMinor,
-      completedOn: field.date.optional(),
-      odometerKm: field.odometerKm.nullish(),
-      note,
-      invoicePath: mediaPath.nullish(),
-      planIds,
-      version,
-    }),
+    body: outcome,
     response,
     tells: true,
   }),
   correctCost: endpoint({
     method: 'POST',
     path: '/service-requests/:id/correct-cost',
-    summary: 'Change the cost of a finished visit and of its expense',
-    body: z.object({
-      costMinor: field.amountMinor,
+    summary: 'Correct a finished visit together with its expense, reading and plans. What is left out stays',
+    body: outcome.partial().extend({
       reason: field.text(1, 2000),
-      invoicePath: mediaPath.nullish(),
-      version,
+      removeInvoice: z.boolean().optional().describe('A null `invoicePath` keeps the invoice'),
     }),
     response,
     tells: true,

@@ -61,9 +61,3 @@ export function findExpense({ db, company }: Scope, id: string): Promise<Expense
 export function generatedExpense({ db, company }: Scope, sourceId: string): Promise<ExpenseDetail> {
   return db.one(sql`SELECT ${detail} FROM expenses e WHERE e.source_id = ${sourceId} AND e.company_id = ${company.id}`);
 }
-
-export function setGeneratedAmount({ db, company }: Scope, sourceId: string, amountMinor: number): Promise<void> {
-  return db.run(
-    sql`UPDATE expenses SET amount_minor = ${amountMinor} WHERE source_id = ${sourceId} AND company_id = ${company.id}`,
-  );
-}

@@ -13,6 +13,7 @@ import type { Context, Scope } from '../context';
 import { anyOf, matching, values, whether } from '../db/fragments';
 import { jsonOfItem } from '../db/jsonOfItem';
 import { selectPage, type JsonPage, type Order } from '../db/pages';
+import { readingOfRecord, readingOfWork } from './odometer';
 import { writesTo } from './records';
 import { membersMatching, vehiclesMatching } from './search';
 import { timelineOf } from './timeline';
@@ -73,6 +74,7 @@ const json = jsonOfItem(serviceRequestSchema);
 
 const selectDetail = (scope: Scope, source: string): Sql => sql`
   SELECT ${columns(scope)}, ${timelineOf(sql`r.id`)} AS timeline, w.address AS "workshopAddress", w.phone AS "workshopPhone",
+    ${readingOfRecord(sql`r.id`)} AS reading, ${readingOfWork(sql`r.id`)} AS "workReading",
     ARRAY(SELECT user_id FROM vehicle_drivers WHERE vehicle_id = r.vehicle_id) AS "vehicleDriverIds"
   FROM ${raw(source)} r LEFT JOIN workshops w ON w.id = r.workshop_id`;
 

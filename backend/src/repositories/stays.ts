@@ -3,7 +3,6 @@ import type { AgreedStay, BookedStay, Misfit, Stay } from '@corporate-car/domain
 import sql, { type Sql } from 'sql-template-tag';
 import type { Scope } from '../context';
 import { plate } from './serviceRequests';
-import { latestBooking } from './visits';
 import { arrives, boundsOf, isBooked, isLate, isThereOn, leaves, plannedEnd, slotPassed } from './visitTimes';
 
 const stayColumns = (end: Sql): Sql => sql`
@@ -20,16 +19,19 @@ export function staysDuring(scope: Scope, stay: Stay, exceptId: string): Promise
     ORDER BY r.slot_at, r.number`);
 }
 
-/** A workshop's open visits, as they are planned. */
+/** A workshop's open visits as they are planned, with what a manager put up with in any step that booked them so. */
 export function staysAt(
   { db, company }: Scope,
   workshopId: string,
 ): Promise<(AgreedStay & { scheduled: boolean; misfit: Misfit | null })[]> {
   return db.rows(sql`
     SELECT ${stayColumns(plannedEnd)}, r.status = 'scheduled' AS scheduled, r.misfit,
-      (booking.details -> 'overbooked' = 'true') IS TRUE AS overbooked,
-      (booking.details -> 'outsideHours' = 'true') IS TRUE AS "outsideHours"
-    FROM service_requests r LEFT JOIN LATERAL (${latestBooking}) booking ON true
+      agreed.overbooked IS TRUE AS overbooked, agreed.outside_hours IS TRUE AS "outsideHours"
+    FROM service_requests r, LATERAL (
+      SELECT bool_or(details -> 'overbooked' = 'true') AS overbooked, bool_or(details -> 'outsideHours' = 'true') AS outside_hours
+      FROM timeline_entries
+      WHERE record_id = r.id AND details @> jsonb_build_object('slotAt', iso(r.slot_at), 'durationMin', r.duration_min)
+        AND (details ->> 'workshopId' = r.workshop_id::text OR lower(details ->> 'workshop') = lower(r.workshop))) agreed
     WHERE r.workshop_id = ${workshopId} AND r.company_id = ${company.id} AND ${isBooked}`);
 }
 

@@ -15,9 +15,6 @@ type Visit = BookedVisit & { vehicleId: string };
 
 const visitColumns = sql`r.id, r.number, ${plate}, r.workshop, iso(r.slot_at) AS "slotAt", r.vehicle_id AS "vehicleId"`;
 
-export const latestBooking = sql`
-  SELECT seq, details FROM timeline_entries WHERE record_id = r.id AND kind = ANY (${BOOKING_STEPS}) ORDER BY seq DESC LIMIT 1`;
-
 const driverIds = sql`ARRAY(SELECT user_id FROM vehicle_drivers WHERE vehicle_id = r.vehicle_id)`;
 const activeDriverIds = sql`ARRAY(SELECT id FROM users WHERE id = ANY (${driverIds}) AND status = 'active')`;
 const managers = ({ company }: Scope): Sql =>
@@ -98,7 +95,8 @@ export async function lockVisitsToRemind(scope: Scope): Promise<(Visit & { seq: 
   const ids = await db.column<string>(sql`SELECT id FROM service_requests r WHERE ${due} ORDER BY id FOR SHARE`);
   if (ids.length === 0) return [];
   return db.rows(sql`
-    SELECT ${visitColumns}, (SELECT seq FROM (${latestBooking}) booking), ${owed} AS "userIds"
+    SELECT ${visitColumns}, ${owed} AS "userIds",
+      (SELECT max(seq) FROM timeline_entries WHERE record_id = r.id AND kind = ANY (${BOOKING_STEPS})) AS seq
     FROM service_requests r WHERE r.id = ANY (${idArray(ids)}) AND ${due}`);
 }
 

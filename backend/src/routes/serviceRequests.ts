@@ -5,8 +5,9 @@ import { workshopEndpoints as workshop } from '@corporate-car/domain/workshops';
 import { getAgenda } from '../services/serviceRequests/agenda';
 import * as answers from '../services/serviceRequests/answers';
 import * as booking from '../services/serviceRequests/booking';
+import * as completion from '../services/serviceRequests/completion';
+import * as progress from '../services/serviceRequests/progress';
 import * as requests from '../services/serviceRequests/requests';
-import * as work from '../services/serviceRequests/work';
 import * as workshops from '../services/workshops';
 import { route } from './route';
 
@@ -24,10 +25,10 @@ export const serviceRequestRoutes = [
   route(api.freeSlots, MANAGERS, booking.freeSlots),
   route(api.checkSlot, MANAGERS, booking.checkSlot),
   route(api.schedule, MANAGERS, booking.schedule),
-  route(api.start, MANAGERS, work.start),
-  route(api.reportProgress, MANAGERS, work.reportProgress),
-  route(api.complete, MANAGERS, work.complete),
-  route(api.correctCost, MANAGERS, work.correctCost),
+  route(api.start, MANAGERS, progress.start),
+  route(api.reportProgress, MANAGERS, progress.reportProgress),
+  route(api.complete, MANAGERS, completion.complete),
+  route(api.correctCost, MANAGERS, completion.correct),
   route(agendaEndpoint, MANAGERS, getAgenda),
 
   route(workshop.list, FLEET, workshops.listWorkshops),

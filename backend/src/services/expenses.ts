@@ -88,7 +88,7 @@ function requireAddedByHand({ sourceId, category }: ExpenseDetail): void {
     'generated',
     category === 'fine'
       ? 'This expense comes from a paid fine. Use “Correct payment” there.'
-      : 'This expense comes from a service visit. Use “Correct cost” there.',
+      : 'This expense comes from a service visit. Use “Correct cost or date” there.',
   );
 }
 

@@ -60,6 +60,27 @@ describe('a request', () => {
     await refused(d1.post(`${path}/photos`, { path: await d1.upload() }), 400, 'path');
   });
 
+  test('says that its reading is held, and an edit or a deletion takes the reading with it', async () => {
+    const { manager, d1, car, request } = await newFleet(server);
+    const odometer = async () => (await manager.get(`/vehicles/${car.id}`)).odometerKm;
+    const { path, reading } = await request({ odometerKm: 451_000 });
+    expect(reading).toEqual({ km: 451_000, status: 'held' });
+    expect(await d1.patch(path, { odometerKm: 45_100 })).toMatchObject({
+      odometerKm: 45_100,
+      reading: { km: 45_100, status: 'accepted' },
+    });
+    expect([await odometer(), await manager.list('/odometer-readings/held')]).toEqual([45_100, []]);
+    await d1.delete(path);
+    expect(await odometer()).toBe(45_000);
+  });
+
+  test('keeps a preferred date that has passed, but cannot be given one by an edit', async () => {
+    const { d1, request } = await newFleet(server);
+    const { path } = await request({ preferredDate: '2027-05-30' });
+    await d1.patch(path, { preferredDate: '2027-05-30', description: 'Oil and filter' });
+    await refused(d1.patch(path, { preferredDate: '2027-05-31' }), 400, 'preferredDate');
+  });
+
   test('is cancelled by its author and not by a co-driver, and a manager’s open form then gets 409', async () => {
     const { manager, d1, d2, request } = await newFleet(server);
     const { path, version } = await request();
@@ -107,6 +128,46 @@ describe('finishing a visit', () => {
     expect([items.length, items[0].amountMinor, totalMinor]).toEqual([1, 13_900, 13_900]);
     await refused(manager.patch(`/expenses/${items[0].id}`, { amountMinor: 1 }), 409);
     expect(await d1.titles()).toEqual(['Visit booked: AB 123 C', 'Service done: AB 123 C', 'Cost corrected: AB 123 C']);
+  });
+
+  test('a second time, with an invoice or a note that the first lacked, is refused and not dropped', async () => {
+    const { admin, manager, visit } = await newFleet(server);
+    const complete = `${(await visit()).path}/complete`;
+    await manager.post(complete, { costMinor: 12_500 });
+    await refused(admin.post(complete, { costMinor: 12_500, invoicePath: await admin.upload() }), 409);
+    await refused(admin.post(complete, { costMinor: 12_500, note: 'Pads changed' }), 409);
+    await refused(admin.post(complete, { costMinor: 12_500, odometerKm: 45_100 }), 409);
+  });
+
+  test('takes no date before the request, and its date is corrected with its expense, reading and plans', async () => {
+    const { manager, plan, visit } = await newFleet(server);
+    const oil = await plan({ everyMonths: 12 });
+    const { path } = await visit('2027-06-03T09:00', {}, { planIds: [oil.id] });
+    server.setTime('2027-06-10T08:00Z');
+    await refused(manager.post(`${path}/complete`, { costMinor: 900, completedOn: '2026-06-03' }), 400, 'completedOn');
+    const done = await manager.post(`${path}/complete`, { costMinor: 900, odometerKm: 452_000 });
+    expect(done.workReading).toEqual({ km: 452_000, status: 'held' });
+
+    const correct = (changes) => manager.post(`${path}/correct-cost`, { reason: 'Typo', ...changes });
+    await refused(correct({ completedOn: '2026-06-03' }), 400, 'completedOn');
+    const corrected = await correct({ completedOn: '2027-06-03', odometerKm: 45_200 });
+    expect(corrected).toMatchObject({ costMinor: 900, workReading: { km: 45_200, status: 'accepted' } });
+    expect(corrected.timeline.at(-1)).toMatchObject({
+      text: 'Typo',
+      details: { oldCompletedOn: '2027-06-10', completedOn: '2027-06-03', oldOdometerKm: 452_000, odometerKm: 45_200 },
+    });
+    expect(await manager.list('/expenses')).toMatchObject([{ date: '2027-06-03', amountMinor: 900 }]);
+    expect(await manager.get(oil.path)).toMatchObject({ dueOn: '2028-06-03', dueKm: 60_200 });
+  });
+
+  test('keeps its invoice through a correction, unless that removes it', async () => {
+    const { manager, visit } = await newFleet(server);
+    const [{ path }, invoicePath] = [await visit(), await manager.upload()];
+    await manager.post(`${path}/complete`, { costMinor: 900, invoicePath });
+    const correct = (changes) => manager.post(`${path}/correct-cost`, { reason: 'Typo', ...changes });
+    expect(await correct({ costMinor: 90, invoicePath: null })).toMatchObject({ invoicePath });
+    expect(await correct({ removeInvoice: true })).toMatchObject({ invoicePath: null, costMinor: 90 });
+    expect(await manager.status('GET', invoicePath)).toBe(404);
   });
 
   test('takes a cost of 0, but no blank cost, no future date and no request without a slot', async () => {

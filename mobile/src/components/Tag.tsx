@@ -13,6 +13,7 @@ const STATUSES = {
   done: ['green', 'checkmark-circle'],
   cancelled: ['neutral', 'close-circle'],
   slot_passed: ['bad', 'alarm'],
+  late: ['bad', 'alarm'],
   valid: ['good', 'checkmark-circle'],
   expiring: ['caution', 'time'],
   expired: ['bad', 'alert-circle'],

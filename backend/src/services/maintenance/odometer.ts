@@ -13,7 +13,7 @@ import {
 import { accessTo, requireVehicles } from '../shared/access';
 import { once, type Service } from '../shared/service';
 import { mileageChanged } from './mileage';
-import { setReading, timeTaken } from './readings';
+import { timeTaken } from './readings';
 
 export { pageOfHeldReadings as listHeldReadings } from '../../repositories/odometer';
 
@@ -67,8 +67,3 @@ export const voidReading: Service<typeof api.void> = async (context, { id }) => 
     'This is the vehicle’s only reading. Correct the figure on the vehicle’s form instead.',
   );
 };
-
-export const recordReading = (
-  context: Context,
-  { id, ...reading }: { id: string; vehicleId: string; km: number; takenAt?: string; source: 'request' },
-): Promise<void> => setReading(context, { ...reading, recordId: id });

@@ -3,7 +3,7 @@ import { isManager, MANAGERS } from '@corporate-car/domain/members';
 import type { serviceRequestEndpoints as api } from '@corporate-car/domain/serviceRequests';
 import { invalid } from '../../errors';
 import type { Service } from '../shared/service';
-import { refreshLinked } from './requests';
+import { linksChanged } from './requests';
 import { applyChange, detailOf, lockAs, requireMove, requireSlotAhead } from './steps';
 
 // An answer is only a step in the timeline. `requestsChanged` works out which one counts.
@@ -51,7 +51,8 @@ export const cancel: Service<typeof api.cancel> = async (context, { id, version,
   if (manager && !reason) throw invalid({ reason: 'Tell the driver why.' });
   // A booked visit was announced to all of the car's drivers, so all of them hear that it is off.
   const to = !manager && request.slotAt ? { ...managers, vehicleIds: [request.vehicleId] } : undefined;
-  const cancelled = await applyChange(context, request, {
+  linksChanged(context, request);
+  return applyChange(context, request, {
     set: { status: 'cancelled', askedDate: null, expectedReadyAt: null, note: reason || null },
     step: { kind: 'cancelled', text: reason },
     notice: {
@@ -60,6 +61,4 @@ export const cancel: Service<typeof api.cancel> = async (context, { id, version,
       to,
     },
   });
-  await refreshLinked(context, request);
-  return cancelled;
 };

@@ -22,8 +22,8 @@ const answerOf = ({ id, confirmation, wish }: Visit): Answer => ({
 });
 
 function stateOf({ company }: Scope, visit: Visit): RecordState {
-  const { status, slotAt, savedWorkshop, bookings, confirmation, wish } = visit;
-  const steps = [...bookings, confirmation, status === 'scheduled' && wish].filter((step) => !!step);
+  const { status, slotAt, savedWorkshop, bookings, confirmation, wish, outlook } = visit;
+  const steps = [...bookings, confirmation, outlook, status === 'scheduled' && wish].filter((step) => !!step);
   const directions = slotAt && savedWorkshop ? [directionsTo(savedWorkshop, slotAt, company.timeZone).premise] : [];
   return {
     refPath: pathOf(visit.id),

@@ -8,6 +8,8 @@ export interface History {
   confirmation?: TimelineEntry;
   /** A wish for another time that nobody has answered or taken back. */
   wish?: TimelineEntry;
+  /** The latest word on the work under way. */
+  outlook?: TimelineEntry;
 }
 
 const isBooking = ({ kind }: TimelineEntry): boolean => BOOKING_STEPS.includes(kind);
@@ -26,7 +28,8 @@ export function readHistory(timeline: TimelineEntry[], answererIds: string[]): H
   const present = timeline.findLast(isBooking);
   if (!present) return { bookings: [] };
 
-  const history: History = { bookings: [] };
+  const outlook = timeline.findLast(({ kind }) => kind === 'started' || kind === 'progress');
+  const history: History = { bookings: [], outlook };
   let booking: TimelineEntry | undefined;
   for (const step of timeline) {
     if (isBooking(step)) booking = step;

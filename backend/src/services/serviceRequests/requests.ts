@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import { unique } from '@corporate-car/domain/lists';
 import { isManager, MANAGERS } from '@corporate-car/domain/members';
@@ -15,8 +14,9 @@ import { findDocument } from '../../repositories/documents';
 import { findRequest, insertRequest, serviceRequests, type StoredRequest } from '../../repositories/serviceRequests';
 import { appendStep, deleteTimeline } from '../../repositories/timeline';
 import { findVehicle } from '../../repositories/vehicles';
-import { recordReading } from '../maintenance/odometer';
-import { refreshPlans, requirePlansOf } from '../maintenance/planStates';
+import { requirePlansOf } from '../maintenance/completions';
+import { mileageChanged } from '../maintenance/mileage';
+import { setReading } from '../maintenance/readings';
 import { appendPhoto, attach, detach, replaceAttachments } from '../media/attachments';
 import { requireVehicles } from '../shared/access';
 import { differences } from '../shared/input';
@@ -37,8 +37,8 @@ async function findDetail(context: Context, id: string): Promise<ServiceRequestD
 }
 
 /** A plan and a diagnostic card each show whether a request for them is open. */
-export async function refreshLinked(scope: Scope, { vehicleId, planIds, documentId }: StoredRequest): Promise<void> {
-  if (planIds.length > 0) await refreshPlans(scope, [vehicleId]);
+export function linksChanged(scope: Scope, { vehicleId, planIds, documentId }: StoredRequest): void {
+  if (planIds.length > 0) mileageChanged(scope, [vehicleId]);
   if (documentId) changed(scope, 'documents', { id: documentId, vehicleIds: [vehicleId] });
 }
 
@@ -82,19 +82,12 @@ export const createRequest: Service<typeof api.create> = (context, input) =>
       planIds: unique(planIds),
       photoPaths: unique(photoPaths),
     });
-    // The form is prefilled with the known figure, so the same one again is not a fresh reading.
-    if (input.odometerKm !== vehicle.odometerKm) {
-      await recordReading(context, {
-        id: randomUUID(),
-        vehicleId: vehicle.id,
-        km: input.odometerKm,
-        takenAt,
-        source: 'request',
-      });
-    }
-    await refreshLinked(context, request);
+    const { id: vehicleId, odometerKm: standsAt } = vehicle;
+    await setReading(context, { recordId: id, vehicleId, km: input.odometerKm, takenAt, standsAt });
+    linksChanged(context, request);
     announceRequest(context, request);
-    return detailOf(context, request);
+    // Only a fresh reading leaves anything to be worked out and read again.
+    return detailOf(context, input.odometerKm === standsAt ? request : await access.reread(context, request));
   });
 
 export const updateRequest: Service<typeof api.update> = async (
@@ -121,6 +114,10 @@ export const updateRequest: Service<typeof api.update> = async (
     field: 'photoPaths',
     paths: set.photoPaths,
   });
+  if (set.odometerKm !== undefined) {
+    const { vehicleId, createdAt } = request;
+    await setReading(context, { recordId: id, vehicleId, km: set.odometerKm, takenAt: createdAt });
+  }
   return applyChange(context, request, {
     set,
     step: { kind: 'edited' },
@@ -136,7 +133,8 @@ export const removeRequest: Service<typeof api.remove> = async (context, { id })
   await deleteTimeline(context, id);
   await detach(context, [id]);
   await reviewNotices(context, [{ refPath: pathOf(id), gone: true }]);
-  await refreshLinked(context, request);
+  await setReading(context, { recordId: id, vehicleId: request.vehicleId, km: null });
+  linksChanged(context, request);
   announceRequest(context, request);
 };
 

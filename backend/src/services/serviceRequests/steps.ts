@@ -69,7 +69,7 @@ const WHAT_NEXT: Record<RequestStatus, string> = {
   new: 'has no slot yet. Book a visit first.',
   scheduled: 'is booked, and the work has not started. It can be started, moved or cancelled.',
   in_progress: 'is already in the workshop. A manager can finish or cancel it.',
-  done: 'is already done. Use “Correct” on the request to change what was entered.',
+  done: 'is already done. What was entered for it can still be corrected.',
   cancelled: 'has been cancelled. Make a new request if the work is still needed.',
 };
 

@@ -19,7 +19,7 @@ interface Options<Values> extends Handlers<NoInfer<Values>> {
   defaults: Values;
   /** Its latest version. The form holds on to the one that typing began on until it has told the user of a clash. */
   record?: { version: number };
-  /** The field whose file is uploaded before `save` runs. */
+  /** The field whose file or files are uploaded before `save` runs. */
   file?: keyof NoInfer<Values> & string;
   /** The question before a save that destroys something. Once agreed to, a retry does not ask it again. */
   ask?: (values: NoInfer<Values>, changes: Partial<NoInfer<Values>>) => Question | undefined;
@@ -101,11 +101,16 @@ export function useForm<Values extends FieldValues>(options: Options<Values>): F
   const hasUnsaved = (): boolean => isTouched() && !work.current.saving;
   useLeaveGuard(hasUnsaved, () => attempts.mayBeStored);
 
-  async function uploaded(name: string): Promise<FieldValues> {
-    const [uri, { uploads }] = [getValues(name) as string | null, work.current];
-    if (!uri || isUploaded(uri)) return {};
+  async function pathOf(uri: string | null): Promise<string | null | undefined> {
+    const { uploads } = work.current;
+    if (!uri || isUploaded(uri)) return uri;
     if (!uploads.has(uri)) uploads.set(uri, await upload(uri));
-    return { [name]: uploads.get(uri) };
+    return uploads.get(uri);
+  }
+
+  async function uploaded(name: string): Promise<FieldValues> {
+    const held = getValues(name) as string[] | string | null;
+    return { [name]: await (Array.isArray(held) ? Promise.all(held.map(pathOf)) : pathOf(held)) };
   }
 
   async function mayGoAhead(typed: FieldValues): Promise<boolean> {

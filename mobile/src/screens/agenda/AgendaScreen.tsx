@@ -23,7 +23,7 @@ export function AgendaScreen(): ReactNode {
   const day = field.date.safeParse(params.day).data ?? today;
   const monday = mondayOf(day);
   const agenda = useRead(agendaEndpoint, { from: monday });
-  const visits = usePages(serviceRequestEndpoints.list, { from: day, to: day });
+  const visits = usePages(serviceRequestEndpoints.list, { on: day });
   const show = (chosen: string): void => setParams({ day: chosen });
 
   return (

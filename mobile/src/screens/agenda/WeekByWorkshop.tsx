@@ -8,6 +8,7 @@ import { toneOf } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { useAccount } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useNow';
 import { go } from '../../navigation/go';
 import { RADIUS, useTheme } from '../../theme';
 import { shownStatus } from '../requests/words';
@@ -16,16 +17,22 @@ export const WORKSHOP_COLUMN = 130;
 
 const MOST_VISITS_DRAWN = 170;
 
-function Visit({ visit }: { visit: AgendaCell['visits'][number] }): ReactNode {
-  const [theme, { timeOf }] = [useTheme(), useAccount()];
-  const status = shownStatus(visit);
+function Visit({ visit, day }: { visit: AgendaCell['visits'][number]; day: string }): ReactNode {
+  const [theme, { timeOf, dayOf }] = [useTheme(), useAccount()];
+  const { slotAt, expectedReadyAt } = visit;
+  const status = shownStatus(visit, useNow());
+  // On the other days of a stay, the time of the slot would mislead.
+  const arrival = dayOf(slotAt) === day ? `${timeOf(slotAt)} ` : '';
+  const leaving = status === 'in_progress' && !arrival && expectedReadyAt && dayOf(expectedReadyAt) === day;
   return (
     <Touchable
       onPress={() => go('Request', { id: visit.id })}
       style={{ padding: 6, borderRadius: RADIUS.tag, backgroundColor: theme.tones[toneOf(status)].wash }}
     >
       <Text type="label">{visit.plate}</Text>
-      <Text type="tag" tone={toneOf(status)}>{`${timeOf(visit.slotAt)} ${sentenceCase(status)}`}</Text>
+      <Text type="tag" tone={toneOf(status)}>
+        {leaving ? `Ready by ${timeOf(expectedReadyAt)}` : arrival + sentenceCase(status)}
+      </Text>
     </Touchable>
   );
 }
@@ -58,7 +65,7 @@ export function WeekByWorkshop({ monday, agenda: { workshops, cells }, onMore }:
         return (
           <Column key={day} gap={4} grow style={{ paddingHorizontal: 2 }}>
             {visits.map((visit) => (
-              <Visit key={visit.id} visit={visit} />
+              <Visit key={visit.id} visit={visit} day={day} />
             ))}
             {count > visits.length && (
               <Button

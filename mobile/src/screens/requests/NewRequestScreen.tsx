@@ -6,32 +6,25 @@ import {
 } from '@corporate-car/domain/serviceRequests';
 import { shortened } from '@corporate-car/domain/words';
 import { useEffect, useEffectEvent, type ReactNode } from 'react';
+import { refusal } from '../../api/failure';
 import { useRead } from '../../api/reading';
 import { Banner } from '../../components/Banner';
 import { Section } from '../../components/Card';
-import { choicesOf } from '../../components/Chips';
+import type { Question } from '../../components/Dialog';
 import { AboutVehicle, type VehicleFormProps } from '../../components/form/AboutVehicle';
 import { ChoiceField, FileField } from '../../components/form/ChoiceFields';
-import { DateField } from '../../components/form/DateFields';
 import { finish, FormScreen } from '../../components/form/FormScreen';
 import { VehicleField } from '../../components/form/RecordFields';
-import { NumberField, TextField } from '../../components/form/TextFields';
-import { checked, orBlank, useForm, valuesOf, type Fields } from '../../components/form/useForm';
+import { checked, orBlank, useForm, valuesOf } from '../../components/form/useForm';
 import { PendingPart } from '../../components/States';
 import { useAccount } from '../../hooks/useAccount';
 import { useVehicle } from '../../hooks/useVehicle';
 import { go, goOnTo, useParams } from '../../navigation/go';
 import { sendOrQueue } from '../../offline/outbox';
+import { askAboutReading } from '../maintenance/unusualReading';
+import { RequestFields } from './RequestFields';
 
-export function RequestFields({ field }: Fields<'type' | 'description' | 'preferredDate'>): ReactNode {
-  return (
-    <>
-      <ChoiceField {...field('type', 'Type')} choices={choicesOf(['maintenance', 'repair'])} />
-      <TextField {...field('description', 'Description')} kind="long" />
-      <DateField {...field('preferredDate', 'Preferred date')} />
-    </>
-  );
-}
+const PAST_DATE = 'Choose today or a later day.';
 
 function NewRequest({ draft, ownCar }: VehicleFormProps<'request'>): ReactNode {
   const [{ vehicleId = ownCar, planId, documentId, text }] = useParams('NewRequest');
@@ -50,7 +43,10 @@ function NewRequest({ draft, ownCar }: VehicleFormProps<'request'>): ReactNode {
       ...valuesOf(start, 'vehicleId', 'type', 'description', 'odometerKm', 'preferredDate', 'driverId'),
       photos: draft?.photoUris ?? [],
     },
+    ask: ({ odometerKm }): Question | undefined => askAboutReading(vehicle, odometerKm),
     save: async ({ photos, ...values }) => {
+      // The server cannot refuse this, since the day may have passed while the request waited for a connection.
+      if (values.preferredDate && values.preferredDate < today) throw refusal(PAST_DATE, { preferredDate: PAST_DATE });
       // A refused draft may have been refused for these links, so it goes without them.
       const linked = values.vehicleId === start.vehicleId && !draft?.failure;
       const links = linked && { planIds: start.planIds, documentId: start.documentId };
@@ -70,20 +66,24 @@ function NewRequest({ draft, ownCar }: VehicleFormProps<'request'>): ReactNode {
   const chosen = useVehicle(chosenId);
   const vehicle = chosen.data;
   const open = useRead(serviceRequestEndpoints.list, vehicle ? { vehicleId: vehicle.id, open: true } : null);
+  const others = vehicle?.drivers.filter(({ id }) => id !== user.id) ?? [];
+  const ownDriver = !manager || vehicle?.driverIds.includes(user.id);
+  const driverId = ownDriver ? null : orBlank(others[0]?.id);
+  const asDrafted = chosenId === draft?.args.vehicleId;
   // One car's odometer and driver never stay on for another, and a late answer never replaces a typed figure.
   const startOver = useEffectEvent(
-    () =>
-      chosenId !== draft?.args.vehicleId && form.prefill({ odometerKm: orBlank(vehicle?.odometerKm), driverId: null }),
+    () => !asDrafted && form.prefill({ odometerKm: orBlank(vehicle?.odometerKm), driverId }),
   );
-  const fillBlank = useEffectEvent(
-    () => vehicle && form.values.odometerKm === null && form.prefill({ odometerKm: vehicle.odometerKm }),
+  const fillIn = useEffectEvent(
+    () =>
+      vehicle &&
+      form.prefill({
+        ...(form.values.odometerKm === null && { odometerKm: vehicle.odometerKm }),
+        ...(!asDrafted && { driverId }),
+      }),
   );
   useEffect(() => void startOver(), [chosenId]);
-  useEffect(() => void fillBlank(), [vehicle?.id]);
-  const others =
-    vehicle?.drivers
-      .filter(({ id }) => id !== user.id)
-      .map(({ id, displayName }) => ({ value: id, label: displayName })) ?? [];
+  useEffect(() => void fillIn(), [vehicle?.id]);
 
   return (
     <FormScreen title="Request service" form={form} action="Send request">
@@ -102,10 +102,15 @@ function NewRequest({ draft, ownCar }: VehicleFormProps<'request'>): ReactNode {
         <VehicleField {...form.field('vehicleId', 'Vehicle')} />
         <PendingPart reading={chosen} name="Its drivers and odometer" quiet />
         {manager && others.length > 0 && (
-          <ChoiceField {...form.field('driverId', 'For')} choices={[{ value: null, label: 'Me' }, ...others]} />
+          <ChoiceField
+            {...form.field('driverId', 'For')}
+            choices={[
+              ...others.map(({ id, displayName }) => ({ value: id, label: displayName })),
+              { value: null, label: 'Me' },
+            ]}
+          />
         )}
         <RequestFields field={form.field} />
-        <NumberField {...form.field('odometerKm', 'Odometer (km)')} />
         <FileField {...form.field('photos', `Photos (up to ${MAX_REQUEST_PHOTOS})`)} most={MAX_REQUEST_PHOTOS} />
       </Section>
     </FormScreen>

@@ -13,14 +13,17 @@ import { Button, SmallButton, type Action } from '../../components/Button';
 import { Row } from '../../components/Layout';
 import { RemoveButton } from '../../components/RemoveButton';
 import { PendingPart } from '../../components/States';
+import { showDone } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useNow';
 import { go } from '../../navigation/go';
 import type { ParamsOf } from '../../navigation/routes';
 
 /** What this member can do next. The first is the main action, unless it only corrects or undoes something. */
 export function RequestActions({ request }: { request: ServiceRequestDetail }): ReactNode {
   const { user, today, dayOf } = useAccount();
-  const { id, version, status, slotAt, askedDate, documentId } = request;
+  const { id, version, status, slotAt, askedDate, misfit, documentId } = request;
+  const slotAhead = useNow() < Date.parse(slotAt ?? '') && !request.slotPassed;
   const { manager, author, answerer } = partsIn(request, user);
   const inspected = useRead(
     documentEndpoints.get,
@@ -33,14 +36,15 @@ export function RequestActions({ request }: { request: ServiceRequestDetail }): 
     onPress: () => go('RequestStep', { id, step: to }),
   });
   const move = manager && may('schedule') && step(slotAt ? 'Move visit' : 'Book visit', 'book');
-  const moveFirst = !slotAt || askedDate !== null || dayOf(slotAt) > today;
+  const moveFirst = !slotAt || askedDate !== null || misfit !== null || dayOf(slotAt) > today;
 
   const [main, ...steps] = [
     answerer &&
       may('answer') &&
+      slotAhead &&
       !request.confirmedAt && {
         label: askedDate ? 'Keep this time after all' : 'Confirm',
-        onPress: () => write(serviceRequestEndpoints.confirm, { id, version }),
+        onPress: async () => showDone('Visit confirmed', await write(serviceRequestEndpoints.confirm, { id, version })),
       },
     moveFirst && move,
     manager && may('start') && step('Start work', 'progress'),
@@ -55,14 +59,18 @@ export function RequestActions({ request }: { request: ServiceRequestDetail }): 
   const others = [
     ...steps,
     manager &&
-      askedDate !== null &&
-      slotAt !== null && {
-        label: 'Keep the slot',
-        onPress: () => write(serviceRequestEndpoints.schedule, { id, version, slotAt }),
+      slotAhead &&
+      (askedDate !== null || misfit !== null) && {
+        label: misfit === 'full' ? 'Keep the slot and overbook' : 'Keep the slot',
+        onPress: async () =>
+          showDone(
+            'Slot kept',
+            await write(serviceRequestEndpoints.schedule, { id, version, overbook: misfit === 'full' }),
+          ),
       },
     answerer && may('answer') && step('Ask for another time', 'ask-to-move'),
     manager && may('reportProgress') && step('Update progress', 'progress'),
-    manager && may('correctCost') && step('Correct cost', 'correct-cost'),
+    manager && may('correctCost') && step('Correct cost or date', 'correct-cost'),
     (manager ? may('editAsManager') : author && may('editAsDriver')) && step('Edit', 'edit'),
   ].filter((action) => !!action);
 

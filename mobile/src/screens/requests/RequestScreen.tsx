@@ -1,5 +1,10 @@
 import { formatDay } from '@corporate-car/domain/dates';
-import { partsIn, serviceRequestEndpoints, type ServiceRequest } from '@corporate-car/domain/serviceRequests';
+import {
+  partsIn,
+  serviceRequestEndpoints,
+  type ServiceRequest,
+  type ServiceRequestDetail,
+} from '@corporate-car/domain/serviceRequests';
 import { kilometres } from '@corporate-car/domain/words';
 import type { ReactNode } from 'react';
 import { useRead } from '../../api/reading';
@@ -17,26 +22,39 @@ import { PendingScreen, Screen } from '../../components/Screen';
 import { Text } from '../../components/Text';
 import { Timeline } from '../../components/Timeline';
 import { useAccount, type AccountView } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useNow';
 import { useQueued } from '../../hooks/useQueued';
 import { useSeen } from '../../hooks/useSeen';
 import { go, useParams } from '../../navigation/go';
+import { readingRemark } from '../maintenance/unusualReading';
 import { RequestActions } from './RequestActions';
 import { Tracker } from './Tracker';
 import { VisitCard } from './VisitCard';
-import { describeDuration, describeStep } from './words';
+import { describeDuration, describeStep, shownStatus } from './words';
 
-function whatHappensNext(
-  { status, slotAt, workshop, askedDate, slotPassed }: ServiceRequest,
-  { when, zoneNote }: AccountView,
-): string {
+function whatHappensNext(request: ServiceRequest, { when, zoneNote }: AccountView, now: number): string {
+  const { slotAt, workshop, askedDate, misfit } = request;
+  const status = shownStatus(request, now);
   if (status === 'cancelled') return 'This request was cancelled.';
   if (status === 'done') return 'The work is done, and the car is ready.';
   if (status === 'in_progress') return 'The workshop has the car.';
+  if (status === 'late') return 'The car is not ready yet. Next, a manager asks the workshop for a new time.';
   if (!slotAt) return 'Next, a manager books a visit.';
-  if (askedDate) return 'Next, a manager looks for another time. Until then the slot stands.';
-  return slotPassed
-    ? 'The slot has passed. Next, a manager starts, moves or cancels the visit.'
-    : `Next, the car goes to ${workshop ?? 'the workshop'} on ${when(slotAt)}${zoneNote}.`;
+  if (status === 'slot_passed') return 'The slot has passed. Next, a manager starts, moves or cancels the visit.';
+  if (askedDate || misfit) return 'Next, a manager looks for another time. Until then the slot stands.';
+  return `Next, the car goes to ${workshop ?? 'the workshop'} on ${when(slotAt)}${zoneNote}.`;
+}
+
+function HeldReading({ reading }: { reading: ServiceRequestDetail['reading'] }): ReactNode {
+  if (reading?.status !== 'held') return null;
+  return (
+    <Banner
+      tone="caution"
+      icon="speedometer"
+      title={`${kilometres(reading.km)} is held`}
+      text={readingRemark('held')}
+    />
+  );
 }
 
 function Comments({ id }: { id: string }): ReactNode {
@@ -53,7 +71,7 @@ function Comments({ id }: { id: string }): ReactNode {
 
 export function RequestScreen(): ReactNode {
   const [{ id }] = useParams('Request');
-  const account = useAccount();
+  const [account, now] = [useAccount(), useNow()];
   const reading = useRead(serviceRequestEndpoints.get, { id });
   useSeen(`/service-requests/${id}`);
   const request = reading.data;
@@ -71,9 +89,11 @@ export function RequestScreen(): ReactNode {
         {request.warnings.map((warning) => (
           <Banner key={warning} tone="caution" icon="document-text" title={warning} />
         ))}
+        <HeldReading reading={request.reading} />
+        <HeldReading reading={request.workReading} />
         <Card style={{ gap: 14 }}>
           <Tracker status={request.status} />
-          <Text>{whatHappensNext(request, account)}</Text>
+          <Text>{whatHappensNext(request, account, now)}</Text>
           <DetailLine line={['chatbox-ellipses-outline', request.note]} />
           <RequestActions request={request} />
         </Card>
@@ -91,6 +111,7 @@ export function RequestScreen(): ReactNode {
           <Facts
             facts={{
               Odometer: kilometres(request.odometerKm),
+              'Odometer when done': request.workReading && kilometres(request.workReading.km),
               'Preferred date': formatDay(request.preferredDate),
               Duration: request.durationMin !== null && describeDuration(request.durationMin),
             }}

@@ -7,6 +7,7 @@ import { TableScreen } from '../../components/TableScreen';
 import { StatusTag } from '../../components/Tag';
 import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useNow';
 import { go } from '../../navigation/go';
 import { VisitCard } from './VisitCard';
 import { outlookOf, shownStatus } from './words';
@@ -19,7 +20,7 @@ const STAGE_NAMES: Partial<Record<RequestStatus, string>> = {
 
 /** `byStage` is for the open requests, which come with the work under way first. */
 export function RequestTable({ byStage, ...props }: ListProps<ServiceRequest> & { byStage?: boolean }): ReactNode {
-  const account = useAccount();
+  const [account, now] = [useAccount(), useNow()];
   const card = (request: ServiceRequest, index: number): ReactNode => (
     <Column gap={8}>
       {byStage && props.pages.data?.[index - 1]?.status !== request.status && (
@@ -37,21 +38,25 @@ export function RequestTable({ byStage, ...props }: ListProps<ServiceRequest> & 
       open={({ id }) => go('Request', { id })}
       card={card}
       columns={[
-        { label: 'Request', text: ({ number, description }) => `#${number} ${description}`, flex: 2.2 },
-        { label: 'Vehicle', text: ({ plate, driverName }) => `${plate}\n${driverName}`, flex: 1.3 },
+        { label: 'Request', text: ({ number, description }) => `#${number} ${description}`, flex: 2.2, least: 130 },
+        { label: 'Vehicle', text: ({ plate, driverName }) => `${plate}\n${driverName}`, flex: 1.3, under: 'Request' },
         {
-          label: 'Visit',
+          label: `Visit${account.zoneNote}`,
           text: ({ slotAt, workshop, preferredDate }) =>
             slotAt ? `${account.when(slotAt)}\n${workshop ?? ''}` : `Prefers ${formatDay(preferredDate)}`,
           flex: 1.4,
+          least: 150,
         },
         {
           label: 'Next',
           text: (request) =>
-            request.costMinor === null ? outlookOf(request, account)[1] : `Cost ${account.money(request.costMinor)}`,
+            request.costMinor === null
+              ? outlookOf(request, account, now)[1]
+              : `Cost ${account.money(request.costMinor)}`,
           flex: 1.4,
+          least: 120,
         },
-        { label: 'Status', tag: (request) => <StatusTag status={shownStatus(request)} /> },
+        { label: 'Status', tag: (request) => <StatusTag status={shownStatus(request, now)} /> },
       ]}
     />
   );

@@ -8,6 +8,7 @@ import { DetailLine } from '../../components/RecordCard';
 import { StatusTag, toneOf } from '../../components/Tag';
 import { Hint, Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
+import { useNow } from '../../hooks/useNow';
 import { go } from '../../navigation/go';
 import { RADIUS, useTheme, type Tone } from '../../theme';
 import { outlookOf, shownStatus } from './words';
@@ -35,9 +36,9 @@ function FactBox({ label, value, tone }: { label: string; value: string; tone: T
 
 /** `whole` is for the request's own screens, where it shows all of its text and leads nowhere. */
 export function VisitCard({ request, whole }: { request: ServiceRequest; whole?: boolean }): ReactNode {
-  const account = useAccount();
+  const [account, now] = [useAccount(), useNow()];
   const { id, slotAt, costMinor } = request;
-  const status = shownStatus(request);
+  const status = shownStatus(request, now);
   const day = request.completedOn ?? (slotAt ? account.dayOf(slotAt) : request.preferredDate);
   return (
     <Card stripe={toneOf(status)} onPress={whole ? undefined : () => go('Request', { id })}>
@@ -51,7 +52,7 @@ export function VisitCard({ request, whole }: { request: ServiceRequest; whole?:
       <Column gap={3}>
         <DetailLine line={['car-outline', `${request.plate} · ${request.driverName}`]} />
         <DetailLine line={['location-outline', request.workshop]} />
-        <DetailLine line={outlookOf(request, account)} />
+        <DetailLine line={outlookOf(request, account, now)} />
       </Column>
       <Row wrap>
         <FactBox

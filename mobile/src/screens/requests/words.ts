@@ -1,7 +1,8 @@
+import type { Misfit } from '@corporate-car/domain/booking';
 import { formatDay } from '@corporate-car/domain/dates';
-import type { ServiceRequest, WorkQueue } from '@corporate-car/domain/serviceRequests';
+import { SLOT_PASSES_AFTER_MS, type ServiceRequest, type WorkQueue } from '@corporate-car/domain/serviceRequests';
 import type { TimelineEntry } from '@corporate-car/domain/timeline';
-import { sentenceCase, shortened } from '@corporate-car/domain/words';
+import { kilometres, sentenceCase, shortened } from '@corporate-car/domain/words';
 import type { Line } from '../../components/RecordCard';
 import type { Status } from '../../components/Tag';
 import type { AccountView } from '../../hooks/useAccount';
@@ -18,18 +19,47 @@ export const QUEUE_NAMES: Record<WorkQueue, string> = {
   upcoming: 'Upcoming',
 };
 
-export const shownStatus = ({ status, slotPassed }: Pick<ServiceRequest, 'status' | 'slotPassed'>): Status =>
-  slotPassed ? 'slot_passed' : status;
+export const MISFITS: Record<Misfit, string> = {
+  closed: 'No longer fits the opening hours',
+  full: 'The workshop no longer has room then',
+};
+
+type Timed = Pick<ServiceRequest, 'status' | 'slotAt' | 'slotPassed' | 'expectedReadyAt' | 'late'>;
+
+/** A saved answer grows old, so the time is asked as well as the server's word. */
+export function shownStatus({ status, slotAt, slotPassed, expectedReadyAt, late }: Timed, now: number): Status {
+  const reached = (at: string | null, after = 0): boolean => at !== null && Date.parse(at) + after <= now;
+  if (status === 'scheduled' && (slotPassed || reached(slotAt, SLOT_PASSES_AFTER_MS))) return 'slot_passed';
+  return status === 'in_progress' && (late || reached(expectedReadyAt)) ? 'late' : status;
+}
 
 /** What the request is waiting for. */
-export function outlookOf(request: ServiceRequest, { when }: AccountView): Line {
-  const { status, askedDate, confirmedAt, expectedReadyAt } = request;
+export function outlookOf(request: ServiceRequest, { when }: AccountView, now: number): Line {
+  const { status, askedDate, confirmedAt, expectedReadyAt, misfit } = request;
   if (status === 'new') return ['hourglass-outline', 'Waiting for a slot'];
-  if (status === 'in_progress')
-    return ['flag-outline', expectedReadyAt ? `Ready by ${when(expectedReadyAt)}` : 'In the workshop', 'sky'];
+  if (status === 'in_progress') {
+    if (!expectedReadyAt) return ['flag-outline', 'In the workshop', 'sky'];
+    return shownStatus(request, now) === 'late'
+      ? ['flag-outline', `Was due ${when(expectedReadyAt)}`, 'bad']
+      : ['flag-outline', `Ready by ${when(expectedReadyAt)}`, 'sky'];
+  }
   if (status !== 'scheduled') return ['flag-outline', null];
   if (askedDate) return ['swap-horizontal-outline', `Asked to move to ${formatDay(askedDate, 'EEE d MMM')}`, 'caution'];
+  if (misfit) return ['warning-outline', MISFITS[misfit], 'caution'];
   return confirmedAt ? ['checkmark-done-outline', 'Confirmed', 'good'] : ['hourglass-outline', 'Not yet confirmed'];
+}
+
+function describeCorrection(details: TimelineEntry['details'], money: AccountView['money']): string {
+  const line = (name: string, [before, after]: unknown[], words: (value: never) => string): string[] => {
+    const [from, to] = [before, after].map((value) => (value == null ? 'blank' : words(value as never)));
+    return from === to ? [] : [`${name} corrected from ${from} to ${to}`];
+  };
+  const lines = [
+    ...line('Cost', [details.oldCostMinor, details.costMinor], money),
+    ...line('Date', [details.oldCompletedOn, details.completedOn], formatDay),
+    ...line('Odometer', [details.oldOdometerKm, details.odometerKm], kilometres),
+  ];
+  return lines.join('\n') || 'Details corrected';
 }
 
 export function describeStep({ kind, details }: TimelineEntry, { when, money }: AccountView): string {
@@ -47,8 +77,7 @@ export function describeStep({ kind, details }: TimelineEntry, { when, money }: 
     started: () => `Work started${ready}`,
     progress: () => `Update${ready}`,
     completed: () => `Done for ${money(Number(details.costMinor))}`,
-    cost_corrected: () =>
-      `Cost corrected from ${money(Number(details.oldCostMinor))} to ${money(Number(details.costMinor))}`,
+    cost_corrected: () => describeCorrection(details, money),
   };
   return words[kind]?.() ?? sentenceCase(kind);
 }

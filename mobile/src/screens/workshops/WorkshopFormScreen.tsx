@@ -6,6 +6,7 @@ import { Button } from '../../components/Button';
 import { Section } from '../../components/Card';
 import { Chip } from '../../components/Chips';
 import { AddOrEdit } from '../../components/form/AddOrEdit';
+import type { Saving, Send } from '../../components/form/attempts';
 import { toggled } from '../../components/form/ChoiceFields';
 import { DatePair } from '../../components/form/DateFields';
 import { Field, useField } from '../../components/form/Field';
@@ -14,10 +15,14 @@ import { NumberField, TextField } from '../../components/form/TextFields';
 import { useForm, valuesOf, type FieldProps } from '../../components/form/useForm';
 import { Column, Row } from '../../components/Layout';
 import { RemoveButton } from '../../components/RemoveButton';
-import { toShifts, toSpans, WEEKDAYS, type Shift } from './hours';
+import { describeHours, toShifts, toSpans, WEEKDAYS, type Shift } from './hours';
 
 function HoursField(props: FieldProps): ReactNode {
-  const { value: shifts, change, frame } = useField<Shift[]>(props);
+  const {
+    value: shifts,
+    change,
+    frame,
+  } = useField<Shift[]>(props, { describe: (held) => describeHours(toSpans(held)) });
   const edit = (at: number, changes: Partial<Shift>): void =>
     change(shifts.map((shift, index) => (index === at ? { ...shift, ...changes } : shift)));
   return (
@@ -39,7 +44,7 @@ function HoursField(props: FieldProps): ReactNode {
             inputs={(['opens', 'closes'] as const).map((end) => ({
               mode: 'time',
               label: sentenceCase(end),
-              value: times[end] || null,
+              value: times[end].replace('24:00', '00:00') || null,
               onChange: (time) => edit(at, { [end]: time ?? '' }),
             }))}
           />
@@ -56,20 +61,30 @@ function HoursField(props: FieldProps): ReactNode {
   );
 }
 
+type Values = { [Name in 'name' | 'address' | 'phone' | 'capacity']: Workshop[Name] | null } & {
+  openingHours: Shift[];
+};
+
+const create = async (values: Values, send: Send): Promise<void> =>
+  finish(
+    'Workshop saved',
+    await send(workshopEndpoints.create, { ...values, openingHours: toSpans(values.openingHours) }),
+  );
+
+async function update(id: string, { send, changes }: Saving<Values>): Promise<void> {
+  const openingHours = changes.openingHours && toSpans(changes.openingHours);
+  finish('Workshop saved', await send(workshopEndpoints.update, { ...changes, openingHours, id }));
+}
+
 function WorkshopForm({ workshop }: { workshop?: Workshop }): ReactNode {
-  const form = useForm({
+  const form = useForm<Values>({
     record: workshop,
     defaults: {
       ...valuesOf(workshop, 'name', 'address', 'phone', 'capacity'),
       openingHours: toShifts(workshop?.openingHours ?? USUAL_HOURS),
     },
-    save: async (values, { send, changes }) => {
-      const openingHours = toSpans(values.openingHours);
-      await (workshop
-        ? send(workshopEndpoints.update, { ...changes, openingHours, id: workshop.id })
-        : send(workshopEndpoints.create, { ...values, openingHours }));
-      finish('Workshop saved');
-    },
+    save: (values, saving) => (workshop ? update(workshop.id, saving) : create(values, saving.send)),
+    amend: (_values, amending) => update(amending.id, amending),
   });
   return (
     <FormScreen
@@ -96,7 +111,7 @@ function WorkshopForm({ workshop }: { workshop?: Workshop }): ReactNode {
           icon="car-outline"
           hint="How many of your cars it takes at the same time."
         />
-        <HoursField {...form.field('openingHours', 'Opening hours')} />
+        <HoursField {...form.field('openingHours', 'Opening hours')} hint="To close at midnight, enter 00:00." />
       </Section>
     </FormScreen>
   );

@@ -5,6 +5,7 @@ import * as field from '@corporate-car/domain/fields';
 import { unique } from '@corporate-car/domain/lists';
 import { serviceRequestEndpoints } from '@corporate-car/domain/serviceRequests';
 import { workshopEndpoints, type Workshop } from '@corporate-car/domain/workshops';
+import { pick } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useRead } from '../../../api/reading';
 import { Banner } from '../../../components/Banner';
@@ -28,22 +29,22 @@ const DURATIONS = [30, 60, 120, 240, 480];
 function Booking({ request, workshops }: StepProps & { workshops: Workshop[] }): ReactNode {
   const { company, zoneNote } = useAccount();
   const { id } = request;
+  const moving = request.slotAt !== null;
   const form = useForm({
     record: request,
     defaults: {
-      workshopId: request.slotAt ? request.workshopId : orBlank(workshops[0]?.id),
+      workshopId: moving ? request.workshopId : orBlank(workshops[0]?.id),
       workshop: request.workshopId ? null : request.workshop,
       durationMin: request.durationMin ?? DEFAULT_DURATION_MIN,
       slotAt: request.slotAt && wallTime(request.slotAt, company.timeZone),
       overbook: false,
     },
+    amend: 'again',
     save: async (values, { send, changes }) => {
-      await send(serviceRequestEndpoints.schedule, {
-        ...values,
-        id,
-        slotAt: 'slotAt' in changes ? values.slotAt : request.slotAt,
-      });
-      finish('Booked. The driver has been told.');
+      // A saved workshop and a typed one are two halves of one choice.
+      const newPlace = ('workshopId' in changes || 'workshop' in changes) && pick(values, ['workshopId', 'workshop']);
+      const booking = moving ? { ...changes, ...newPlace } : values;
+      finish(moving ? 'Visit saved' : 'Visit booked', await send(serviceRequestEndpoints.schedule, { ...booking, id }));
     },
   });
   const { slotAt, overbook, ...place } = form.values;
@@ -52,7 +53,7 @@ function Booking({ request, workshops }: StepProps & { workshops: Workshop[] }):
     slotAt && field.instantInput.safeParse(slotAt).success ? { id, slotAt, ...place } : null,
   );
   const clashes = check.data?.clashes ?? [];
-  const title = request.slotAt ? 'Move visit' : 'Book visit';
+  const title = moving ? 'Move visit' : 'Book visit';
 
   return (
     <FormScreen title={title} form={form} action={title}>

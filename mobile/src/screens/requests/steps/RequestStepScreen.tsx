@@ -2,10 +2,13 @@ import { serviceRequestEndpoints, type ServiceRequestDetail } from '@corporate-c
 import type { ReactNode } from 'react';
 import { useRead } from '../../../api/reading';
 import { PendingScreen } from '../../../components/Screen';
+import { useKept } from '../../../hooks/useKept';
 import { useParams } from '../../../navigation/go';
-import { AskToMoveForm, CancelForm, EditRequestForm } from './answerForms';
+import { AskToMoveForm, CancelForm } from './answerForms';
 import { BookForm } from './BookForm';
-import { CompleteForm, CorrectCostForm, ProgressForm } from './workForms';
+import { CompleteForm, CorrectForm } from './completionForms';
+import { EditRequestForm } from './EditRequestForm';
+import { ProgressForm } from './ProgressForm';
 
 export interface StepProps {
   request: ServiceRequestDetail;
@@ -17,13 +20,14 @@ const FORMS = {
   'ask-to-move': AskToMoveForm,
   progress: ProgressForm,
   complete: CompleteForm,
-  'correct-cost': CorrectCostForm,
+  'correct-cost': CorrectForm,
   cancel: CancelForm,
 };
 
 export function RequestStepScreen(): ReactNode {
   const [{ id, step }] = useParams('RequestStep');
   const reading = useRead(serviceRequestEndpoints.get, { id });
+  const request = useKept(reading.data, id);
   const StepForm = FORMS[step];
-  return reading.data ? <StepForm request={reading.data} /> : <PendingScreen title="Request" reading={reading} />;
+  return request ? <StepForm request={request} /> : <PendingScreen title="Request" reading={reading} />;
 }

@@ -5,27 +5,10 @@ import { Section } from '../../../components/Card';
 import { DateField } from '../../../components/form/DateFields';
 import { finish, FormScreen } from '../../../components/form/FormScreen';
 import { TextField } from '../../../components/form/TextFields';
-import { orBlank, useForm, valuesOf } from '../../../components/form/useForm';
+import { orBlank, useForm } from '../../../components/form/useForm';
 import { useAccount } from '../../../hooks/useAccount';
-import { RequestFields } from '../NewRequestScreen';
 import { headingOf } from '../words';
 import type { StepProps } from './RequestStepScreen';
-
-export function EditRequestForm({ request }: StepProps): ReactNode {
-  const form = useForm({
-    record: request,
-    defaults: valuesOf(request, 'type', 'description', 'preferredDate'),
-    save: (_values, { send, changes }) =>
-      send(serviceRequestEndpoints.update, { ...changes, id: request.id }).then(() => finish('Request saved')),
-  });
-  return (
-    <FormScreen title="Edit request" form={form}>
-      <Section icon="construct" {...headingOf(request)}>
-        <RequestFields field={form.field} />
-      </Section>
-    </FormScreen>
-  );
-}
 
 export function AskToMoveForm({ request }: StepProps): ReactNode {
   const { today, dayOf } = useAccount();
@@ -33,10 +16,9 @@ export function AskToMoveForm({ request }: StepProps): ReactNode {
   const form = useForm({
     record: request,
     defaults: { date: request.askedDate ?? addDays(booked < today ? today : booked, 1), note: orBlank<string>() },
-    save: (values, { send }) =>
-      send(serviceRequestEndpoints.askToMove, { ...values, id: request.id }).then(() =>
-        finish('Your manager has been asked'),
-      ),
+    amend: 'again',
+    save: async (values, { send }) =>
+      finish('Another time asked for', await send(serviceRequestEndpoints.askToMove, { ...values, id: request.id })),
   });
   return (
     <FormScreen title="Ask for another time" form={form} action="Ask">
@@ -56,8 +38,8 @@ export function CancelForm({ request }: StepProps): ReactNode {
   const form = useForm({
     record: request,
     defaults: { reason: orBlank<string>() },
-    save: (values, { send }) =>
-      send(serviceRequestEndpoints.cancel, { ...values, id: request.id }).then(() => finish('Request cancelled')),
+    save: async (values, { send }) =>
+      finish('Request cancelled', await send(serviceRequestEndpoints.cancel, { ...values, id: request.id })),
   });
   return (
     <FormScreen title="Cancel request" form={form} action="Cancel request" danger>
