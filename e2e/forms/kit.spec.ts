@@ -1,6 +1,7 @@
 import { DESK, PHONE } from '../support/app';
 import { day } from '../support/fleet';
 import { inspect } from '../support/inspect';
+import { controlNetwork } from '../support/network';
 import { expect, test, unique } from './harness';
 import { loseAnswer, visit } from './trials';
 
@@ -64,4 +65,26 @@ test('a double click on a button that asks first neither answers nor closes its 
   await app.button('Delete workshop').dblclick({ delay: 80 });
   await app.answer('Cancel');
   expect(await world.admin.api(`/workshops/${id}`)).toMatchObject({ id });
+});
+
+test('a save that ends after its form was left says how it ended, and closes no other screen', async ({
+  world,
+  open,
+}) => {
+  const [app, car] = [await open(world.manager, DESK), await world.car()];
+  const network = await controlNetwork(app);
+  for (const [line, words] of [
+    ['failing', 'The server is busy'],
+    ['up', 'Saved'],
+  ]) {
+    await visit(app, `/expenses/edit?vehicleId=${car.id}`);
+    await network('slow', (path) => path === '/expenses');
+    await app.save({ 'Amount (EUR)': 50 });
+    await app.tap('Back');
+    await app.menu('Workshops');
+    await network(line, (path) => path === '/expenses');
+    await app.toast(words);
+    await expect(app.button('Add workshop').first()).toBeVisible();
+  }
+  expect(await amountsOf(world, car)).toEqual([5000]);
 });

@@ -8,9 +8,10 @@ import { asFailure, isUnanswered, refusal, type Failure } from '../../api/failur
 import { isUploaded } from '../../offline/media';
 import { reportError } from '../../services/crashReports';
 import { confirmed, type Question } from '../Dialog';
+import { showDone, showFailure } from '../Toasts';
 import { ALREADY_SAVED, Attempts, differences, type Handlers } from './attempts';
 import { useBasis, type Note, type Notes } from './useBasis';
-import { agreesToDiscard, useLeaveGuard } from './useLeaveGuard';
+import { agreesToDiscard, useHasLeft, useLeaveGuard } from './useLeaveGuard';
 
 export { checked, type Send, type Unchecked } from './attempts';
 
@@ -68,6 +69,18 @@ export type Fields<Name extends string> = Pick<Form<Record<Name, unknown>>, 'fie
 
 const MARKED = refusal('Check the marked fields.');
 
+const LEFT = refusal('The form was closed before its answer came.');
+
+/** What a form does after its answer, such as going back, would hit another screen once the user has left. */
+const writeUnless =
+  (hasLeft: () => boolean): typeof write =>
+  async (...request) => {
+    const answer = await write(...request);
+    if (!hasLeft()) return answer;
+    showDone('Saved', answer);
+    throw LEFT;
+  };
+
 export function useForm<Values extends FieldValues>(options: Options<Values>): Form<Values> {
   const { defaults, record, file, ask } = options;
   const { control, getValues, setValue, setError, clearErrors, trigger, formState } = useHookForm<FieldValues>({
@@ -75,7 +88,8 @@ export function useForm<Values extends FieldValues>(options: Options<Values>): F
   });
   const values = useWatch({ control }) as Values;
   const navigation = useContext(NavigationContext);
-  const [attempts] = useState(() => new Attempts<Values>({ write, newKey: randomUUID }));
+  const hasLeft = useHasLeft();
+  const [attempts] = useState(() => new Attempts<Values>({ write: writeUnless(hasLeft), newKey: randomUUID }));
   const [labels] = useState(() => new Map<string, string>());
   const [{ failure }, setOutcome] = useState<{ failure?: Failure }>({});
   const [notes, setNotes] = useState<Notes>({});
@@ -140,7 +154,8 @@ export function useForm<Values extends FieldValues>(options: Options<Values>): F
   }
 
   function explain(error: unknown): Failure {
-    reportError(error);
+    if (hasLeft() && error !== LEFT) showFailure(error);
+    else reportError(error);
     const cause = asFailure(error);
     if (cause.code === 'stale') basis.release();
     if (cause.code === 'unknown_upload') work.current.uploads.clear();

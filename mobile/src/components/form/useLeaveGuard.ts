@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { useContext, useEffect, useEffectEvent } from 'react';
+import { useContext, useEffect, useEffectEvent, useRef } from 'react';
 import { askBeforeClosing } from '../../services/outside';
 import { confirmed } from '../Dialog';
 
@@ -28,4 +28,15 @@ export function useLeaveGuard(hasUnsaved: () => boolean, mayBeStored?: () => boo
       }),
     [navigation],
   );
+}
+
+/** Whether this part's screen has been closed, for work that outlasts it. */
+export function useHasLeft(): () => boolean {
+  const navigation = useContext(NavigationContext);
+  const mounted = useRef(true);
+  useEffect(() => {
+    mounted.current = true;
+    return () => void (mounted.current = false);
+  }, []);
+  return () => !mounted.current && navigation?.isFocused() === false;
 }
