@@ -213,7 +213,7 @@ test('check 12: a request for data deletion is received and confirmed on screen'
 
   await admin.menu('Members');
   await admin.tap('Deletion requests');
-  await admin.tap('Erase now: Driver One');
+  for (const name of [/^Driver One/, 'Erase now']) await admin.tap(name);
   await admin.answer('Erase for good');
   await admin.sees('Deleted user');
   await expect(driver.button('Sign in')).toBeVisible();

@@ -78,9 +78,13 @@ test('a password is changed in Profile, and a forgotten one is reset by link', a
   await driver.tap('Sign out');
   await manager.goTo(`/members/${fleet.d1.id}`);
   await manager.tap('Issue a reset code');
-  await driver.page.goto(await manager.screen.getByTestId('link').textContent());
+  const link = manager.page.getByRole('dialog').getByTestId('link');
+  await expect(link).toBeInViewport();
+  await driver.page.goto(await link.textContent());
   await driver.save({ 'New password': 'a third password' }, 'Set password');
   await driver.sees('AB 123 C');
+  await expect(manager.page.getByRole('dialog')).toContainText('This code no longer works');
+  await expect(link).toBeHidden();
 });
 
 test('a category that is switched off gives no banner, and still fills the list', async ({ fleet, open }) => {

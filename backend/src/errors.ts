@@ -28,6 +28,8 @@ export const goneSince = (): Refusal =>
     'This was saved the first time. It has changed or been deleted since, and can no longer be shown.',
   );
 
+export const keyReused = (): Refusal =>
+  conflict('key_reused', 'This Idempotency-Key belongs to another request, which was carried out.');
 export const tooLarge = (message: string): Refusal => new Refusal(413, 'too_large', message);
 export const unsupported = (message: string): Refusal => new Refusal(415, 'unsupported', message);
 /** For the operator, on the command line. */

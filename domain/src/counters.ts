@@ -1,5 +1,5 @@
 import type { FineStatus } from './fines';
-import { FLEET, MANAGERS, type Role } from './members';
+import { ADMINS, FLEET, MANAGERS, type Role } from './members';
 import type { WorkQueue } from './serviceRequests';
 import type { Concern } from './standings';
 
@@ -13,6 +13,7 @@ export interface Filters {
   '/threads': { unanswered: true };
   '/maintenance-plans': { needsRequest: true };
   '/odometer-readings/held': Record<string, never>;
+  '/deletion-requests': { review: true };
 }
 
 export type ListPath = keyof Filters;
@@ -50,6 +51,7 @@ export const COUNTERS = {
   unansweredChats: counter('/threads', { unanswered: true }),
   duePlans: counter('/maintenance-plans', { needsRequest: true }),
   heldReadings: counter('/odometer-readings/held', {}, MANAGERS),
+  erasuresToReview: counter('/deletion-requests', { review: true }, ADMINS),
 } satisfies Record<string, Counter>;
 
 export type CounterName = keyof typeof COUNTERS;

@@ -28,6 +28,9 @@ const memberSchema = z
     email: z.string().nullable().describe('Null once the member’s data is erased'),
     displayName: z.string().describe('The e-mail address until the invite is accepted'),
     phone: z.string().nullable(),
+    codeExpiresAt: field.instant
+      .nullable()
+      .describe('Of their invite or reset code. Null once it is used, void or expired'),
   })
   .meta({ id: 'Member' });
 export type Member = z.infer<typeof memberSchema>;
@@ -44,6 +47,7 @@ export const memberEndpoints = {
       role: role.optional(),
       status: memberStatus.optional(),
       assignable: field.queryFlag.optional().describe('Only those who can be given a vehicle'),
+      erased: field.queryFlag.optional().describe('Only, or without, those whose data is erased'),
       q: field.search.optional(),
     }),
     response: pageOf(memberSchema),

@@ -48,6 +48,7 @@ const RECORD_PATHS = {
     '/incidents': ['/incidents/:id/correct'],
     '/threads': [],
     '/members': [],
+    '/deletion-requests': [],
     '/support-tickets': [],
   },
 };

@@ -4,7 +4,7 @@ import type { Told } from '@corporate-car/domain/told';
 import type { Request } from 'express';
 import type { Actor, Attempt, Work } from '../context';
 import { Json } from '../db/json';
-import { conflict, invalid, Refusal } from '../errors';
+import { invalid, keyReused, Refusal } from '../errors';
 import { sha256 } from '../services/accounts/secrets';
 import { AFRESH, commitWrite, findAttempt, type Recall } from '../services/shared/attempts';
 import { Repeat, type Service } from '../services/shared/service';
@@ -85,8 +85,7 @@ export function writeController({
     await carryOut(attempt).catch(async (error: unknown) => {
       const first = mayBeRepeat(error) && (await findAttempt<Outcome>(caller, attempt.keyHash));
       if (!first) throw error;
-      if (first.requestHash !== attempt.requestHash)
-        throw conflict('key_reused', 'This Idempotency-Key belongs to another request, which was carried out.');
+      if (first.requestHash !== attempt.requestHash) throw keyReused();
       const { kept, repeated, told: firstTold } = first.outcome;
       const record = await recall.answer(caller, kept, input);
       sendAnswer(

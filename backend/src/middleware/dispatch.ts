@@ -24,7 +24,7 @@ function controllerOf(route: Route, routes: Route[]): Controller<Endpoint, Work>
 export function dispatch(runtime: Runtime, routes: Route[]): Router {
   const router = Router();
   const limitRequests = requestLimit(runtime.config);
-  const limitGuesses = guessLimit();
+  const limitGuesses = guessLimit(runtime);
 
   for (const route of routes) {
     const { endpoint, who } = route;

@@ -1,9 +1,10 @@
+import type { User } from '@corporate-car/domain/accounts';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import type { Member, memberEndpoints } from '@corporate-car/domain/members';
 import type { NotifPrefs } from '@corporate-car/domain/notifications';
-import sql from 'sql-template-tag';
+import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope, Work } from '../context';
-import { among, anyOf, matching, spelledOut, whether } from '../db/fragments';
+import { among, anyOf, assignments, matching, spelledOut, whether } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { membersMatching } from './search';
@@ -17,9 +18,13 @@ interface UserRow extends Pick<Member, 'role' | 'status' | 'email' | 'displayNam
   notifPrefs?: NotifPrefs;
 }
 
+type Profile = Pick<User, 'displayName' | 'phone' | 'notifPrefs'>;
+
 export const users = writesTo<UserRow>('users', { createdAt: true });
 
-const columns = sql`u.id AS "userId", u.company_id AS "companyId", u.role, u.status, u.email, u.display_name AS "displayName", u.phone`;
+const columnsAt = (now: Date): Sql => sql`
+  u.id AS "userId", u.company_id AS "companyId", u.role, u.status, u.email, u.display_name AS "displayName", u.phone,
+  (SELECT iso(expires_at) FROM access_codes WHERE user_id = u.id AND expires_at > ${now}) AS "codeExpiresAt"`;
 const assignable = sql`u.status <> 'removed' AND u.role <> 'support'`;
 
 export async function pageOfMembers(
@@ -32,22 +37,38 @@ export async function pageOfMembers(
     ...matching('u', { role }),
     status && sql`u.status = ${spelledOut(status)}`,
     whether(query.assignable, assignable),
+    whether(query.erased, sql`u.email IS NULL`),
     q && anyOf(await membersMatching(context, q, 'u.id')),
   ];
   return selectPage(
     context.db,
-    { columns, from: sql`users u`, where, order: { 'lower(u.display_name)': 'text', 'u.id': 'uuid' } },
+    {
+      columns: columnsAt(context.now),
+      from: sql`users u`,
+      where,
+      order: { 'lower(u.display_name)': 'text', 'u.id': 'uuid' },
+    },
     query,
   );
 }
 
-export function findMember({ db, company }: Scope, id: string): Promise<Member | undefined> {
-  return db.maybe(sql`SELECT ${columns} FROM users u WHERE u.id = ${id} AND u.company_id = ${company.id}`);
+export function findMember({ db, company, now }: Scope, id: string): Promise<Member | undefined> {
+  return db.maybe(sql`SELECT ${columnsAt(now)} FROM users u WHERE u.id = ${id} AND u.company_id = ${company.id}`);
+}
+
+/** Changes only the given switches, so that two changes at once both hold. Returns the profile as it then is. */
+export function changeProfile(
+  { db, actor }: Context,
+  { notifPrefs = {}, ...others }: Partial<Profile>,
+): Promise<Profile> {
+  return db.one(sql`
+    UPDATE users SET ${assignments({ ...others, notifPrefs: sql`notif_prefs || ${JSON.stringify(notifPrefs)}::jsonb` })}
+    WHERE id = ${actor.id} RETURNING display_name AS "displayName", phone, notif_prefs AS "notifPrefs"`);
 }
 
 /** Looks across companies, since an address has one account on the whole server. */
-export function accountsByEmail({ db }: Work, emails: string[]): Promise<Member[]> {
-  return db.rows(sql`SELECT ${columns} FROM users u WHERE u.email ${among(emails)} FOR SHARE`);
+export function accountsByEmail({ db, now }: Work, emails: string[]): Promise<Member[]> {
+  return db.rows(sql`SELECT ${columnsAt(now)} FROM users u WHERE u.email ${among(emails)} FOR SHARE`);
 }
 
 /** Those who can hold a vehicle, a licence or a fine. None of them can be removed before the commit. */

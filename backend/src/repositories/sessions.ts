@@ -11,6 +11,8 @@ export interface Identity {
   company: Company;
 }
 
+const replayed = sql`(s.last_used_hash IS DISTINCT FROM t.hash AND s.last_used_hash IS DISTINCT FROM t.parent_hash)`;
+
 /** `through` has a `user_id` and the `id` of their session, if any. */
 function findIdentities(db: Db, through: Sql): Promise<Identity[]> {
   return db.rows(sql`
@@ -82,8 +84,27 @@ export const insertSession = ({ db }: Work, id: string, userId: string): Promise
 export const deleteSession = ({ db }: Work, id: string): Promise<void> =>
   db.run(sql`DELETE FROM sessions WHERE id = ${id}`);
 
-export function deleteSessionsOf({ db }: Work, userId: string, keep: string | null): Promise<void> {
-  return db.run(sql`DELETE FROM sessions WHERE user_id = ${userId} AND id IS DISTINCT FROM ${keep}`);
+export type EndCause = 'removed' | 'erased' | 'new_password' | 'replayed';
+
+/** Ends sign-ins against their devices' will, and keeps the cause for each token that a device may hold. */
+export async function revokeSessions(
+  { db }: Work,
+  which: { id: string } | { userId: string; except?: string | null },
+  cause: EndCause,
+): Promise<void> {
+  const chosen =
+    'id' in which
+      ? sql`s.id = ${which.id}`
+      : sql`s.user_id = ${which.userId} AND s.id IS DISTINCT FROM ${which.except}`;
+  await db.run(sql`
+    INSERT INTO ended_tokens (hash, cause, expires_at)
+    SELECT t.hash, ${cause}, t.expires_at FROM sessions s JOIN refresh_tokens t ON t.session_id = s.id
+    WHERE ${chosen} AND NOT ${replayed} ON CONFLICT DO NOTHING`);
+  await db.run(sql`DELETE FROM sessions s WHERE ${chosen}`);
+}
+
+export async function causeOfEnd({ db }: Work, hash: string): Promise<EndCause | undefined> {
+  return (await db.column<EndCause>(sql`SELECT cause FROM ended_tokens WHERE hash = ${hash}`))[0];
 }
 
 export function insertRefreshToken(
@@ -98,8 +119,7 @@ export function lockSessionByToken(
   hash: string,
 ): Promise<{ id: string; userId: string; replayed: boolean } | undefined> {
   return db.maybe(sql`
-    SELECT s.id, s.user_id AS "userId",
-      s.last_used_hash IS DISTINCT FROM t.hash AND s.last_used_hash IS DISTINCT FROM t.parent_hash AS replayed
+    SELECT s.id, s.user_id AS "userId", ${replayed} AS replayed
     FROM refresh_tokens t JOIN sessions s ON s.id = t.session_id
     WHERE t.hash = ${hash} AND t.expires_at > ${now} FOR NO KEY UPDATE OF s`);
 }
@@ -109,6 +129,7 @@ export function markTokenUsed({ db }: Work, sessionId: string, hash: string): Pr
 }
 
 export async function deleteExpiredSessions({ db, now }: Work): Promise<void> {
+  await db.run(sql`DELETE FROM ended_tokens WHERE expires_at <= ${now}`);
   await db.run(sql`DELETE FROM refresh_tokens WHERE expires_at <= ${now}`);
   await db.run(sql`DELETE FROM sessions s WHERE NOT EXISTS (SELECT FROM refresh_tokens WHERE session_id = s.id)`);
 }

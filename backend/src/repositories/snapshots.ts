@@ -11,7 +11,7 @@ export const BACKED_UP_TABLES = [
   ...['notifications', 'timeline_entries', 'vehicles', 'vehicle_drivers', 'documents', 'standings', 'workshops'],
   ...['service_requests', 'expenses', 'odometer_readings', 'maintenance_plans'],
   ...['plan_completions', 'fines', 'incidents', 'threads', 'messages', 'thread_reads', 'support_tickets'],
-  ...['ticket_messages', 'policies', 'policy_acks', 'deletion_requests', 'erasures'],
+  ...['ticket_messages', 'policies', 'policy_acks', 'deletion_requests', 'erasures', 'name_places', 'ended_tokens'],
   ...['outdated', 'attempts'],
 ];
 
@@ -80,18 +80,12 @@ export async function continueSequences({ db }: Work): Promise<void> {
   await db.run(sql`SELECT setval(request_numbers(company_id), max(number)) FROM service_requests GROUP BY company_id`);
 }
 
-/** Puts the staged data in the place of the current data. Returns the erasures that the current data knew of. */
-export async function promoteStaging({
-  db,
-}: Work): Promise<{ companyId: string; userId: string; requestedAt: string }[]> {
+/** Puts the staged data in the place of the current data. */
+export async function promoteStaging({ db }: Work): Promise<void> {
   const [staging, live] = [raw(STAGING_SCHEMA), raw(SCHEMA)];
   await db.run(sql`
     INSERT INTO ${staging}.media_trash
       SELECT path FROM media UNION SELECT path FROM media_trash EXCEPT SELECT path FROM ${staging}.media;
-    INSERT INTO ${staging}.erasures SELECT * FROM erasures ON CONFLICT DO NOTHING;
     DROP SCHEMA ${live} CASCADE;
     ALTER SCHEMA ${staging} RENAME TO ${live}`);
-  return db.rows(sql`
-    SELECT u.company_id AS "companyId", u.id AS "userId", iso(e.requested_at) AS "requestedAt"
-    FROM erasures e JOIN users u ON u.id = e.user_id`);
 }

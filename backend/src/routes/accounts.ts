@@ -1,7 +1,14 @@
 import { accountEndpoints as api } from '@corporate-car/domain/accounts';
 import { companyEndpoints as company } from '@corporate-car/domain/companies';
 import { ADMINS, EVERYONE } from '@corporate-car/domain/members';
-import { acceptInvite, changePassword, resetPassword, signedInAgain, signIn } from '../services/accounts/credentials';
+import {
+  acceptInvite,
+  changedAlready,
+  changePassword,
+  resetPassword,
+  signedInAgain,
+  signIn,
+} from '../services/accounts/credentials';
 import { getProfile, updateProfile } from '../services/accounts/profile';
 import { refresh, signOut } from '../services/accounts/sessions';
 import { changeSettings, createCompany, getCompany } from '../services/companies';
@@ -19,7 +26,7 @@ export const accountRoutes = [
   route(api.signOut, ANYBODY, signOut),
   route(api.me, EVERYONE, getProfile),
   route(api.updateMe, EVERYONE, updateProfile),
-  route(api.changePassword, EVERYONE, changePassword, withPassword),
+  route(api.changePassword, EVERYONE, changePassword, { ...withPassword, recall: changedAlready }),
   route(company.get, EVERYONE, getCompany),
   route(company.update, ADMINS, changeSettings),
 ];

@@ -17,5 +17,6 @@ export const memberRoutes = [
   route(deletion.list, EVERYONE, deletions.listDeletionRequests),
   route(deletion.get, EVERYONE, deletions.getDeletionRequest),
   route(deletion.create, EVERYONE, deletions.requestDeletion),
+  route(deletion.mentions, ADMINS, deletions.listMentions),
   route(deletion.complete, ADMINS, deletions.completeDeletion),
 ];

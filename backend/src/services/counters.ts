@@ -4,6 +4,7 @@ import type { ConcernCounts } from '@corporate-car/domain/standings';
 import { mapValues } from 'es-toolkit';
 import type { Context } from '../context';
 import { countOf } from '../db/pages';
+import { pageOfDeletionRequests } from '../repositories/deletionRequests';
 import { pageOfFines } from '../repositories/fines';
 import { pageOfIncidents } from '../repositories/incidents';
 import { pageOfPlans } from '../repositories/maintenancePlans';
@@ -26,6 +27,7 @@ export function readCounters(context: Context, { queues, concerns }: Tallies): P
     '/threads': (filter) => countOf((page) => pageOfThreads(context, { ...filter, ...page })),
     '/maintenance-plans': (filter) => countOf((page) => pageOfPlans(context, { ...filter, ...page })),
     '/odometer-readings/held': () => countOf((page) => pageOfHeldReadings(context, page)),
+    '/deletion-requests': (filter) => countOf((page) => pageOfDeletionRequests(context, { ...filter, ...page })),
   };
   return gather(
     mapValues(COUNTERS, (counter: Counter) =>

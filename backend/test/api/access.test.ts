@@ -50,7 +50,7 @@ const TABLE = {
     'GET /support-tickets/:id, POST /support-tickets/:id/messages, PATCH /support-tickets/:id, POST /support-tickets/:id/close',
   'admin driver': 'GET /deletion-requests/:id',
   'admin other': 'PATCH /company, POST /jobs/reminders',
-  admin: 'PATCH /members/:userId, POST /deletion-requests/:id/complete',
+  admin: 'PATCH /members/:userId, GET /deletion-requests/:id/mentions, POST /deletion-requests/:id/complete',
   'driver codriver': 'POST /service-requests/:id/confirm, POST /service-requests/:id/ask-to-move',
   driver:
     'DELETE /service-requests/:id, DELETE /threads/:id/messages/:messageId, GET /notifications/:id, PATCH /notifications/:id',

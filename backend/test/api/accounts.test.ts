@@ -51,6 +51,34 @@ describe('signing in', () => {
     expect(await Promise.all(Array.from({ length: 30 }, () => signIn(d2.email)))).toHaveLength(30);
   });
 
+  test('is no longer locked once the password is reset', async () => {
+    const { manager, d1 } = await newFleet(server);
+    for (let attempt = 0; attempt < 10; attempt += 1) await refused(signIn(d1.email, 'wrong'), 401);
+    await refused(signIn(d1.email), 429);
+    const { resetCode: code } = await manager.post(`/members/${d1.id}/reset-code`);
+    await nobody.post('/auth/reset', { code, password: 'another password' });
+    expect((await signIn(d1.email, 'another password')).user.id).toBe(d1.id);
+  });
+
+  test('says why it was ended', async () => {
+    const { admin, manager, d1, d2 } = await newFleet(server);
+    const reason = (session) => refresh(session).catch(({ message }) => message);
+    const elsewhere = await refresh(await signIn(manager.email));
+    await manager.post('/me/password', { currentPassword: PASSWORD, password: 'another password' });
+    await admin.delete(`/members/${d1.id}`);
+    await admin.post(`/deletion-requests/${(await d2.post('/deletion-requests')).id}/complete`);
+    const latest = await refresh(await refresh(admin.session));
+    for (const [session, words] of [
+      [elsewhere, 'password was changed'],
+      [d1.session, 'removed from the company'],
+      [d2.session, 'erased'],
+      [admin.session, 'two places'],
+      [latest, 'two places'],
+      [{ refreshToken: 'unknown' }, 'no longer valid'],
+    ])
+      expect(await reason(session)).toMatch(new RegExp(`^401 .*${words}`));
+  });
+
   test('gives an access token that lasts 15 minutes and a refresh token that slides for 180 days', async () => {
     const admin = await newCompany(server);
     server.setTime('2027-06-01T08:14:59Z');
@@ -95,6 +123,14 @@ describe('a new password', () => {
     await admin.post('/me/password', { currentPassword: PASSWORD, password: 'another password' });
     await refused(refresh(other), 401);
     expect((await admin.get('/me')).id).toBe((await signIn(admin.email, 'another password')).user.id);
+  });
+
+  test('is not confirmed when its key belongs to a try with another password', async () => {
+    const admin = await newCompany(server);
+    const change = (password) =>
+      admin.send('POST', '/me/password', { currentPassword: PASSWORD, password }, { 'Idempotency-Key': 'once' });
+    expect([(await change('the first try')).status, (await change('the first try')).status]).toEqual([204, 204]);
+    expect((await change('the second try')).body.code).toBe('key_reused');
   });
 
   test('can be set with a reset code, once and within 24 hours', async () => {
@@ -183,4 +219,24 @@ describe('removing a member', () => {
     ]);
     expect(statuses.filter((status) => status === 204)).toHaveLength(1);
   });
+});
+
+test('a member shows until when their code works, and no longer once it is void or has run out', async () => {
+  const { admin, d1 } = await newFleet(server);
+  const until = async (userId) => (await admin.get(`/members/${userId}`)).codeExpiresAt;
+  const [invite, reset] = [
+    await admin.post('/members', { email: newEmail(), role: 'driver' }),
+    await admin.post(`/members/${d1.id}/reset-code`),
+  ];
+  expect([await until(invite.userId), await until(d1.id)]).toEqual([invite.expiresAt, reset.expiresAt]);
+  expect((await admin.patch(`/members/${d1.id}`, { role: 'manager' })).codeExpiresAt).toBeNull();
+  server.setTime('2027-06-16T08:00Z');
+  expect(await until(invite.userId)).toBeNull();
+});
+
+test('changes to a profile at the same moment all hold', async () => {
+  const admin = await newCompany(server);
+  const changes = [{ phone: '110' }, { notifPrefs: { fine: false } }, { notifPrefs: { chat: false } }];
+  await Promise.all(changes.map((change) => admin.patch('/me', change)));
+  expect(await admin.get('/me')).toMatchObject({ phone: '110', notifPrefs: { fine: false, chat: false } });
 });

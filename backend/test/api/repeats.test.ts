@@ -126,7 +126,7 @@ test('an import’s repeat gives its report with invites that work, and nothing 
   const join = (more = {}) => new Client(server).send('POST', '/auth/invite', { ...joining, ...more }, joinKey);
   const [joined, joinedAgain] = [await join(), await join()];
   expect(await new Client(server, joinedAgain.body).get('/me')).toEqual(joined.body.user);
-  expect((await join({ password: 'another password' })).status).toBe(401);
+  expect((await join({ password: 'another password' })).body.code).toBe('key_reused');
 
   const kept = JSON.stringify(await server.work.db.rows(sql`SELECT * FROM attempts`));
   for (const text of [email, 'Zastava', 'AB 123 C', 'Nadia', 'Driver One', joining.code, joined.body.refreshToken])

@@ -20,7 +20,7 @@ interface Line {
   server: string;
   userId: string;
   onReach: (reachable: boolean) => void;
-  onSignedOut: () => void;
+  onSignedOut: (reason: string) => void;
   tokens?: Tokens;
   renewal?: Promise<Tokens>;
 }
@@ -81,14 +81,15 @@ async function storedTokens({ userId }: Line): Promise<Tokens | undefined> {
 function renew(line: Line, stale: Tokens | undefined): Promise<Tokens> {
   return (line.renewal ??= acrossWindows(TOKENS, async () => {
     const stored = await storedTokens(line);
-    if (!stored) throw SIGNED_OUT;
+    if (!stored) throw { ...SIGNED_OUT, message: 'This sign-in was ended on this device. Sign in again.' };
     if (stored.refreshToken !== stale?.refreshToken) return stored;
     const renewed = await callServer(line.server, accountEndpoints.refresh, { refreshToken: stored.refreshToken });
     if (line !== current) throw SIGNED_OUT;
     return keepTokens(renewed);
   })
     .catch((error: unknown) => {
-      if (asFailure(error).status === 401 && line === current) line.onSignedOut();
+      const { status, message } = asFailure(error);
+      if (status === 401 && line === current) line.onSignedOut(message);
       throw error;
     })
     .finally(() => (line.renewal = undefined)));

@@ -2,7 +2,7 @@ import type { DocumentType, OwnerType } from '@corporate-car/domain/documents';
 import type { FineStatus } from '@corporate-car/domain/fines';
 import type { ImportKind } from '@corporate-car/domain/imports';
 import type { Incident } from '@corporate-car/domain/incidents';
-import { ADMINS, EVERYONE, FLEET, MANAGERS, type Role } from '@corporate-car/domain/members';
+import { ADMINS, EVERYONE, FLEET, MANAGERS, type Role, type Member } from '@corporate-car/domain/members';
 import type { RequestStatus, WorkQueue } from '@corporate-car/domain/serviceRequests';
 import type { Concern } from '@corporate-car/domain/standings';
 
@@ -87,10 +87,11 @@ export const STACK_ROUTES = {
   Tickets: at('support-tickets', EVERYONE),
   NewTicket: at('support-tickets/new', EVERYONE),
   Ticket: at<Id>('support-tickets/:id', EVERYONE),
-  Members: at<Search>('members', MANAGERS),
+  Members: at<Search & { status?: Member['status'] }>('members', MANAGERS),
   Invite: at('members/invite', MANAGERS),
   Member: at<Id>('members/:id', MANAGERS),
-  DeletionRequests: at('deletion-requests', ADMINS),
+  DeletionRequests: at<{ show?: 'review' }>('deletion-requests', ADMINS),
+  Erasure: at<Id>('deletion-requests/:id', ADMINS),
   Company: at('company', ADMINS),
   NotificationSettings: at('notifications/settings', EVERYONE),
   Profile: at('profile', EVERYONE),

@@ -27,6 +27,7 @@ import { PlanScreen } from '../screens/maintenance/PlanScreen';
 import { PlansScreen } from '../screens/maintenance/PlansScreen';
 import { ReadingsScreen } from '../screens/maintenance/ReadingsScreen';
 import { DeletionRequestsScreen } from '../screens/members/DeletionRequestsScreen';
+import { ErasureScreen } from '../screens/members/ErasureScreen';
 import { InviteScreen } from '../screens/members/InviteScreen';
 import { MemberScreen } from '../screens/members/MemberScreen';
 import { MembersScreen } from '../screens/members/MembersScreen';
@@ -106,6 +107,7 @@ export const STACK_SCREENS: Record<keyof typeof STACK_ROUTES, ComponentType> = {
   Invite: InviteScreen,
   Member: MemberScreen,
   DeletionRequests: DeletionRequestsScreen,
+  Erasure: ErasureScreen,
   Company: CompanyScreen,
   NotificationSettings: NotificationSettingsScreen,
   Profile: ProfileScreen,

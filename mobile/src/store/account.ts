@@ -12,6 +12,8 @@ import { store } from './store';
 
 const ACCOUNT = 'account';
 const LAST_SERVER = 'server';
+/** Stored, since a sign-in can be refused in the background, long before anybody looks. */
+const SIGN_OUT_REASON = 'signOutReason';
 
 export const currentAccount = (): Account | null | undefined => store.getState().session.account;
 
@@ -23,7 +25,7 @@ async function open(account: Account): Promise<void> {
     server,
     userId: user.id,
     onReach: (reachable) => store.dispatch(reachChanged(reachable)),
-    onSignedOut: () => void signOut().catch(reportError),
+    onSignedOut: (reason) => void signOut(reason).catch(reportError),
   });
   await openCache(owner);
   store.dispatch(api.util.resetApiState());
@@ -35,9 +37,15 @@ let restoring: Promise<void> | undefined;
 
 /** Once per launch, whether a person or the background fetch started it. */
 export function restoreAccount(): Promise<void> {
-  return (restoring ??= Promise.all([readValue<Account>(ACCOUNT), readValue<string>(LAST_SERVER)])
+  return (restoring ??= Promise.all([
+    readValue<Account>(ACCOUNT),
+    readValue<string>(LAST_SERVER),
+    readValue<string>(SIGN_OUT_REASON),
+  ])
     .catch(() => [])
-    .then(([account, lastServer]) => (account ? open(account) : void store.dispatch(signedOut(lastServer)))));
+    .then(([account, lastServer, signOutReason]) =>
+      account ? open(account) : void store.dispatch(signedOut({ lastServer, signOutReason })),
+    ));
 }
 
 export async function startSession(server: string, signIn: SignIn): Promise<void> {
@@ -45,6 +53,7 @@ export async function startSession(server: string, signIn: SignIn): Promise<void
   await keepTokens(signIn);
   await writeValue(ACCOUNT, account);
   await writeValue(LAST_SERVER, server);
+  await removeValue(SIGN_OUT_REASON);
   await open(account);
 }
 
@@ -55,8 +64,8 @@ export async function updateAccount(changes: Partial<Account>): Promise<void> {
   await writeValue(ACCOUNT, currentAccount());
 }
 
-/** Unsent items stay on the device, for their author alone. */
-export async function signOut(): Promise<void> {
+/** Unsent items stay on the device, for their author alone. A sign-out that the member did not ask for has a reason. */
+export async function signOut(signOutReason?: string): Promise<void> {
   const account = currentAccount();
   if (!account) return;
   closeOutbox();
@@ -65,8 +74,9 @@ export async function signOut(): Promise<void> {
     // Another tab may already have signed someone else in.
     if (((await readValue<Account>(ACCOUNT)) ?? account).user.id !== account.user.id) return;
     await Promise.all([removeValue(ACCOUNT), wipeCache(), wipeMedia(), forgetNotices()]);
+    if (signOutReason) await writeValue(SIGN_OUT_REASON, signOutReason);
   } finally {
-    store.dispatch(signedOut(account.server));
+    store.dispatch(signedOut({ lastServer: account.server, signOutReason }));
     store.dispatch(api.util.resetApiState());
   }
 }

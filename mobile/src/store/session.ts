@@ -13,6 +13,7 @@ interface Session {
   /** Undefined until the device's storage has been read; null when nobody is signed in. */
   account?: Account | null;
   lastServer?: string;
+  signOutReason?: string;
   offline: boolean;
   queue: QueueItem[];
   /** For each dismissed banner, what it was counting. */
@@ -26,10 +27,10 @@ export const sessionSlice = createSlice({
   initialState,
   reducers: {
     accountChanged: (session, { payload }: PayloadAction<Account>) => void (session.account = payload),
-    signedOut: (_session, { payload }: PayloadAction<string | undefined>) => ({
+    signedOut: (_session, { payload }: PayloadAction<Pick<Session, 'lastServer' | 'signOutReason'>>) => ({
       ...initialState,
       account: null,
-      lastServer: payload,
+      ...payload,
     }),
     reachChanged: (session, { payload }: PayloadAction<boolean>) => void (session.offline = !payload),
     queueChanged: (session, { payload }: PayloadAction<QueueItem[]>) => void (session.queue = payload),

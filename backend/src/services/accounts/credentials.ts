@@ -1,14 +1,18 @@
 import type { accountEndpoints as api, SignIn } from '@corporate-car/domain/accounts';
 import { atomically, scopeOf, type Work } from '../../context';
-import { invalid, Refusal } from '../../errors';
+import { invalid, keyReused, Refusal } from '../../errors';
 import { deleteCodeOf, takeCode } from '../../repositories/accessCodes';
-import { deleteSessionsOf, findCredentials, setCredentials, type Account } from '../../repositories/sessions';
+import { findCredentials, revokeSessions, setCredentials, type Account } from '../../repositories/sessions';
 import { memberChanged } from '../members/members';
 import { commitWrite, type Recall } from '../shared/attempts';
-import { recheckStreams } from '../shared/live';
+import { changed, recheckStreams } from '../shared/live';
 import type { Service } from '../shared/service';
-import { hashCode, hashPassword, passwordMatches } from './secrets';
+import { hashCode, hashPassword, passwordMatches, sha256 } from './secrets';
 import { openSession } from './sessions';
+
+/** Changes whenever the account's password does. */
+export const passwordStamp = async (work: Work, email: string): Promise<string> =>
+  sha256((await findCredentials(work, { email }))?.passwordHash ?? '');
 
 // Hashing takes a tenth of a second, so each of these does it before opening its transaction.
 
@@ -26,10 +30,23 @@ async function signInAs(outer: Work, who: Account, password: string): Promise<Si
 export const signIn: Service<typeof api.signIn, Work> = (work, { email, password }) =>
   signInAs(work, { email }, password);
 
+/** A request's digest leaves its password out, so a repeat is told from a new wish by the password that is stored. */
+async function requireSamePassword(work: Work, id: string, password: string): Promise<void> {
+  if (!(await passwordMatches(work, password, (await findCredentials(work, { id }))?.passwordHash))) throw keyReused();
+}
+
 /** The code was used up by the first attempt, so a repeat signs in with the password that it set. */
 export const signedInAgain: Recall<SignIn, string, { password: string }, Work> = {
   keep: ({ user }) => user.id,
-  answer: (work, id, { password }) => signInAs(work, { id }, password),
+  answer: async (work, id, { password }) => {
+    await requireSamePassword(work, id, password);
+    return signInAs(work, { id }, password);
+  },
+};
+
+export const changedAlready: Recall<void, null, { password: string }> = {
+  keep: () => null,
+  answer: (context, _kept, { password }) => requireSamePassword(context, context.actor.id, password),
 };
 
 async function replacePassword(
@@ -40,7 +57,7 @@ async function replacePassword(
   displayName?: string,
 ): Promise<void> {
   await setCredentials(work, userId, hash, displayName);
-  await deleteSessionsOf(work, userId, keepSession);
+  await revokeSessions(work, { userId, except: keepSession }, 'new_password');
   await deleteCodeOf(work, userId);
   recheckStreams(work, [userId]);
 }
@@ -71,5 +88,8 @@ export const changePassword: Service<typeof api.changePassword> = async (context
     throw invalid({ currentPassword: 'This is not your current password.' });
   }
   const hash = await hashPassword(context, password);
-  await commitWrite(context, (work) => replacePassword(work, id, hash, sessionId));
+  await commitWrite(context, async (scope) => {
+    await replacePassword(scope, id, hash, sessionId);
+    changed(scope, 'members', { id });
+  });
 };

@@ -1,5 +1,5 @@
 import type { accountEndpoints as api } from '@corporate-car/domain/accounts';
-import { users } from '../../repositories/members';
+import { changeProfile } from '../../repositories/members';
 import { memberChanged } from '../members/members';
 import { changed } from '../shared/live';
 import type { Service } from '../shared/service';
@@ -9,9 +9,8 @@ export const getProfile: Service<typeof api.me> = async ({ actor }) => profileOf
 
 export const updateProfile: Service<typeof api.updateMe> = async (context, input) => {
   const { actor } = context;
-  const changes = { ...input, notifPrefs: { ...actor.notifPrefs, ...input.notifPrefs } };
-  await users.update(context, actor.id, changes);
+  const profile = await changeProfile(context, input);
   if (input.displayName !== undefined || input.phone !== undefined) await memberChanged(context, actor.id);
   changed(context, 'me', { roles: [], userIds: [actor.id] });
-  return { ...profileOf(actor), ...changes };
+  return { ...profileOf(actor), ...profile };
 };

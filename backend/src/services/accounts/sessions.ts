@@ -5,12 +5,15 @@ import jwt from 'jsonwebtoken';
 import { atomically, scopeOf, type Actor, type Context, type Work } from '../../context';
 import { unauthorized } from '../../errors';
 import {
+  causeOfEnd,
   deleteSession,
   identityBySession,
   insertRefreshToken,
   insertSession,
   lockSessionByToken,
   markTokenUsed,
+  revokeSessions,
+  type EndCause,
 } from '../../repositories/sessions';
 import { recheckStreams } from '../shared/live';
 import type { Service } from '../shared/service';
@@ -69,24 +72,34 @@ export async function openSession(work: Work, userId: string): Promise<SignIn> {
   return issueTokens(work, id, null);
 }
 
-async function endSession(work: Work, session: { id: string; userId: string } | undefined): Promise<undefined> {
-  if (!session) return;
-  await deleteSession(work, session.id);
-  recheckStreams(work, [session.userId]);
-}
+const ENDINGS: Record<EndCause, string> = {
+  removed: 'You were removed from the company. If that is a mistake, ask your manager for a new invite.',
+  erased: 'Your account is closed, and your data has been erased.',
+  new_password: 'Your password was changed on another device. Sign in with the new one.',
+  replayed: 'This sign-in was used from two places, so it was ended to protect your account. Sign in again.',
+};
 
 export const refresh: Service<typeof api.refresh, Work> = async (outer, { refreshToken }) => {
   const hash = sha256(refreshToken);
   // Refused only after the commit, so that a replay does end the chain.
-  const renewed = await atomically(outer, async (work) => {
+  const outcome = await atomically(outer, async (work): Promise<SignIn | EndCause | undefined> => {
     const session = await lockSessionByToken(work, hash);
-    if (!session || session.replayed) return endSession(work, session);
+    if (!session) return causeOfEnd(work, hash);
+    if (session.replayed) {
+      await revokeSessions(work, { id: session.id }, 'replayed');
+      recheckStreams(work, [session.userId]);
+      return 'replayed';
+    }
     await markTokenUsed(work, session.id, hash);
     return issueTokens(work, session.id, hash);
   });
-  if (!renewed) throw unauthorized();
-  return renewed;
+  if (typeof outcome === 'object') return outcome;
+  throw unauthorized(outcome ? ENDINGS[outcome] : 'Your sign-in is no longer valid. Sign in again.');
 };
 
-export const signOut: Service<typeof api.signOut, Work> = async (work, { refreshToken }) =>
-  endSession(work, await lockSessionByToken(work, sha256(refreshToken)));
+export const signOut: Service<typeof api.signOut, Work> = async (work, { refreshToken }) => {
+  const session = await lockSessionByToken(work, sha256(refreshToken));
+  if (!session) return;
+  await deleteSession(work, session.id);
+  recheckStreams(work, [session.userId]);
+};

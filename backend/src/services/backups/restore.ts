@@ -1,12 +1,12 @@
 import { mkdir, opendir, readdir, readFile, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
-import { atomically, scopeOf, type Work } from '../../context';
+import { atomically, type Work } from '../../context';
 import { requireKnownMigrations } from '../../db/migrate';
 import { readArchive } from '../../disk/archive';
 import { holdingMedia } from '../../disk/lock';
 import { moveToMedia } from '../../disk/mediaFiles';
 import { cannotRun, Refusal } from '../../errors';
-import { allCompanies, anyCompanyExists } from '../../repositories/companies';
+import { anyCompanyExists } from '../../repositories/companies';
 import {
   continueSequences,
   dropStaging,
@@ -19,7 +19,7 @@ import {
 } from '../../repositories/snapshots';
 import { analyzeGrownTables } from '../../repositories/upkeep';
 import { catchUp } from '../catchUp';
-import { eraseMember } from '../deletion/erasure';
+import { readLedger, repeatErasures } from '../deletion/ledger';
 import { emptyTrash } from '../media/attachments';
 import { BACKUP_FORMAT, backupsDir, manifestSchema, withScratch, writeBackup, type Manifest } from './backup';
 
@@ -63,11 +63,9 @@ async function stage(outer: Work, scratch: string, manifest: Manifest): Promise<
 }
 
 async function promote(work: Work): Promise<void> {
-  const erasures = await promoteStaging(work);
-  for (const company of await allCompanies(work)) {
-    for (const erasure of erasures.filter(({ companyId }) => companyId === company.id))
-      await eraseMember(scopeOf(work, company), erasure);
-  }
+  const ledger = await readLedger(work);
+  await promoteStaging(work);
+  await repeatErasures(work, ledger);
 }
 
 /** Replaces all data in one transaction. Returns when the backup was made, and where the safety copy is. */

@@ -1,43 +1,89 @@
-import type { Member } from '@corporate-car/domain/members';
-import type { Mentions } from '../../repositories/erasure';
+import {
+  MENTIONS_PER_REVIEW,
+  type deletionRequestEndpoints as api,
+  type Mention,
+} from '@corporate-car/domain/deletionRequests';
+import type { ResultOf } from '@corporate-car/domain/endpoint';
+import { groupBy, partition } from 'es-toolkit';
+import type { Scope } from '../../context';
+import { findPerson, otherNamesMatching, type Person } from '../../repositories/erasure';
+import { waitingPlaces, type Place } from '../../repositories/namePlaces';
+import { textsAt, textsMatching, type StoredText } from '../../repositories/narratives';
+import { matcherFor, sievesFor, type Matcher } from './matcher';
+import { keyOf, placeOf, relocate, wordsAt } from './places';
 
-// These are PostgreSQL's regular expressions. Letter case and word ends are spelled out, since what the database
-// takes for a letter depends on the locale that it was created with.
-const WORD_CHARACTER = '[0-9A-Za-z\u00c0-\u024f\u0370-\u052f]';
+const CONTEXT_LENGTH = 70;
 
-const literal = (text: string): string => text.replace(/[\\^$.*+?()[\]{}|]/g, '\\$&');
-const wholeWord = (pattern: string): string => `(?<!${WORD_CHARACTER})${pattern}(?!${WORD_CHARACTER})`;
-
-function anyCase(text: string): string {
-  const forms = (letter: string): string[] => [...new Set([letter, letter.toLowerCase(), letter.toUpperCase()])];
-  return [...text].map((letter) => `(?:${forms(letter).map(literal).join('|')})`).join('');
+export interface Found {
+  source: StoredText;
+  place: Place;
+  certain: boolean;
+  /** It has been waiting since the erasure. */
+  recorded?: true;
 }
 
-/** "Mark" and "MARK" are the person; "mark" is a scratch. */
-function capitalised(word: string): string {
-  const [first = '', ...rest] = word;
-  return literal(first.toUpperCase()) + anyCase(rest.join(''));
+/** How to recognise a member who is not yet erased. */
+export interface Search extends Person {
+  userId: string;
+  sieves: ReturnType<typeof sievesFor>;
+  match: Matcher;
 }
 
-/** With any spacing, and with or without the country code. */
-function phonePatterns(phone: string): string[] {
-  const digits = [...phone.replace(/\D/g, '')];
-  if (digits.length < 6) return [];
-  const gap = '[ ()./-]{0,3}';
-  return [digits, digits.slice(-9)].map(
-    (some) => `[+(]?(?:[0-9]${gap}){0,${digits.length - some.length + 2}}${some.join(gap)}`,
+export async function searchFor(scope: Scope, userId: string): Promise<Search | undefined> {
+  const person = await findPerson(scope, userId);
+  if (!person) return undefined;
+  const sieves = sievesFor(person);
+  return { ...person, userId, sieves, match: matcherFor(person, await otherNamesMatching(scope, userId, sieves.any)) };
+}
+
+export async function findMentions(scope: Scope, { userId, sieves, match }: Search, lock: boolean): Promise<Found[]> {
+  return (await textsMatching(scope, { userId, sieve: sieves.any }, lock)).flatMap((source) =>
+    match(source.text, source.ownerId === userId).map((each) => ({
+      source,
+      place: placeOf(source, each),
+      certain: each.certain,
+    })),
   );
 }
 
-export function mentionsOf({ displayName, email, phone }: Member): Mentions {
-  const words = displayName.split(/\s+/);
-  const fullNames = [words, words.toReversed()].map((order) => order.map(anyCase).join('[\\s,]+'));
-  const contacts = [...(email ? [anyCase(email)] : []), ...phonePatterns(phone ?? '')];
-  const parts = words.filter((word) => word.length > 2 && !/^\p{Ll}{1,3}$/u.test(word)).map(capitalised);
+export async function waitingMentions(scope: Scope, userId: string, lock: boolean): Promise<Found[]> {
+  const places = await waitingPlaces(scope, userId);
+  const byText = groupBy(places, keyOf);
+  return (await textsAt(scope, places, lock)).flatMap((source) =>
+    relocate(source.text, byText[keyOf(source)] ?? []).map((place): Found => ({
+      source,
+      place,
+      certain: false,
+      recorded: true,
+    })),
+  );
+}
+
+/** Found by the name while it is known, and afterwards by their places. */
+export async function mentionsOf(scope: Scope, userId: string): Promise<Found[]> {
+  const search = await searchFor(scope, userId);
+  return search ? findMentions(scope, search, false) : waitingMentions(scope, userId, false);
+}
+
+function describe({ source: { text, where, refPath }, place, certain }: Found): Mention {
+  const [before, after] = [[...text.slice(0, place.start)], [...text.slice(place.start + place.length)]];
   return {
-    anywhere: wholeWord(
-      `(?:${[...contacts, ...(words.length > 1 ? fullNames : [literal(displayName), capitalised(displayName)])].join('|')})`,
-    ),
-    inOwnRecords: wholeWord(`(?:${[...contacts, ...fullNames, ...parts].join('|')})`),
+    id: place.id,
+    where,
+    refPath,
+    before: (before.length > CONTEXT_LENGTH ? '…' : '') + before.slice(-CONTEXT_LENGTH).join(''),
+    words: wordsAt(text, place),
+    after: after.slice(0, CONTEXT_LENGTH).join('') + (after.length > CONTEXT_LENGTH ? '…' : ''),
+    certain,
+    suggested: certain || place.suggested,
+  };
+}
+
+export function describeMentions(mentions: Found[]): ResultOf<typeof api.mentions> {
+  const [certain, doubtful] = partition(mentions, (mention) => mention.certain);
+  const likeliestFirst = partition(doubtful, ({ place }) => place.suggested).flat();
+  return {
+    items: [...certain, ...likeliestFirst.slice(0, MENTIONS_PER_REVIEW)].map(describe),
+    more: Math.max(doubtful.length - MENTIONS_PER_REVIEW, 0),
   };
 }

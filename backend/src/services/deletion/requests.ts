@@ -1,45 +1,61 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, dayIn, formatDay } from '@corporate-car/domain/dates';
 import { DELETION_DEADLINE_DAYS, type deletionRequestEndpoints as api } from '@corporate-car/domain/deletionRequests';
-import { atomically, type Scope } from '../../context';
+import { atomically, type Context, type Scope } from '../../context';
+import { conflict, forbidden, found } from '../../errors';
 import { takeTurn } from '../../repositories/companies';
 import { findDeletionRequest, insertDeletionRequest, openRequestsBefore } from '../../repositories/deletionRequests';
-import { isLastAdmin } from '../../repositories/members';
+import { findMember } from '../../repositories/members';
 import { requireSuccessor } from '../members/members';
 import { accessTo } from '../shared/access';
 import { changed, notify } from '../shared/live';
 import { Repeat, type Service } from '../shared/service';
 import { eraseMember } from './erasure';
+import { describeMentions, mentionsOf } from './mentions';
 
 export { pageOfDeletionRequests as listDeletionRequests } from '../../repositories/deletionRequests';
 
 const access = accessTo('deletion_requests', 'deletion request', findDeletionRequest);
 export const getDeletionRequest = access.get;
 
-export const requestDeletion: Service<typeof api.create> = async (context) => {
+async function requireRemoved(context: Context, userId: string): Promise<void> {
+  if (context.actor.role !== 'admin') throw forbidden('Only an admin can have another member’s data erased.');
+  await takeTurn(context, 'members');
+  if (found(await findMember(context, userId), 'member').status !== 'removed')
+    throw conflict('not_removed', 'Remove this member first, or let them ask in their Profile.');
+}
+
+export const requestDeletion: Service<typeof api.create> = async (context, { userId = context.actor.id }) => {
   const { actor, company } = context;
+  const forOneself = userId === actor.id;
+  if (!forOneself) await requireRemoved(context, userId);
   const newId = randomUUID();
-  const request = await access.reread(context, { id: await insertDeletionRequest(context, newId) });
+  const request = await access.reread(context, { id: await insertDeletionRequest(context, newId, userId) });
   if (request.id !== newId) return new Repeat(request);
-  await notify(context, {
-    category: 'policy',
-    title: 'Data deletion requested',
-    body: `${actor.displayName}’s data is to be erased by ${formatDay(dayIn(request.dueAt, company.timeZone))}.`,
-    refPath: '/deletion-requests',
-    roles: ['admin'],
-    exceptUserId: actor.id,
-    aboutUserId: actor.id,
-  });
-  changed(context, 'deletionRequests', { roles: ['admin'], userIds: [actor.id] });
+  if (forOneself) {
+    await notify(context, {
+      category: 'policy',
+      title: 'Data deletion requested',
+      body: `${actor.displayName}’s data is to be erased by ${formatDay(dayIn(request.dueAt, company.timeZone))}.`,
+      refPath: '/deletion-requests',
+      roles: ['admin'],
+      exceptUserId: actor.id,
+      aboutUserId: actor.id,
+    });
+  }
+  changed(context, 'deletionRequests', { roles: ['admin'], userIds: [userId] });
   return request;
 };
 
-export const completeDeletion: Service<typeof api.complete> = async (context, which) => {
+export const listMentions: Service<typeof api.mentions> = async (context, which) =>
+  describeMentions(await mentionsOf(context, (await access.get(context, which)).userId));
+
+export const completeDeletion: Service<typeof api.complete> = async (context, { id, ...decisions }) => {
   await takeTurn(context, 'members');
-  const request = await access.lock(context, which);
+  const request = await access.lock(context, { id });
   await requireSuccessor(context, request.userId);
-  await eraseMember(context, request);
-  return access.reread(context, which);
+  await eraseMember(context, request, decisions);
+  return access.reread(context, { id });
 };
 
 /** Runs a day before the deadline, so that it is met even after a night of downtime. */
@@ -50,7 +66,8 @@ export async function completeDueDeletions(outer: Scope): Promise<void> {
   )) {
     await atomically(outer, async (scope) => {
       await takeTurn(scope, 'members');
-      if (!(await isLastAdmin(scope, request.userId))) await eraseMember(scope, request);
+      const current = await findDeletionRequest(scope, request.id);
+      if (current?.status === 'received' && !current.needsSuccessor) await eraseMember(scope, current);
     });
   }
 }

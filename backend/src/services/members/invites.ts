@@ -9,15 +9,19 @@ import {
 import { atomically, type Context } from '../../context';
 import { conflict, found, goneSince } from '../../errors';
 import { takeTurn } from '../../repositories/companies';
+import { dropRequestOpenedByAdmin } from '../../repositories/deletionRequests';
 import { accountsByEmail, users } from '../../repositories/members';
 import { draftCode, linkTo, saveCodes } from '../accounts/codes';
-import { refreshStandings } from '../documents/standings';
+import { documentsChanged } from '../documents/standings';
 import type { Recall } from '../shared/attempts';
 import { changed } from '../shared/live';
 import type { Service } from '../shared/service';
 import { requireAuthorityOver, setRole } from './members';
 
-async function withCodes<M extends Member>(context: Context, members: M[]): Promise<(M & Invite)[]> {
+async function withCodes<M extends Omit<Member, 'codeExpiresAt'>>(
+  context: Context,
+  members: M[],
+): Promise<(M & Invite)[]> {
   const drafts = members.map((member) => ({ member, code: draftCode(context, 'invite', member.userId) }));
   await saveCodes(
     context,
@@ -28,6 +32,7 @@ async function withCodes<M extends Member>(context: Context, members: M[]): Prom
     inviteCode: code.code,
     inviteUrl: linkTo(context.origin, code),
     expiresAt: code.expiresAt,
+    codeExpiresAt: code.expiresAt,
   }));
 }
 
@@ -46,7 +51,7 @@ export async function inviteNewcomers(
     phone: null,
   }));
   await users.insertMany(context, rows);
-  await refreshStandings(
+  documentsChanged(
     context,
     rows.map((row) => row.id),
   );
@@ -67,6 +72,7 @@ export const invite: Service<typeof api.invite> = async (context, { email, role 
     throw conflict('duplicate', 'This e-mail address already has an account.', 'email');
   requireAuthorityOver(context, known.role);
   await users.update(context, known.userId, { status: 'pending' });
+  if (await dropRequestOpenedByAdmin(context, known.userId)) changed(context, 'deletionRequests', { roles: ['admin'] });
   await setRole(context, known.userId, role);
   return found((await withCodes<Member>(context, [{ ...known, role, status: 'pending' }]))[0], 'member');
 };

@@ -4,11 +4,11 @@ import { conflict, forbidden } from '../../errors';
 import { deleteCodeOf } from '../../repositories/accessCodes';
 import { takeTurn } from '../../repositories/companies';
 import { findMember, isLastAdmin, users } from '../../repositories/members';
-import { deleteSessionsOf } from '../../repositories/sessions';
+import { revokeSessions } from '../../repositories/sessions';
 import { deleteAssignments } from '../../repositories/vehicles';
 import { carsToBringIn } from '../../repositories/visits';
 import { issueCode, linkTo } from '../accounts/codes';
-import { refreshStandings } from '../documents/standings';
+import { documentReaderChanged, documentsChanged } from '../documents/standings';
 import { visitsChanged } from '../serviceRequests/consequences';
 import { accessTo } from '../shared/access';
 import { changed, recheckStreams } from '../shared/live';
@@ -42,15 +42,16 @@ function requireActive({ status }: Member): void {
 }
 
 export async function memberChanged(scope: Scope, userId: string): Promise<void> {
-  await refreshStandings(scope, [userId]);
+  documentsChanged(scope, [userId]);
   visitsChanged(scope, await carsToBringIn(scope, userId));
   changed(scope, 'members', { id: userId });
   changed(scope, 'vehicles');
 }
 
-export async function endAccess(scope: Scope, userId: string): Promise<void> {
+export async function endAccess(scope: Scope, userId: string, cause: 'removed' | 'erased'): Promise<void> {
+  // First, since it waits for the member's writes that are under way.
+  await revokeSessions(scope, { userId }, cause);
   await users.update(scope, userId, { status: 'removed', passwordHash: null, calendarHash: null });
-  await deleteSessionsOf(scope, userId, null);
   await deleteCodeOf(scope, userId);
   visitsChanged(scope, await deleteAssignments(scope, [userId]));
   await memberChanged(scope, userId);
@@ -61,6 +62,7 @@ export async function setRole(scope: Scope, userId: string, role: Role): Promise
   await users.update(scope, userId, { role });
   // Whoever issued a code for the old role may have no authority over the new one.
   await deleteCodeOf(scope, userId);
+  await documentReaderChanged(scope, userId);
   if (role === 'support') visitsChanged(scope, await deleteAssignments(scope, [userId]));
   await memberChanged(scope, userId);
   recheckStreams(scope, [userId]);
@@ -69,7 +71,7 @@ export async function setRole(scope: Scope, userId: string, role: Role): Promise
 export const removeMember: Service<typeof api.remove> = async (context, { userId }) => {
   await lockMember(context, userId);
   await requireSuccessor(context, userId);
-  await endAccess(context, userId);
+  await endAccess(context, userId, 'removed');
 };
 
 export const changeRole: Service<typeof api.changeRole> = async (context, { userId, role }) => {
@@ -78,11 +80,12 @@ export const changeRole: Service<typeof api.changeRole> = async (context, { user
   if (role === member.role) return member;
   await requireSuccessor(context, userId);
   await setRole(context, userId, role);
-  return { ...member, role };
+  return access.reread(context, { id: userId });
 };
 
 export const issueResetCode: Service<typeof api.issueResetCode> = async (context, { userId }) => {
   requireActive(await lockMember(context, userId));
   const code = await issueCode(context, 'reset', userId);
+  changed(context, 'members', { id: userId });
   return { resetCode: code.code, resetUrl: linkTo(context.origin, code), expiresAt: code.expiresAt };
 };

@@ -11,6 +11,7 @@ const SCREENS: ByList<void> = {
   '/threads': () => go('Chat', { show: 'unanswered' }),
   '/maintenance-plans': () => go('Plans', { show: 'due' }),
   '/odometer-readings/held': () => go('Readings'),
+  '/deletion-requests': () => go('DeletionRequests', { show: 'review' }),
 };
 
 export const openCounter = (name: CounterName): void => applyTo(COUNTERS[name], SCREENS);
@@ -45,5 +46,6 @@ export const ATTENTION: CounterLook[] = [
   { name: 'heldReadings', label: 'Odometer readings held', icon: 'pause-circle', tone: 'caution' },
   { name: 'disputedFines', label: 'Disputed fines', icon: 'hand-left', tone: 'sky' },
   { name: 'finesToConfirm', label: 'Fine payments to confirm', icon: 'receipt', tone: 'violet' },
+  { name: 'erasuresToReview', label: 'Erased members with mentions to review', icon: 'trash-bin', tone: 'caution' },
   { name: 'unconfirmedVisits', label: 'Visits not yet confirmed', icon: 'hourglass', tone: 'violet' },
 ];

@@ -12,7 +12,7 @@ import { ShareLink } from '../../components/ShareLink';
 import { useAccount } from '../../hooks/useAccount';
 import { goBack } from '../../navigation/go';
 
-export function InviteCard({ invite }: { invite: Invite }): ReactNode {
+function InviteCard({ invite }: { invite: Invite }): ReactNode {
   return (
     <Section
       icon="mail"
@@ -29,6 +29,8 @@ function InviteSomeone({ onInvited }: { onInvited: (invite: Invite) => void }): 
   const form = useForm({
     defaults: { email: orBlank<string>(), role: 'driver' as Role },
     save: async (values, { send }) => onInvited(await send(memberEndpoints.invite, values)),
+    amend: 'again',
+    fixed: ['email'],
   });
   return (
     <FormScreen title="Invite" form={form} action="Create invite">

@@ -1,23 +1,22 @@
-import { memberEndpoints, type Member } from '@corporate-car/domain/members';
+import { memberEndpoints } from '@corporate-car/domain/members';
 import { sentenceCase } from '@corporate-car/domain/words';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api/reading';
 import { ALL, choicesOf, Filters } from '../../components/Chips';
 import { SearchField } from '../../components/SearchField';
 import { NO_MATCHES } from '../../components/States';
 import { TableScreen } from '../../components/TableScreen';
-import { StatusTag } from '../../components/Tag';
 import { useAccount } from '../../hooks/useAccount';
 import { go, useParams } from '../../navigation/go';
+import { MemberTag } from './MemberTag';
 
 export function MembersScreen(): ReactNode {
-  const [{ q }, setParams] = useParams('Members');
-  const [status, setStatus] = useState<Member['status']>();
+  const [{ q, status }, setParams] = useParams('Members');
   return (
     <TableScreen
       title="Members"
       icon="person"
-      pages={usePages(memberEndpoints.list, { status, q })}
+      pages={usePages(memberEndpoints.list, { status, q, erased: false })}
       open={({ userId }) => go('Member', { id: userId })}
       empty={NO_MATCHES}
       add={{ label: 'Invite', onPress: () => go('Invite') }}
@@ -34,7 +33,7 @@ export function MembersScreen(): ReactNode {
           <Filters
             choices={[ALL, ...choicesOf(['active', 'pending', 'removed'])]}
             value={status}
-            onChange={setStatus}
+            onChange={(chosen) => setParams({ status: chosen })}
           />
         </>
       }
@@ -42,7 +41,7 @@ export function MembersScreen(): ReactNode {
         { label: 'Name', text: ({ displayName }) => displayName, flex: 2 },
         { label: 'Role', icon: 'ribbon-outline', text: ({ role }) => sentenceCase(role) },
         { label: 'E-mail', icon: 'mail-outline', text: ({ email }) => email, flex: 2 },
-        { label: 'Status', tag: (member) => <StatusTag status={member.status} /> },
+        { label: 'Status', tag: (member) => <MemberTag member={member} /> },
       ]}
     />
   );

@@ -16,14 +16,14 @@ import { PendingPart } from '../../components/States';
 import { showDone } from '../../components/Toasts';
 import { useAccount } from '../../hooks/useAccount';
 import { go } from '../../navigation/go';
-import { signOut } from '../../store/account';
+import { signOut, updateAccount } from '../../store/account';
 import { useSession } from '../../store/store';
 import { DeletionCard, WHAT_IS_ERASED } from '../members/DeletionRequestsScreen';
 
 async function requestDeletion(): Promise<void> {
   const text = `Within ${DELETION_DEADLINE_DAYS} days your account is closed. ${WHAT_IS_ERASED}`;
   if (await confirmed({ title: 'Delete your data?', text, yes: 'Delete my data' }))
-    await write(deletionRequestEndpoints.create, undefined);
+    await write(deletionRequestEndpoints.create, {});
 }
 
 export function ProfileScreen(): ReactNode {
@@ -33,9 +33,8 @@ export function ProfileScreen(): ReactNode {
   const deletion = deletions.data?.items[0];
   const form = useForm({
     defaults: valuesOf(user, 'displayName', 'phone'),
-    save: async (values, { send }) => {
-      await send(accountEndpoints.updateMe, values);
-      form.prefill(values);
+    save: async (_values, { send, changes }) => {
+      await updateAccount({ user: await send(accountEndpoints.updateMe, changes) });
       showDone('Profile saved');
     },
   });

@@ -9,8 +9,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { callServer } from '../../api/calls';
 import { OFFLINE } from '../../api/failure';
 import { parseServerAddress } from '../../api/serverAddress';
+import { Banner } from '../../components/Banner';
 import { Button } from '../../components/Button';
-import { checked, type Unchecked } from '../../components/form/useForm';
+import { checked, type Send, type Unchecked } from '../../components/form/attempts';
 import { IconSquare } from '../../components/Icon';
 import { Column } from '../../components/Layout';
 import { Text } from '../../components/Text';
@@ -34,6 +35,7 @@ const MODE_NAMES = Object.keys(MODES) as Mode[];
 function Welcome({ link }: { link: Record<string, string | undefined> }): ReactNode {
   const [theme, insets] = [useTheme(), useSafeAreaInsets()];
   const lastServer = useSession((session) => session.lastServer);
+  const signOutReason = useSession((session) => session.signOutReason);
   const [server, setServer] = useState(
     OWN_SERVER ?? link.server ?? lastServer ?? process.env.EXPO_PUBLIC_SERVER_URL ?? '',
   );
@@ -43,12 +45,12 @@ function Welcome({ link }: { link: Record<string, string | undefined> }): ReactN
   const { Form } = MODES[mode];
   const code = link[mode] ?? null;
 
-  async function enter<E extends Endpoint>(endpoint: E, args: Unchecked<E>): Promise<void> {
+  async function enter<E extends Endpoint>(send: Send, endpoint: E, args: Unchecked<E>): Promise<void> {
     const address = addressOf(server);
-    const body = checked(endpoint, args);
+    checked(endpoint, args);
     // Asked first, so that a wrong address is told from a wrong password, and is never sent one.
     await callServer(address, healthEndpoint, undefined).catch(() => Promise.reject(OFFLINE));
-    await startSession(address, (await callServer(address, endpoint, body)) as SignIn);
+    await startSession(address, (await send(endpoint, args, { server: address })) as SignIn);
   }
 
   return (
@@ -69,6 +71,11 @@ function Welcome({ link }: { link: Record<string, string | undefined> }): ReactN
           </Text>
         </LinearGradient>
         <Column gap={4} style={styles.body}>
+          {signOutReason && mode === 'signIn' && (
+            <Column style={{ marginBottom: 8 }}>
+              <Banner tone="caution" icon="log-out" title="You were signed out" text={signOutReason} />
+            </Column>
+          )}
           <Form code={code} enter={enter} />
           {OWN_SERVER && code && mode !== 'setupCode' && (
             <Button

@@ -3,6 +3,7 @@ import type { Endpoint } from '@corporate-car/domain/endpoint';
 import { getLocales } from 'expo-localization';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/Card';
+import type { Send } from '../../components/form/attempts';
 import { Submit } from '../../components/form/FormScreen';
 import { TextField } from '../../components/form/TextFields';
 import { orBlank, useForm, type Unchecked } from '../../components/form/useForm';
@@ -11,7 +12,7 @@ import { CompanyFields } from '../company/CompanyFields';
 
 interface Props {
   code: string | null;
-  enter: <E extends Endpoint>(endpoint: E, args: Unchecked<E>) => Promise<void>;
+  enter: <E extends Endpoint>(send: Send, endpoint: E, args: Unchecked<E>) => Promise<void>;
 }
 
 const blank = orBlank<string>();
@@ -19,7 +20,7 @@ const blank = orBlank<string>();
 export function SignInForm({ enter }: Props): ReactNode {
   const form = useForm({
     defaults: { email: blank, password: blank },
-    save: (values) => enter(accountEndpoints.signIn, values),
+    save: (values, { send }) => enter(send, accountEndpoints.signIn, values),
   });
   return (
     <Section icon="log-in" title="Sign in">
@@ -33,7 +34,7 @@ export function SignInForm({ enter }: Props): ReactNode {
 export function InviteForm({ code, enter }: Props): ReactNode {
   const form = useForm({
     defaults: { code, displayName: blank, password: blank },
-    save: (values) => enter(accountEndpoints.acceptInvite, values),
+    save: (values, { send }) => enter(send, accountEndpoints.acceptInvite, values),
   });
   return (
     <Section icon="mail-open" title="Join your company">
@@ -48,7 +49,7 @@ export function InviteForm({ code, enter }: Props): ReactNode {
 export function ResetForm({ code, enter }: Props): ReactNode {
   const form = useForm({
     defaults: { code, password: blank },
-    save: (values) => enter(accountEndpoints.resetPassword, values),
+    save: (values, { send }) => enter(send, accountEndpoints.resetPassword, values),
   });
   return (
     <Section icon="key" title="Set a new password" subtitle="Ask your manager for a reset code.">
@@ -71,7 +72,7 @@ export function CreateCompanyForm({ code, enter }: Props): ReactNode {
       password: blank,
       setupCode: code,
     },
-    save: (values) => enter(accountEndpoints.createCompany, values),
+    save: (values, { send }) => enter(send, accountEndpoints.createCompany, values),
   });
   return (
     <Section icon="business" title="Create company" subtitle="You become its admin.">
