@@ -12,7 +12,8 @@ async function newReport(world, more = {}) {
 const steps = (...kinds) => kinds.map((kind) => ({ kind }));
 
 /** The send queue needs no Retry. */
-const byItself = (app) => app.lacks('Waiting');
+const byItself = ({ page }) =>
+  page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.startsWith('queue:')));
 
 const QUEUED_FORMS = {
   report: { path: '/incidents/new', list: () => '/incidents', label: 'Description', action: 'Send report' },

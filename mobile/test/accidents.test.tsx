@@ -2,6 +2,12 @@ import { launch, newFleet, noSignal, PICTURE } from './support/phone';
 
 const fixAt = (latitude, longitude) => ({ coords: { latitude, longitude } });
 
+function later() {
+  const held = {};
+  held.promise = new Promise((resolve) => (held.resolve = resolve));
+  return held;
+}
+
 async function sendAccident(app) {
   await app.type('Description', 'Hit a post');
   await app.tap('Send report');
@@ -9,7 +15,7 @@ async function sendAccident(app) {
 
 test('the report keeps trying for a position, starting from a recent one', async () => {
   const { admin, d1: driver } = await newFleet();
-  const slowFix = Promise.withResolvers();
+  const slowFix = later();
   const tries = [() => Promise.reject(new Error('No fix')), () => slowFix.promise];
   device.gps = { recent: fixAt(52.5, 13.4), fix: () => tries.shift()() };
   const app = await launch(driver);
@@ -43,7 +49,7 @@ test('a report does not wait for a position, and offline offers a text message t
 
 test('a message that is sent while its photo is being prepared waits for it, visibly', async () => {
   const { admin, d1: driver } = await newFleet();
-  const decoding = Promise.withResolvers();
+  const decoding = later();
   device.whileDecoding = decoding.promise;
   device.files.set('file:///cache/picked.jpg', PICTURE);
   const app = await launch(driver);

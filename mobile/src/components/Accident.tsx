@@ -54,9 +54,9 @@ export function RaiseAlarm({ report }: { report: Report }): ReactNode {
           ? 'Call now, or send a text message that is written for you.'
           : 'Your company has given no number to call. If anyone is hurt or in danger, call the emergency number.'}
       </Hint>
-      {ways && dutyNumber && <SmallButton {...ways.call} />}
+      {dutyNumber ? ways && <SmallButton {...ways.call} /> : <CallManagers />}
       {ways && <SmallButton {...ways.text} />}
-      <CallManagers />
+      {dutyNumber && <CallManagers />}
       <CallEmergency />
     </>
   );

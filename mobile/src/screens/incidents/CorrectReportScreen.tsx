@@ -15,6 +15,7 @@ function CorrectReport({ incident }: { incident: Incident }): ReactNode {
   const form = useForm({
     record: incident,
     defaults: { ...valuesOf(incident, ...REPORT_FIELDS), occurredAt: wallTime(incident.occurredAt, timeZone) },
+    amend: 'again',
     save: async ({ occurredAt }, { send, changes }) => {
       const answer = await send(incidentEndpoints.correct, {
         ...changes,
