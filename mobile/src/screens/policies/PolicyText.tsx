@@ -1,14 +1,24 @@
 import { isSafeLink } from '@corporate-car/domain/policies';
 import type { ReactNode } from 'react';
+import { Linking, Text as NativeText } from 'react-native';
 import Markdown, { MarkdownIt, type RenderRules } from 'react-native-markdown-display';
 import { Text } from '../../components/Text';
+import { showFailure } from '../../components/Toasts';
 import { TYPE, useTheme } from '../../theme';
 
 // Text shows as it was typed: no typographer turns a clause's “(c)” into ©, and an address keeps its escapes.
 const parser = Object.assign(MarkdownIt({ linkify: true }), { normalizeLinkText: (address: string) => address });
 
-// An image would tell its host who is reading, so only its description is shown.
 const rules: RenderRules = {
+  link: ({ key, attributes: { href } }, children, _parents, styles) =>
+    isSafeLink(href) ? (
+      <NativeText key={key} role="link" style={styles.link} onPress={() => Linking.openURL(href).catch(showFailure)}>
+        {children}
+      </NativeText>
+    ) : (
+      <NativeText key={key}>{children}</NativeText>
+    ),
+  // An image would tell its host who is reading, so only its description is shown.
   image: (node) => (
     <Text key={node.key} muted>
       {node.attributes.alt}
