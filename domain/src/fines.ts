@@ -66,11 +66,11 @@ export function payableOn(fine: FineTerms & Partial<Pick<Fine, 'paidOn'>>, today
   return discountUntil && (paidOn ?? today) <= discountUntil ? (discountedMinor ?? amountMinor) : amountMinor;
 }
 
-/** A fine that was fetched on another day, as the server would give it today. */
+/** A fine that was fetched on another day, as it is today. A device whose clock is behind brings no discount back. */
 export const fineOn = <F extends Fine>(fine: F, today: string): F => ({
   ...fine,
-  payableMinor: payableOn(fine, today),
-  overdue: fine.dueDate < today && fine.status !== 'paid',
+  payableMinor: Math.max(fine.payableMinor, payableOn(fine, today)),
+  overdue: fine.overdue || (fine.dueDate < today && fine.status !== 'paid'),
 });
 
 export function discountProblems({ amountMinor, discountUntil, discountedMinor }: FineTerms): FieldErrors {

@@ -24,7 +24,12 @@ export async function visit(app, path) {
   for (const step of ['/', path]) {
     if (here() === step) continue;
     const moved = app.moveTo(step).then(() => true);
-    while (!(await Promise.race([moved, setTimeout(100)]))) if (await discard.isVisible()) await discard.click();
+    while (!(await Promise.race([moved, setTimeout(100)]))) {
+      if (!(await discard.isVisible())) continue;
+      // The app is still putting the browser's history right after this, and would undo the next move.
+      await Promise.all([discard.click(), moved]);
+      return expect(() => app.goTo(path)).toPass();
+    }
   }
 }
 

@@ -18,6 +18,7 @@ test('the discount ends, and the fine falls overdue, at the company’s midnight
   ]) {
     server.setTime(`2027-06-${instant}Z`);
     expect(await d1.get(path)).toMatchObject({ payableMinor, overdue });
+    expect(fineOn(await d1.get(path), '2027-06-01')).toMatchObject({ payableMinor, overdue });
     expect(fineOn(fetchedEarlier, (await d1.get('/home')).today)).toMatchObject({ payableMinor, overdue });
   }
 });
