@@ -81,7 +81,8 @@ function inOrderTaken<R extends ReadingFacts>(readings: R[]): Placed<R>[] {
       (other) => other.at < from || (other.at <= to && canFollow(other, { km, at: to })),
     );
     const ahead = placed.findIndex((other, index) => index > behind && (other.at > to || other.km > km));
-    placed.splice(ahead < 0 ? placed.length : ahead, 0, { reading, km, at: Math.min(placed[ahead]?.at ?? to, to) });
+    const place = ahead < 0 ? placed.length : ahead;
+    placed.splice(place, 0, { reading, km, at: Math.max(placed[place - 1]?.at ?? from, from) });
   }
   return placed;
 }
@@ -128,7 +129,7 @@ export function judgeReadings<R extends ReadingFacts>(readings: R[]): Judgement<
       ...placed.map(
         ({ reading, at }) => ({ reading, at, status: accepted.has(reading) ? 'accepted' : 'held' }) as const,
       ),
-      ...readings.filter(isVoid).map((reading) => ({ reading, at: reading.to, status: 'void' }) as const),
+      ...readings.filter(isVoid).map((reading) => ({ reading, at: reading.from, status: 'void' }) as const),
     ],
     latest: trail?.last,
     maxKmPerDay: maxKmPerDayAfter(trail),

@@ -63,7 +63,7 @@ export const STACK_ROUTES = {
   Vehicles: at<Search>('vehicles'),
   VehicleForm: at<Partial<Id>>('vehicles/edit', MANAGERS),
   Vehicle: at<Id>('vehicles/:id'),
-  History: at<{ vehicleId?: string }>('expenses'),
+  History: at<{ vehicleId?: string; from?: string; to?: string }>('expenses'),
   ExpenseForm: at<Partial<Id> & { vehicleId?: string; planId?: string; category?: 'service' }>(
     'expenses/edit',
     MANAGERS,

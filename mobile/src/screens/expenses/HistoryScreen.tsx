@@ -1,14 +1,12 @@
-import { addDays, addMonths, formatDay } from '@corporate-car/domain/dates';
+import { formatDay } from '@corporate-car/domain/dates';
 import type { ResultOf } from '@corporate-car/domain/endpoint';
-import { EXPENSE_CATEGORIES, expenseEndpoints, type Expense, type ExpenseFilter } from '@corporate-car/domain/expenses';
+import { EXPENSE_CATEGORIES, expenseEndpoints, type Expense } from '@corporate-car/domain/expenses';
 import { sentenceCase } from '@corporate-car/domain/words';
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { usePages } from '../../api/reading';
 import { Bar } from '../../components/Bar';
 import { Card } from '../../components/Card';
-import { choicesOf, Filters } from '../../components/Chips';
 import { Facts } from '../../components/Facts';
-import { DatePair } from '../../components/form/DateFields';
 import { VehiclePicker } from '../../components/form/RecordFields';
 import { Column, Row, Split } from '../../components/Layout';
 import { TableScreen } from '../../components/TableScreen';
@@ -17,8 +15,7 @@ import { Text } from '../../components/Text';
 import { useAccount } from '../../hooks/useAccount';
 import { go, useParams } from '../../navigation/go';
 import { exportAction } from '../imports/actions';
-
-type Period = Pick<ExpenseFilter, 'from' | 'to'>;
+import { PeriodFilter } from './PeriodFilter';
 
 function Totals({ totalMinor, byCategory }: ResultOf<typeof expenseEndpoints.list>): ReactNode {
   const { money } = useAccount();
@@ -42,44 +39,10 @@ function Totals({ totalMinor, byCategory }: ResultOf<typeof expenseEndpoints.lis
   );
 }
 
-function PeriodFilter({ period, onChange }: { period: Period; onChange: (period: Period) => void }): ReactNode {
-  const { today } = useAccount();
-  const span = (from: string, months: number): Period => ({ from, to: addDays(addMonths(from, months), -1) });
-  const newYear = `${today.slice(0, 4)}-01-01`;
-  const presets: Record<string, Period> = {
-    'All time': {},
-    'This month': span(`${today.slice(0, 7)}-01`, 1),
-    'This year': span(newYear, 12),
-    'Last year': span(addMonths(newYear, -12), 12),
-    'Choose dates': period,
-  };
-  const [chosen, setChosen] = useState('All time');
-  function choose(name: string): void {
-    setChosen(name);
-    onChange(presets[name] ?? {});
-  }
-  return (
-    <>
-      <Filters label="Period" choices={choicesOf(Object.keys(presets))} value={chosen} onChange={choose} />
-      {chosen === 'Choose dates' && (
-        <DatePair
-          inputs={(['from', 'to'] as const).map((end) => ({
-            mode: 'date',
-            label: sentenceCase(end),
-            value: period[end] ?? null,
-            onChange: (day) => onChange({ ...period, [end]: day ?? undefined }),
-          }))}
-        />
-      )}
-    </>
-  );
-}
-
 export function HistoryScreen(): ReactNode {
-  const [{ vehicleId }, setParams] = useParams('History');
+  const [{ vehicleId, from, to }, setParams] = useParams('History');
   const { manager, money } = useAccount();
-  const [period, setPeriod] = useState<Period>({});
-  const filter = { vehicleId, ...period };
+  const filter = { vehicleId, from, to };
   const pages = usePages(expenseEndpoints.list, filter);
 
   function open({ id, sourceId, category, ...expense }: Expense): void {
@@ -94,7 +57,7 @@ export function HistoryScreen(): ReactNode {
       icon="cash"
       pages={pages}
       open={open}
-      filtered={period.from ?? period.to}
+      filtered={from ?? to}
       actions={[exportAction('expenses', expenseEndpoints.export, filter)]}
       add={manager && { label: 'Add expense', onPress: () => go('ExpenseForm', { vehicleId }) }}
       empty={{
@@ -106,6 +69,7 @@ export function HistoryScreen(): ReactNode {
         <Split side={pages.firstPage && <Totals {...pages.firstPage} />}>
           <VehiclePicker
             none="All vehicles"
+            evenArchived
             field={{
               value: vehicleId ?? null,
               change: (id) => setParams({ vehicleId: id?.toString() }),
@@ -113,7 +77,7 @@ export function HistoryScreen(): ReactNode {
               frame: { label: 'Vehicle' },
             }}
           />
-          <PeriodFilter period={period} onChange={setPeriod} />
+          <PeriodFilter period={{ from, to }} onChange={setParams} />
         </Split>
       }
       columns={[
