@@ -23,7 +23,7 @@ const TABLE = {
     GET /policies, POST /media`,
   'admin manager driver codriver': `
     POST /service-requests, GET /service-requests/:id, POST /service-requests/:id/comments, GET /workshops/:id,
-    GET /vehicles/:id, GET /maintenance-plans/:id, GET /vehicles/:id/odometer-readings,
+    GET /vehicles/:id, GET /maintenance-plans/:id, GET /vehicles/:id/odometer-readings, GET /odometer-readings/:id,
     POST /vehicles/:id/odometer-readings, GET /expenses/:id, POST /incidents, GET /policies/:id, POST /policies/:id/ack`,
   'admin manager driver': `
     PATCH /service-requests/:id, POST /service-requests/:id/photos, POST /service-requests/:id/cancel,
@@ -31,7 +31,7 @@ const TABLE = {
     GET /fines/:id, POST /fines/:id/mark-paid, POST /fines/:id/dispute, GET /incidents/:id, POST /incidents/:id/photos,
     POST /incidents/:id/correct,
     GET /threads/:id, GET /threads/:id/messages, POST /threads/:id/messages, POST /threads/:id/read,
-    POST /fines/:id/correct-payment, GET /threads/:id/events, GET /media/:name`,
+    POST /fines/:id/correct-payment, GET /threads/:id/events, PATCH /odometer-readings/:id, GET /media/:name`,
   'admin manager other': `
     GET /agenda, POST /workshops, GET /documents/export, POST /documents/import, GET /vehicles/export,
     POST /vehicles/import, POST /vehicles, GET /odometer-readings/held, POST /fines/import, POST /policies,
@@ -41,7 +41,7 @@ const TABLE = {
     POST /service-requests/:id/start, POST /service-requests/:id/progress, POST /service-requests/:id/complete,
     POST /service-requests/:id/correct-cost, PATCH /workshops/:id, DELETE /workshops/:id, POST /documents/renew,
     PATCH /vehicles/:id, DELETE /vehicles/:id, POST /maintenance-plans, POST /maintenance-plans/apply,
-    PATCH /maintenance-plans/:id, DELETE /maintenance-plans/:id, POST /odometer-readings/:id/accept,
+    GET /vehicles/:id/use, PATCH /maintenance-plans/:id, DELETE /maintenance-plans/:id, POST /odometer-readings/:id/accept,
     POST /odometer-readings/:id/void, POST /expenses, PATCH /expenses/:id, DELETE /expenses/:id, POST /fines,
     PATCH /fines/:id, DELETE /fines/:id, POST /fines/:id/confirm, POST /fines/:id/reopen, PATCH /incidents/:id,
     GET /policies/:id/acks, PATCH /policies/:id, DELETE /policies/:id, POST /policies/:id/publish,
