@@ -1,6 +1,6 @@
 import { isApi } from '../support/network';
 import { expect, formCase, test, unique } from './harness';
-import { loseAnswer, visit } from './trials';
+import { byItself, loseAnswer, visit } from './trials';
 
 async function newReport(world, more = {}) {
   const { id: vehicleId } = await world.car();
@@ -10,10 +10,6 @@ async function newReport(world, more = {}) {
 }
 
 const steps = (...kinds) => kinds.map((kind) => ({ kind }));
-
-/** The send queue needs no Retry. */
-const byItself = ({ page }) =>
-  page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.startsWith('queue:')));
 
 const QUEUED_FORMS = {
   report: { path: '/incidents/new', list: () => '/incidents', label: 'Description', action: 'Send report' },

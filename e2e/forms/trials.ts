@@ -179,3 +179,7 @@ export async function anotherChange(app, scene, world) {
   await expectTypingKept(app, scene.fill);
   await expectStored(scene, outcome.stored);
 }
+
+/** The send queue needs no Retry. */
+export const byItself = ({ page }) =>
+  page.waitForFunction(() => !Object.keys(localStorage).some((key) => key.startsWith('queue:')));

@@ -1,5 +1,6 @@
 import { day } from '../support/fleet';
 import { formCase, unique } from './harness';
+import { byItself } from './trials';
 
 /** A request for a car of its own, taken through these steps. */
 async function requested({ admin, car, request }, steps = {}) {
@@ -17,6 +18,20 @@ async function requested({ admin, car, request }, steps = {}) {
 }
 
 const schedule = { slotAt: `${day(3)}T09:00`, workshop: 'Depot' };
+
+formCase('Request service', 'NewRequest', async ({ admin, car }) => {
+  const { id } = await car();
+  return {
+    who: 'd1',
+    path: `/service-requests/new?vehicleId=${id}`,
+    fill: { Description: 'Brakes squeal', 'Odometer (km)': 45_100 },
+    action: 'Send request',
+    says: 'Next, a manager books a visit',
+    stored: async () => (await admin.api(`/service-requests?vehicleId=${id}`)).items,
+    saved: [{ description: 'Brakes squeal', odometerKm: 45_100 }],
+    afterLoss: byItself,
+  };
+});
 
 formCase('Book visit', 'Booking', async (world) => {
   const { path, stored } = await requested(world);

@@ -3,7 +3,6 @@ import { addDays, formatDay } from '@corporate-car/domain/dates';
 import * as field from '@corporate-car/domain/fields';
 import { serviceRequestEndpoints } from '@corporate-car/domain/serviceRequests';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 import { usePages, useRead } from '../../api/reading';
 import { IconButton } from '../../components/Button';
 import { Card, Heading } from '../../components/Card';
@@ -14,7 +13,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { go, useParams } from '../../navigation/go';
 import { useWide } from '../../theme';
 import { RequestTable } from '../requests/RequestTable';
-import { WeekByWorkshop, WORKSHOP_COLUMN } from './WeekByWorkshop';
+import { WeekByWorkshop } from './WeekByWorkshop';
 import { WeekStrip } from './WeekStrip';
 
 export function AgendaScreen(): ReactNode {
@@ -50,9 +49,7 @@ export function AgendaScreen(): ReactNode {
               >{`${formatDay(monday, 'd MMM')} – ${formatDay(addDays(monday, 6))}${zoneNote}`}</Text>
               <IconButton label="Next week" icon="chevron-forward" onPress={() => show(addDays(day, 7))} repeatable />
             </Row>
-            <View style={wide && { marginLeft: WORKSHOP_COLUMN }}>
-              <WeekStrip day={day} cells={agenda.data?.cells} onChoose={show} />
-            </View>
+            <WeekStrip day={day} cells={agenda.data?.cells} onChoose={show} />
             {wide && agenda.data && <WeekByWorkshop monday={monday} agenda={agenda.data} onMore={show} />}
             {visits.data && <PendingPart reading={agenda} name="The rest of the week" quiet={!wide} />}
           </Card>

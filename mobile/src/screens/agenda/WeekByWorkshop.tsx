@@ -13,8 +13,6 @@ import { go } from '../../navigation/go';
 import { RADIUS, useTheme } from '../../theme';
 import { shownStatus } from '../requests/words';
 
-export const WORKSHOP_COLUMN = 130;
-
 const MOST_VISITS_DRAWN = 170;
 
 function Visit({ visit, day }: { visit: AgendaCell['visits'][number]; day: string }): ReactNode {
@@ -49,35 +47,32 @@ export function WeekByWorkshop({ monday, agenda: { workshops, cells }, onMore }:
   const crowded = cells.flatMap((cell) => cell.visits).length > MOST_VISITS_DRAWN;
   const elsewhere = cells.some((cell) => !cell.workshopId) ? [{ id: null, name: 'Elsewhere' }] : [];
   return [...workshops, ...elsewhere].map((workshop) => (
-    <Row
-      key={workshop.id}
-      gap={0}
-      top
-      style={{ minHeight: 52, paddingTop: 10, borderTopWidth: 1, borderColor: theme.line }}
-    >
-      <Text type="label" style={{ width: WORKSHOP_COLUMN, paddingLeft: 8 }}>
+    <Column key={workshop.id} gap={6} style={{ paddingTop: 10, borderTopWidth: 1, borderColor: theme.line }}>
+      <Text type="label" style={{ paddingLeft: 8 }}>
         {workshop.name}
       </Text>
-      {weekFrom(monday).map((day) => {
-        const { visits: first = [], count = 0 } =
-          cells.find((cell) => cell.day === day && cell.workshopId === workshop.id) ?? {};
-        const visits = crowded ? [] : first;
-        return (
-          <Column key={day} gap={4} grow style={{ paddingHorizontal: 2 }}>
-            {visits.map((visit) => (
-              <Visit key={visit.id} visit={visit} day={day} />
-            ))}
-            {count > visits.length && (
-              <Button
-                label={crowded ? counted(count, 'visit') : `${count - visits.length} more`}
-                look="plain"
-                small
-                onPress={() => onMore(day)}
-              />
-            )}
-          </Column>
-        );
-      })}
-    </Row>
+      <Row gap={0} top>
+        {weekFrom(monday).map((day) => {
+          const { visits: first = [], count = 0 } =
+            cells.find((cell) => cell.day === day && cell.workshopId === workshop.id) ?? {};
+          const visits = crowded ? [] : first;
+          return (
+            <Column key={day} gap={4} grow style={{ paddingHorizontal: 2 }}>
+              {visits.map((visit) => (
+                <Visit key={visit.id} visit={visit} day={day} />
+              ))}
+              {count > visits.length && (
+                <Button
+                  label={crowded ? counted(count, 'visit') : `${count - visits.length} more`}
+                  look="plain"
+                  small
+                  onPress={() => onMore(day)}
+                />
+              )}
+            </Column>
+          );
+        })}
+      </Row>
+    </Column>
   ));
 }

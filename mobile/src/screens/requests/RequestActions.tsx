@@ -57,7 +57,6 @@ export function RequestActions({ request }: { request: ServiceRequestDetail }): 
       },
   ].filter((action) => !!action);
   const others = [
-    ...steps,
     manager &&
       slotAhead &&
       (askedDate !== null || misfit !== null) && {
@@ -68,6 +67,7 @@ export function RequestActions({ request }: { request: ServiceRequestDetail }): 
             await write(serviceRequestEndpoints.schedule, { id, version, overbook: misfit === 'full' }),
           ),
       },
+    ...steps,
     answerer && may('answer') && step('Ask for another time', 'ask-to-move'),
     manager && may('reportProgress') && step('Update progress', 'progress'),
     manager && may('correctCost') && step('Correct cost or date', 'correct-cost'),

@@ -1,4 +1,9 @@
-import { REQUEST_STATUSES, serviceRequestEndpoints, WORK_QUEUES } from '@corporate-car/domain/serviceRequests';
+import {
+  REQUEST_STATUSES,
+  serviceRequestEndpoints,
+  WORK_QUEUES,
+  type WorkQueue,
+} from '@corporate-car/domain/serviceRequests';
 import type { ReactNode } from 'react';
 import { usePages } from '../../api/reading';
 import { choicesOf, Filters, withCount, type Choice } from '../../components/Chips';
@@ -10,6 +15,9 @@ import { useQueued } from '../../hooks/useQueued';
 import { go, useParams } from '../../navigation/go';
 import { RequestTable } from './RequestTable';
 import { QUEUE_NAMES } from './words';
+
+/** Offered only while they have something in them. */
+const TROUBLES: WorkQueue[] = ['asked_to_move', 'slot_passed', 'late', 'misfit'];
 
 export function RequestsScreen(): ReactNode {
   const [{ q, ...params }, setParams] = useParams('Requests');
@@ -23,9 +31,10 @@ export function RequestsScreen(): ReactNode {
     open: show === 'open' || undefined,
     q,
   });
+  const queues = WORK_QUEUES.filter((queue) => !TROUBLES.includes(queue) || counts?.[queue] || queue === show);
   const choices: Choice<typeof show>[] = [
     { value: 'open', label: 'Open' },
-    ...(manager ? WORK_QUEUES.map((value) => ({ value, label: withCount(QUEUE_NAMES[value], counts?.[value]) })) : []),
+    ...(manager ? queues.map((value) => ({ value, label: withCount(QUEUE_NAMES[value], counts?.[value]) })) : []),
     ...choicesOf(manager ? (['scheduled', 'done', 'cancelled'] as const) : REQUEST_STATUSES),
     { value: 'all', label: 'All' },
   ];
