@@ -33,6 +33,7 @@ const TABLE = {
     GET /threads/:id, GET /threads/:id/messages, POST /threads/:id/messages, POST /threads/:id/read,
     POST /fines/:id/correct-payment, GET /threads/:id/events, PATCH /odometer-readings/:id, GET /media/:name`,
   'admin manager other': `
+    PATCH /company/required-documents, POST /jobs/reminders,
     GET /agenda, POST /workshops, GET /documents/export, POST /documents/import, GET /vehicles/export,
     POST /vehicles/import, POST /vehicles, GET /odometer-readings/held, POST /fines/import, POST /policies,
     GET /members, POST /members`,
@@ -49,7 +50,7 @@ const TABLE = {
   'admin driver support':
     'GET /support-tickets/:id, POST /support-tickets/:id/messages, PATCH /support-tickets/:id, POST /support-tickets/:id/close',
   'admin driver': 'GET /deletion-requests/:id',
-  'admin other': 'PATCH /company, POST /jobs/reminders',
+  'admin other': 'PATCH /company',
   admin: 'PATCH /members/:userId, GET /deletion-requests/:id/mentions, POST /deletion-requests/:id/complete',
   'driver codriver': 'POST /service-requests/:id/confirm, POST /service-requests/:id/ask-to-move',
   driver:

@@ -80,9 +80,6 @@ export const documentsChanged = consequence(async (scope, ownerIds) => {
   for (const ids of chunks(ownerIds.toSorted(), OWNERS_AT_ONCE)) await workOutOwners(scope, ids);
 });
 
-export const refreshStandings = (scope: Scope, ownerIds: string[]): Promise<void> =>
-  atomically(scope, async (work) => documentsChanged(work, ownerIds));
-
 /** Call after a change of role, which decides whose documents a member may open. */
 export const documentReaderChanged = async (scope: Scope, userId: string): Promise<void> =>
   documentsChanged(scope, await ownersRemindedOf(scope, userId));
