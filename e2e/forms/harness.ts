@@ -14,7 +14,7 @@ export interface Scene {
   /** What is entered first, by label or by hand. */
   fill?: Typing;
   /** The button, `Save` if left out, and the one in the dialog that it opens, if any. */
-  action?: Words;
+  action?: Words | ((app) => Promise<unknown>);
   confirm?: string;
   /** In the toast, or else on the screen, once it is saved. */
   says: Words;

@@ -67,7 +67,7 @@ formCase('Change role', null, async (world) => {
   return {
     who: 'admin',
     path: `/members/${id}`,
-    action: /^Support$/,
+    action: (app) => app.choose('Support'),
     confirm: 'Change role',
     says: 'Role changed to support',
     stored: () => world.admin.api(`/members/${id}`),

@@ -61,7 +61,7 @@ export async function loseAnswer(app, { arrives = true, holdReads = false } = {}
 /** The control whose click sends. */
 async function sender(app, { action = 'Save', confirm }) {
   if (!confirm) return app.button(action).first();
-  await app.tap(action);
+  await (typeof action === 'function' ? action(app) : app.tap(action));
   return app.page.getByRole('dialog').getByRole('button', { name: confirm, exact: true });
 }
 
