@@ -13,6 +13,8 @@ const opensAtOnce = (role, path) =>
 /** What the app fetches whatever the screen, pictures, and reads that may give only a title or a hint. */
 const BACKGROUND =
   /^\/(me|company|home|glovebox|reminders|support-tickets|.*events|notifications\?limit.*|media\/.*|(threads|vehicles)\/[\w-]+)$/;
+/** What a driver's app fetches besides, to have it on the road. */
+const KEPT = /^\/(service-requests\?open=true|policies|(service-requests|policies)\/[\w-]+)$/;
 const NEVER_SAVED = /slot|events|^\/(me$|media|notifications\?limit)/;
 const NEVER_EMPTY = ['/notifications/settings', '/profile', '/members'];
 
@@ -75,7 +77,7 @@ for (const [role, look, options] of WALKS) {
       // Without the stream, nothing but the button can bring the data.
       await tryAgain('slow', (read) => read === '/events');
       await loaded(app, path);
-      const own = [...reads].filter((read) => !BACKGROUND.test(read));
+      const own = [...reads].filter((read) => !BACKGROUND.test(read) && !(role === 'driver' && KEPT.test(read)));
 
       // What to renew is always asked afresh, so that screen has no saved copy.
       if (path !== '/documents/renew') {
