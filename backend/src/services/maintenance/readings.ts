@@ -38,7 +38,8 @@ export async function setReading(
 ): Promise<void> {
   // A request's form is prefilled with the known figure, so the same one again is not a fresh reading.
   if (km === standsAt) return;
-  if (km === null || (!takenOn && (await repeatsReading(context, vehicleId, recordId, km)))) {
+  const editsRequest = !takenOn && standsAt === undefined;
+  if (km === null || (editsRequest && (await repeatsReading(context, vehicleId, recordId, km)))) {
     await deleteRecordReading(context, recordId);
   } else {
     await putRecordReading(context, {
