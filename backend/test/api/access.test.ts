@@ -48,13 +48,14 @@ const TABLE = {
     GET /policies/:id/acks, PATCH /policies/:id, DELETE /policies/:id, POST /policies/:id/publish,
     POST /policies/:id/archive, GET /members/:userId, DELETE /members/:userId, POST /members/:userId/reset-code`,
   'admin driver support':
-    'GET /support-tickets/:id, POST /support-tickets/:id/messages, PATCH /support-tickets/:id, POST /support-tickets/:id/close',
+    'GET /support-tickets/:id, POST /support-tickets/:id/messages, POST /support-tickets/:id/close',
   'admin driver': 'GET /deletion-requests/:id',
   'admin other': 'PATCH /company',
   admin: 'PATCH /members/:userId, GET /deletion-requests/:id/mentions, POST /deletion-requests/:id/complete',
   'driver codriver': 'POST /service-requests/:id/confirm, POST /service-requests/:id/ask-to-move',
-  driver:
-    'DELETE /service-requests/:id, DELETE /threads/:id/messages/:messageId, GET /notifications/:id, PATCH /notifications/:id',
+  driver: `
+    DELETE /service-requests/:id, DELETE /threads/:id/messages/:messageId, GET /notifications/:id,
+    PATCH /notifications/:id, PATCH /support-tickets/:id`,
 };
 const ALLOWED = new Map(
   Object.entries(TABLE).flatMap(([who, names]) => names.split(',').map((name) => [name.trim(), who.split(' ')])),

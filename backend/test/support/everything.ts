@@ -98,6 +98,7 @@ export async function newEverything(server) {
       messageId: (await d1.post(`/threads/${d1.id}/messages`, { text: 'Oops' })).id,
     }),
     'POST /support-tickets': () => ({ subject: 'Help', text: 'Please' }),
+    'PATCH /support-tickets/:id': () => ({ text: 'Please do' }),
     'POST /support-tickets/:id/messages': () => ({ text: 'Hello' }),
     'GET /policies/:id': () => id(published()),
     'POST /policies/:id/ack': () => id(published()),
