@@ -3,7 +3,8 @@ import { addDays } from '@corporate-car/domain/dates';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { insertNotifications } from '../../src/repositories/notices';
-import { addCar, newFleet } from '../support/fleet';
+import { askToErase } from '../support/erasing';
+import { addCar, join, newFleet } from '../support/fleet';
 import { useServer } from '../support/server';
 
 const server = useServer();
@@ -83,6 +84,12 @@ const DEEDS = {
     const { path } = await fleet.policy({ requiresAck: n > 0 });
     await fleet.manager.post(`${path}/publish`);
     if (n > 3) await fleet.d1.post(`${path}/ack`);
+  },
+  async erasure({ fleet, n }) {
+    const name = `Lea Ver${'m'.repeat(n)}`;
+    const leaver = await join(fleet.admin, 'driver', name);
+    if (n % 2) await fleet.expense({ note: `Paid back to ${name}` });
+    await (await askToErase(fleet.admin, leaver)).complete();
   },
   archive: ({ fleet, car, n }) => n > 3 && fleet.manager.delete(`/vehicles/${car.id}`),
 };

@@ -4,7 +4,7 @@ export type CacheTag = Topic | { type: Topic; id: string };
 
 /** By a path's first part. Any other part is its own topic: `service-requests` is `serviceRequests`. */
 const READS: Record<string, Topic[]> = {
-  home: TOPICS.filter((topic) => !['expenses', 'workshops', 'supportTickets', 'deletionRequests'].includes(topic)),
+  home: TOPICS.filter((topic) => !['expenses', 'workshops', 'supportTickets'].includes(topic)),
   agenda: ['serviceRequests', 'workshops'],
   glovebox: ['documents'],
   reminders: ['documents', 'serviceRequests', 'me', 'company'],
