@@ -82,9 +82,9 @@ export function HistoryScreen(): ReactNode {
       }
       columns={[
         { label: 'Amount', text: ({ amountMinor }) => money(amountMinor) },
-        { label: 'Note', icon: 'chatbox-outline', text: ({ note }) => note, flex: 3 },
+        { label: 'Note', least: 180, icon: 'chatbox-outline', text: ({ note }) => note, flex: 3 },
         { label: 'Date', icon: 'calendar-outline', text: ({ date }) => formatDay(date) },
-        { label: 'Vehicle', icon: 'car-outline', text: ({ plate }) => plate },
+        { label: 'Vehicle', under: 'Date', icon: 'car-outline', text: ({ plate }) => plate },
         { label: 'Category', tag: ({ category }) => <Tag label={sentenceCase(category)} tone="brand" /> },
       ]}
     />
