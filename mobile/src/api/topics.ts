@@ -43,8 +43,9 @@ export const tagsForChange = (type: Topic, id?: string): CacheTag[] =>
 export function tagsOfRead(url: string): CacheTag[] {
   const { topics, id = 'LIST' } = subjectOf(url);
   const tags = topics.map((type) => ({ type, id }));
-  // A request, and the check of a slot for it, warn of the car's documents.
-  return url.startsWith('/service-requests/') ? [...tags, { type: 'documents', id: 'LIST' }] : tags;
+  // A request warns of the car's documents and of its own held readings.
+  const warnedOf: Topic[] = url.startsWith('/service-requests/') ? ['documents', 'odometer'] : [];
+  return [...tags, ...warnedOf.map((type) => ({ type, id: 'LIST' }))];
 }
 
 export function tagsOfWrite(url: string): CacheTag[] {
