@@ -9,18 +9,26 @@ import type { Route, ServiceRoute } from './route';
 const holdsOnlyFigures = (schema: z.ZodType): boolean =>
   schema instanceof z.ZodObject && Object.values(schema.shape).every((field) => field instanceof z.ZodNumber);
 
-/** Keeps what names the record, and reads it again as the caller may see it now. */
+interface KeptRecord {
+  params: object;
+  version?: number;
+}
+
+/**
+ * Keeps what names the record, and reads it again as the caller may see it now. It keeps the first answer's version,
+ * so that an edit which builds on this write still clashes with what others have changed since.
+ */
 function readAgain(
   { endpoint, service }: ServiceRoute,
   answerSchema: z.ZodType,
-): Recall<unknown, unknown, unknown, Work> {
+): Recall<unknown, KeptRecord, unknown, Work> {
   return {
-    keep: (answer) => paramsOf(endpoint).parse(answer),
-    answer: async (caller, params) => {
+    keep: (answer) => ({ params: paramsOf(endpoint).parse(answer), version: (answer as KeptRecord).version }),
+    answer: async (caller, { params, version }) => {
       const record: unknown = await service(caller, params).catch((error: unknown) => {
         throw error instanceof Refusal && [403, 404].includes(error.status) ? goneSince() : error;
       });
-      return answerSchema.parse(record instanceof Json ? record.parse() : record);
+      return answerSchema.parse({ ...(record instanceof Json ? record.parse() : record), version });
     },
   };
 }

@@ -99,6 +99,16 @@ test('a key belongs to one member and one request, and a refusal does not use it
   expect((await manager.send('POST', '/expenses', expense(car), keyed('k'.repeat(256)))).status).toBe(400);
 });
 
+test('an edit that builds on a repeat’s answer clashes with what somebody else changed meanwhile', async () => {
+  const { admin, manager } = await newFleet(server);
+  const headers = keyed();
+  const create = async () => (await manager.send('POST', '/workshops', { name: 'Garage' }, headers)).body;
+  await admin.patch(`/workshops/${(await create()).id}`, { name: 'North Garage' });
+  const { id, name, version } = await create();
+  expect(name).toBe('North Garage');
+  expect(await manager.status('PATCH', `/workshops/${id}`, { name: 'Garage 1', version })).toBe(409);
+});
+
 test('a repeat brings back neither a deleted record nor a removed invitee', async () => {
   const { manager, car } = await newFleet(server);
   const [first, second, invite] = [keyed(), keyed(), { email: newEmail(), role: 'driver' }];

@@ -10,6 +10,21 @@ import { discardUnused } from './attachments';
 import { looksLikePdf, requireWholePdf } from './pdf';
 import { preparePhoto } from './photos';
 
+async function writeFiles({ runtime }: Context, path: string, full: Buffer, thumb: Buffer | undefined): Promise<void> {
+  const { dataDir, log } = runtime.config;
+  try {
+    await writeMediaFile(dataDir, fileName(path, 'full'), full);
+    if (thumb) await writeMediaFile(dataDir, fileName(path, 'thumb'), thumb);
+  } catch (error) {
+    log(`The media folder cannot be written: ${codeOf(error)}`);
+    throw new Refusal(
+      507,
+      'storage_unavailable',
+      'The server cannot store files just now: its disk is full or read-only. Tell its operator, then try again.',
+    );
+  }
+}
+
 export async function storeUpload(
   context: Context,
   { file }: InputOf<typeof mediaEndpoints.upload>,
@@ -20,23 +35,16 @@ export async function storeUpload(
   if (pdf) requireWholePdf(bytes);
   const [full, thumb] = pdf ? [bytes] : await preparePhoto(bytes);
   const path = `/media/${randomUUID()}.${pdf ? 'pdf' : 'jpg'}`;
-  const { dataDir, log } = context.runtime.config;
 
   // The row comes first, so that a crash leaves no file that the sweep does not know of. Nobody has its path yet.
   await insertMedia(context, path, full.length);
   try {
-    await writeMediaFile(dataDir, fileName(path, 'full'), full);
-    if (thumb) await writeMediaFile(dataDir, fileName(path, 'thumb'), thumb);
+    await writeFiles(context, path, full, thumb);
+    return await commitWrite(context, async () => ({ path }));
   } catch (error) {
-    log(`The media folder cannot be written: ${codeOf(error)}`);
     await discardUnused(context, { paths: [path] });
-    throw new Refusal(
-      507,
-      'storage_unavailable',
-      'The server cannot store files just now: its disk is full or read-only. Tell its operator, then try again.',
-    );
+    throw error;
   }
-  return commitWrite(context, async () => ({ path }));
 }
 
 /** Where on the disk a file is that this member may see. */
