@@ -3,7 +3,7 @@ import type { ReadingStatus } from './odometer';
 
 const LEEWAY_KM = 1500;
 /** For a car whose pace is not known yet. */
-const USUAL_MAX_KM_PER_DAY = 250;
+export const USUAL_MAX_KM_PER_DAY = 250;
 const LEAST_MAX_KM_PER_DAY = 100;
 const TIMES_OWN_PACE = 3;
 const PACE_NEEDS_DAYS = 14;

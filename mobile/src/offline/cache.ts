@@ -1,5 +1,7 @@
+import type { Home } from '@corporate-car/domain/home';
 import { sortBy } from 'es-toolkit';
 import { readValue, removeValuesUnder, writeValue } from '../storage/values';
+import { fromFormerHome } from './formerHome';
 
 /** Android cannot read back a stored entry over 2 MB, and a character takes up to three bytes. */
 const MAX_CHARACTERS = 600_000;
@@ -8,7 +10,7 @@ const PASSING = /[?&](cursor|q)=|\/(free-slots|slot-check)/;
 /** What a driver needs at the roadside is never pushed out. */
 const PINNED = ['/glovebox', '/home'];
 
-/** Raise it when answers gain fields that screens rely on. Only the pinned ones outlive that, so their screens must take either. */
+/** Raise it when answers gain fields that screens rely on. Only the pinned ones outlive that: see `upgraded`. */
 const FORMAT = 2;
 
 interface Answer {
@@ -55,12 +57,21 @@ export function rememberAnswer(url: string, data: unknown): void {
   saveSoon();
 }
 
+/** A pinned answer of an earlier format, in the present one. The Glovebox has gained nothing that its screen reads. */
+const upgraded = (url: string, { data, size }: Answer): Answer => ({
+  data: url === '/home' ? fromFormerHome(data as Home) : data,
+  size,
+  format: FORMAT,
+});
+
 export async function openCache(owner: string): Promise<void> {
   storageKey = PREFIX + owner;
   answers.clear();
   const stored = await readValue<[string, Answer][]>(storageKey).catch(() => undefined);
-  for (const [url, answer] of stored ?? [])
-    if (answer.format === FORMAT || PINNED.includes(url)) answers.set(url, answer);
+  for (const [url, answer] of stored ?? []) {
+    if (answer.format === FORMAT) answers.set(url, answer);
+    else if (PINNED.includes(url)) answers.set(url, upgraded(url, answer));
+  }
 }
 
 /** Gives the cache's room on the device to something that matters more. */

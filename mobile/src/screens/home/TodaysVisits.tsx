@@ -13,8 +13,7 @@ import { openCounter } from './counters';
 
 export function TodaysVisits({ home }: { home: Home }): ReactNode {
   const { today, dayOf } = useAccount();
-  // A Home that the previous release saved on this device has no `upcoming`.
-  const { visits, counts, upcoming = [] } = home.serviceRequests;
+  const { visits, counts, upcoming } = home.serviceRequests;
   const current = home.today >= today;
   const isToday = ({ slotAt }: ServiceRequest): boolean => slotAt !== null && dayOf(slotAt) === today;
   // Without a signal the answer may be of an earlier day, when today's visits were still to come.
