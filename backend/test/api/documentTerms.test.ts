@@ -32,6 +32,21 @@ describe('an import', () => {
     expect([await links(manager), await counts(manager), await manager.notices()]).toEqual([['P1>P2'], NONE, []]);
   });
 
+  test('of a row whose expiry was corrected never leaves the mistake watched without a word', async () => {
+    const { manager } = await newFleet(server);
+    await importRows(manager, year('P1', 2027).replace('2027-12', '2072-12'));
+    expect(await importRows(manager, year('P1', 2027))).toMatchObject({
+      imported: 0,
+      rejected: [{ message: expect.stringMatching(/until 31 Dec 2072.*edit it/) }],
+    });
+    await importRows(manager, year('L1', 2027, 'Liability').replace('12-31', '02-13'));
+    await importRows(manager, year('L1', 2027, 'Liability'));
+    expect(await manager.list('/documents?watched=true')).toMatchObject([
+      { number: 'L1', expiresOn: '2027-12-31' },
+      { number: 'P1' },
+    ]);
+  });
+
   test.each(['123', '132', '213', '231', '312', '321'])(
     'of three years in the order %s is one history',
     async (order) => {

@@ -33,10 +33,22 @@ const TYPES = new Map(
 );
 
 type Item = DocumentRow & Pick<Document, 'ownerId' | 'ownerName'>;
-type Paper = Pick<Document, 'ownerId' | 'type' | 'title' | 'number' | 'expiresOn'>;
+type Paper = Pick<Document, 'ownerId' | 'type' | 'title' | 'number' | 'validFrom' | 'expiresOn'>;
 
 const identityOf = (paper: Paper): string =>
   `${paper.ownerId} ${kindOf(paper)} ${paper.expiresOn} ${paper.number.toLowerCase()}`;
+
+const termOf = (paper: Paper): string =>
+  `${paper.ownerId} ${kindOf(paper)} ${paper.validFrom} ${paper.number.toLowerCase()}`;
+
+/** A row that shortens a term on file is a correction. Imported, it would be history while the mistake stayed watched. */
+function requireNoCorrection(item: Item, onFile: Document | undefined): void {
+  if (!onFile || item.expiresOn === null || item.expiresOn >= (onFile.expiresOn ?? '9')) return;
+  const end = onFile.expiresOn ? `until ${formatDay(onFile.expiresOn)}` : 'with no expiry';
+  throw invalid({
+    expiresOn: `${documentName(item)} ${item.number} of ${item.ownerName} is on file from the same day, ${end}. If that is wrong, edit it under Documents.`,
+  });
+}
 
 export const documentImporter: Importer<'documents', Item> = {
   kind: 'documents',
@@ -48,6 +60,7 @@ export const documentImporter: Importer<'documents', Item> = {
     const vehicleIds = unique(column('plate')).flatMap((plate) => plates.find(plate)?.id ?? []);
     const filed = await documentsOf(context, [...vehicleIds, ...drivers.ids]);
     const seenAt = new Map(filed.map((document) => [identityOf(document), 'a document on file']));
+    const watched = new Map(filed.filter((each) => each.watched).map((each) => [termOf(each), each]));
 
     function ownerOf(
       type: string | null,
@@ -80,6 +93,7 @@ export const documentImporter: Importer<'documents', Item> = {
         const twin = seenAt.get(identityOf(item));
         if (twin)
           throw invalid({ number: `${documentName(item)} ${item.number} of ${ownerName} is a duplicate of ${twin}.` });
+        requireNoCorrection(item, watched.get(termOf(item)));
         seenAt.set(identityOf(item), `line ${line}`);
         return item;
       },
