@@ -57,6 +57,17 @@ export const announcementsOf = ({ db }: Scope, ids: string[]): Promise<Announcem
 export const countAnnouncement = ({ db }: Scope, id: string): Promise<Announcement> =>
   db.one(sql`UPDATE policies SET announcements = announcements + 1 WHERE id = ${id} RETURNING ${announcement}`);
 
+export const driversYetToAcknowledge = ({ db, company }: Scope, policyId: string): Promise<string[]> =>
+  db.column(sql`
+    SELECT u.id FROM users u WHERE u.company_id = ${company.id} AND u.status = 'active' AND u.role = 'driver'
+      AND NOT EXISTS (SELECT FROM policy_acks WHERE policy_id = ${policyId} AND user_id = u.id)`);
+
+/** Keeps each notice's first word, "New" or "Changed". Returns whose notices that changed. */
+export const renameInNotices = ({ db }: Scope, refPath: string, name: string): Promise<string[]> =>
+  db.column(sql`
+    UPDATE notifications SET title = split_part(title, ' ', 1) || ' ' || ${name}::text
+    WHERE ref_path = ${refPath} RETURNING user_id`);
+
 export function countToAcknowledge(context: Context): Promise<number> {
   return context.db.value(sql`
     SELECT count(*) FROM policies p

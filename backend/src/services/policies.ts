@@ -1,15 +1,17 @@
 import { MANAGERS } from '@corporate-car/domain/members';
-import type { PolicyDetail, policyEndpoints as api } from '@corporate-car/domain/policies';
+import type { Policy, PolicyDetail, policyEndpoints as api } from '@corporate-car/domain/policies';
 import type { Context } from '../context';
 import { conflict, Refusal, requireVersion } from '../errors';
 import {
   announcementsOf,
   countAnnouncement,
   deleteAcks,
+  driversYetToAcknowledge,
   findPolicy,
   insertAck,
   pageOfAcks,
   policies,
+  renameInNotices,
   type Announcement,
 } from '../repositories/policies';
 import { accessTo } from './shared/access';
@@ -22,6 +24,7 @@ export { pageOfPolicies as listPolicies } from '../repositories/policies';
 
 const access = accessTo('policies', 'policy', findPolicy);
 const pathOf = (id: string): string => `/policies/${id}`;
+const nameOf = ({ kind, title }: Policy): string => `${kind}: ${title}`;
 const wrongStatus = (message: string): Error => conflict('wrong_status', message);
 
 /** A driver could read the policy until it was archived, so their refusal says what became of it. */
@@ -57,11 +60,11 @@ async function saved(context: Context, id: string, news?: 'New' | 'Changed'): Pr
   if (news) {
     await notify(context, {
       category: 'policy',
-      title: `${news} ${policy.kind}: ${policy.title}`,
+      title: `${news} ${nameOf(policy)}`,
       body: policy.requiresAck ? 'Please read it, and confirm that you have.' : 'Open it to read.',
       refPath: pathOf(id),
       premise,
-      roles: ['driver'],
+      ...(policy.requiresAck ? { userIds: await driversYetToAcknowledge(context, id) } : { roles: ['driver'] }),
     });
   }
   changed(context, 'policies', { id, roles: policy.status === 'draft' ? MANAGERS : [...MANAGERS, 'driver'] });
@@ -82,6 +85,10 @@ export const updatePolicy: Service<typeof api.update> = async (context, { id, ve
   const newText = 'bodyMd' in changes;
   await policies.update(context, id, changes);
   if (newText) await deleteAcks(context, id);
+  if (changes.title || changes.kind) {
+    const userIds = await renameInNotices(context, pathOf(id), nameOf({ ...policy, ...changes }));
+    changed(context, 'notifications', { roles: [], userIds });
+  }
   const asksAgain = policy.status === 'published' && (changes.requiresAck ?? (newText && policy.requiresAck));
   return saved(context, id, asksAgain ? 'Changed' : undefined);
 };

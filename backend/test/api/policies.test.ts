@@ -69,3 +69,23 @@ test('a driver learns that a policy was archived, and nothing of a draft', async
   await expect(d1.get(path)).rejects.toMatchObject({ status: 403, code: 'archived' });
   await expect(d1.post(`${path}/ack`)).rejects.toMatchObject({ status: 403, code: 'archived' });
 });
+
+test('a driver who has confirmed is not asked again when archiving or an optional spell is undone', async () => {
+  const { manager, d1, d2, policy } = await newFleet(server);
+  const { path } = await policy();
+  await manager.post(`${path}/publish`);
+  await d1.post(`${path}/ack`);
+  await manager.post(`${path}/archive`);
+  expect((await manager.post(`${path}/publish`)).told.reached).toMatchObject([{ id: d2.id }]);
+  await manager.patch(path, { requiresAck: false });
+  await manager.patch(path, { requiresAck: true });
+  expect([await d1.titles(), await d2.titles()]).toEqual([[], ['Changed rule: Winter tyres']]);
+});
+
+test('a corrected title or kind is corrected in the notices', async () => {
+  const { manager, d1, policy } = await newFleet(server);
+  const { path } = await policy();
+  await manager.post(`${path}/publish`);
+  await manager.patch(path, { title: 'Summer tyres', kind: 'order' });
+  expect(await d1.titles()).toEqual(['New order: Summer tyres']);
+});
