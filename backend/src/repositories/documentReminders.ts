@@ -2,7 +2,7 @@ import type { Document } from '@corporate-car/domain/documents';
 import type { ExpiringDocument } from '@corporate-car/domain/reminders';
 import sql from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { among } from '../db/fragments';
+import { among, idArray } from '../db/fragments';
 import { ownerColumns } from './documents';
 import { visible } from './visibility';
 
@@ -57,10 +57,5 @@ export async function retitleReminders({ db }: Scope, reminders: SentReminder[])
     WHERE ref_path ${among(reminders.map(({ refPath }) => refPath))} AND ${titles}::jsonb ? key`);
 }
 
-/** The vehicles and members about whose documents this member has been reminded. */
-export function ownersRemindedOf({ db }: Scope, userId: string): Promise<string[]> {
-  return db.column(sql`
-    SELECT DISTINCT owner_id FROM documents WHERE id = ANY (ARRAY(
-      SELECT DISTINCT right(ref_path, 36)::uuid FROM notifications
-      WHERE user_id = ${userId} AND category = 'document' AND premise IS NOT NULL))`);
-}
+export const ownersOfDocuments = ({ db }: Scope, ids: string[]): Promise<string[]> =>
+  db.column(sql`SELECT DISTINCT owner_id FROM documents WHERE id = ANY (${idArray(ids)})`);

@@ -62,6 +62,13 @@ export async function namesOf({ db }: Work, userIds: string[]): Promise<Map<stri
   return new Map(rows.map(({ id, name }) => [id, name]));
 }
 
+/** The ids of the records under a path, such as `/fines`, of which this member has been notified. */
+export function recordsNotifiedTo({ db }: Scope, userId: string, list: string): Promise<string[]> {
+  return db.column(sql`
+    SELECT DISTINCT right(ref_path, 36) FROM notifications
+    WHERE user_id = ${userId} AND left(ref_path, -37) = ${list}`);
+}
+
 /** What is true of a record now: the premises that hold and, unless all may, who may still open it. Or it is gone. */
 export type RecordState = { refPath: string } & ({ premises: string[]; readers?: Audience } | { gone: true });
 

@@ -2,7 +2,7 @@ import type { InputOf } from '@corporate-car/domain/endpoint';
 import type { SupportTicket, supportTicketEndpoints } from '@corporate-car/domain/supportTickets';
 import sql from 'sql-template-tag';
 import type { Context, Scope } from '../context';
-import { matching, values } from '../db/fragments';
+import { idArray, matching, values } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
 import { writesTo } from './records';
 import { visible } from './visibility';
@@ -36,6 +36,9 @@ export function pageOfTickets(
 export function findTicket({ db, company }: Scope, id: string): Promise<SupportTicket | undefined> {
   return db.maybe(sql`SELECT ${columns} FROM support_tickets t WHERE t.id = ${id} AND t.company_id = ${company.id}`);
 }
+
+export const findTickets = ({ db }: Scope, ids: string[]): Promise<SupportTicket[]> =>
+  db.rows(sql`SELECT ${columns} FROM support_tickets t WHERE t.id = ANY (${idArray(ids)})`);
 
 export function insertTicketMessage(
   { db, company, actor, now }: Context,

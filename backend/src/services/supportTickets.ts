@@ -6,8 +6,15 @@ import {
 import { shortened } from '@corporate-car/domain/words';
 import type { Context } from '../context';
 import { forbidden } from '../errors';
-import { correctLatestMessage, findTicket, insertTicketMessage, tickets } from '../repositories/supportTickets';
+import {
+  correctLatestMessage,
+  findTicket,
+  findTickets,
+  insertTicketMessage,
+  tickets,
+} from '../repositories/supportTickets';
 import { accessTo } from './shared/access';
+import { consequence } from './shared/consequences';
 import { differences } from './shared/input';
 import { changed, notify, reviewNotices } from './shared/live';
 import { once, type Service } from './shared/service';
@@ -23,15 +30,26 @@ const pathOf = (id: string): string => `/support-tickets/${id}`;
 const quoting = (position: number, corrections: number): string => `message:${position}:${corrections}`;
 const closing = ({ messages }: SupportTicket): string => `closed:${messages.length}`;
 
+/** Which of a ticket's notices apply, and to whom. */
+export const ticketsChanged = consequence(async (scope, ids) =>
+  reviewNotices(
+    scope,
+    (await findTickets(scope, ids)).map((ticket) => ({
+      refPath: pathOf(ticket.id),
+      premises: [closing(ticket), ...ticket.messages.map(({ corrections }, index) => quoting(index, corrections))],
+      readers: { roles: SUPPORT_ROLES, userIds: [ticket.userId] },
+    })),
+  ),
+);
+
 async function save(
   context: Context,
   id: string,
   changes: Partial<Pick<SupportTicket, 'status' | 'subject'>>,
 ): Promise<SupportTicket> {
   await tickets.update(context, id, { ...changes, updatedAt: context.now.toISOString() });
+  ticketsChanged(context, [id]);
   const ticket = await access.reread(context, { id });
-  const premises = [closing(ticket), ...ticket.messages.map(({ corrections }, index) => quoting(index, corrections))];
-  await reviewNotices(context, [{ refPath: pathOf(id), premises }]);
   changed(context, 'supportTickets', { id, roles: SUPPORT_ROLES, userIds: [ticket.userId] });
   return ticket;
 }

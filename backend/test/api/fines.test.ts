@@ -201,3 +201,12 @@ test('totals cover the whole period, both ends included, and follow edits', asyn
   await manager.delete(wash.path);
   expect((await may()).totalMinor).toBe(20_000_000);
 });
+
+test('a manager who becomes a driver keeps no notice of another driver’s fine, until that is undone', async () => {
+  const { admin, manager, d1, fine } = await newFleet(server);
+  await d1.post(`${(await fine()).path}/dispute`, { reason: 'I was in hospital' });
+  await admin.patch(`/members/${manager.id}`, { role: 'driver' });
+  expect(await manager.titles()).toEqual([]);
+  await admin.patch(`/members/${manager.id}`, { role: 'manager' });
+  expect(await manager.titles()).toEqual(['Fine disputed: AB 123 C']);
+});

@@ -41,3 +41,11 @@ test('a corrected message is stored once, and its notice quotes the correction',
   expect(await admin.notices()).toMatchObject([{ title: 'Support ticket: Sign-in', body: 'Driver One: Help' }]);
   expect(await d1.notices()).toMatchObject([{ body: 'Agent: Call 50' }]);
 });
+
+test('an agent who becomes a driver keeps no notice of another’s ticket, until that is undone', async () => {
+  const { admin, agent } = await newTicket();
+  await admin.patch(`/members/${agent.id}`, { role: 'driver' });
+  expect(await agent.titles()).toEqual([]);
+  await admin.patch(`/members/${agent.id}`, { role: 'support' });
+  expect(await agent.titles()).toEqual(['Support ticket: Sing-in']);
+});

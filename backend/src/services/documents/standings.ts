@@ -5,7 +5,6 @@ import { assess, COVER_STATES, type FiledTerm, type overviewEndpoint } from '@co
 import { isWatched } from '@corporate-car/domain/validity';
 import { difference, isEqual } from 'es-toolkit';
 import { atomically, type Scope } from '../../context';
-import { ownersRemindedOf } from '../../repositories/documentReminders';
 import { countExpiriesByMonth } from '../../repositories/documents';
 import {
   countConcerns,
@@ -79,10 +78,6 @@ async function workOutOwners(scope: Scope, ids: string[]): Promise<void> {
 export const documentsChanged = consequence(async (scope, ownerIds) => {
   for (const ids of chunks(ownerIds.toSorted(), OWNERS_AT_ONCE)) await workOutOwners(scope, ids);
 });
-
-/** Call after a change of role, which decides whose documents a member may open. */
-export const documentReaderChanged = async (scope: Scope, userId: string): Promise<void> =>
-  documentsChanged(scope, await ownersRemindedOf(scope, userId));
 
 /** Call before reading standings: it works out again those that the passing of days has changed. */
 export async function freshenStandings(scope: Scope): Promise<void> {

@@ -8,11 +8,12 @@ import { revokeSessions } from '../../repositories/sessions';
 import { deleteAssignments } from '../../repositories/vehicles';
 import { carsToBringIn } from '../../repositories/visits';
 import { issueCode, linkTo } from '../accounts/codes';
-import { documentReaderChanged, documentsChanged } from '../documents/standings';
+import { documentsChanged } from '../documents/standings';
 import { visitsChanged } from '../serviceRequests/consequences';
 import { accessTo } from '../shared/access';
 import { changed, recheckStreams } from '../shared/live';
 import type { Service } from '../shared/service';
+import { readerChanged } from './readers';
 
 export { pageOfMembers as listMembers } from '../../repositories/members';
 
@@ -62,7 +63,7 @@ export async function setRole(scope: Scope, userId: string, role: Role): Promise
   await users.update(scope, userId, { role });
   // Whoever issued a code for the old role may have no authority over the new one.
   await deleteCodeOf(scope, userId);
-  await documentReaderChanged(scope, userId);
+  await readerChanged(scope, userId);
   if (role === 'support') visitsChanged(scope, await deleteAssignments(scope, [userId]));
   await memberChanged(scope, userId);
   recheckStreams(scope, [userId]);
