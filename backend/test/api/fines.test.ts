@@ -202,11 +202,13 @@ test('totals cover the whole period, both ends included, and follow edits', asyn
   expect((await may()).totalMinor).toBe(20_000_000);
 });
 
-test('a manager who becomes a driver keeps no notice of another driver’s fine, until that is undone', async () => {
-  const { admin, manager, d1, fine } = await newFleet(server);
+test('a manager who becomes a driver keeps no notice of another’s fine or request, until that is undone', async () => {
+  const { admin, manager, d1, fine, request } = await newFleet(server);
   await d1.post(`${(await fine()).path}/dispute`, { reason: 'I was in hospital' });
+  await request();
+  const before = await manager.titles();
   await admin.patch(`/members/${manager.id}`, { role: 'driver' });
-  expect(await manager.titles()).toEqual([]);
+  expect([before.length, await manager.titles()]).toEqual([2, []]);
   await admin.patch(`/members/${manager.id}`, { role: 'manager' });
-  expect(await manager.titles()).toEqual(['Fine disputed: AB 123 C']);
+  expect(await manager.titles()).toEqual(before);
 });
