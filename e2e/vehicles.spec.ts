@@ -86,3 +86,18 @@ test('History takes an archived car, keeps its period on reload, and refuses one
   await manager.choose('All time');
   await expect(total).toHaveText('€12.50');
 });
+
+test('a service older than every reading asks for its odometer before it moves a plan', async ({ fleet, open }) => {
+  const { admin, vehicleId } = fleet;
+  const plan = await admin.api('/maintenance-plans', { vehicleId, name: 'Oil', everyKm: 15_000 });
+  const manager = await open(fleet.manager);
+  const readings = manager.page.waitForResponse(/odometer-readings/);
+  await manager.moveTo(`/expenses/edit?vehicleId=${vehicleId}&category=service&planId=${plan.id}`);
+  await readings;
+  await manager.save({ 'Amount (EUR)': 120, Date: day(-200) });
+  await expect(dialogOf(manager)).toContainText('so Oil may fall due late');
+  await manager.answer('Add it');
+  await manager.save({ 'Odometer (km, optional)': 31_000 });
+  await manager.toast('Expense saved');
+  expect((await admin.api(`/maintenance-plans/${plan.id}`)).dueKm).toBe(46_000);
+});

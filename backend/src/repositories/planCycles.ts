@@ -6,7 +6,12 @@ import { among } from '../db/fragments';
 import { watchedColumns, type WatchedPlan } from './planAlerts';
 import { isOpen } from './serviceRequests';
 
-const accepted = sql`odometer_readings o WHERE o.vehicle_id = v.id AND o.status = 'accepted'`;
+/** A manager who accepts a lower figure later says that this one was wrong, though it stays in the log as accepted. */
+const stillStands = sql`o.status = 'accepted' AND (
+  SELECT count(*) = 0 FROM odometer_readings later
+  WHERE later.vehicle_id = o.vehicle_id AND later.taken_at >= o.taken_at AND later.km < o.km AND later.status = 'accepted'
+    AND (later.taken_at > o.taken_at OR (later.seq > o.seq AND coalesce(later.taken_on, o.taken_on) IS NULL)))`;
+const accepted = sql`odometer_readings o WHERE o.vehicle_id = v.id AND ${stillStands}`;
 
 /** It is an hour out across a change of the clocks. */
 const midnightOf = ({ company, today }: Scope, day: Sql): Sql =>
@@ -55,7 +60,7 @@ export function recomputePlans(scope: Scope, vehicleIds: string[]): Promise<Watc
   // The latest completion. Without a reading of its own, it takes the last figure known by the end of its day.
   const done = sql`
     SELECT e.date, coalesce(
-      (SELECT km FROM odometer_readings WHERE record_id = e.id AND status = 'accepted'),
+      (SELECT o.km FROM odometer_readings o WHERE o.record_id = e.id AND ${stillStands}),
       greatest(${kmBy(scope, sql`e.date`)}, CASE WHEN e.date >= p.start_on THEN ${entered} END)) AS km
     FROM plan_completions c JOIN expenses e ON e.id = c.expense_id
     WHERE c.plan_id = p.id AND e.category = 'service' AND (p.start_assumed OR e.date >= p.start_on)

@@ -156,3 +156,15 @@ test('an expense cannot lie in the future, nor a period end before it starts', a
     await refused(manager.get(`${path}?from=2027-06-02&to=2027-06-01`), 400, 'to');
   expect((await manager.get('/expenses?from=2027-06-01&to=2027-06-01')).items).toHaveLength(1);
 });
+
+test('accepting the true reading of a car that was added with a typo puts its plans right', async () => {
+  goTo(0);
+  const { manager, plan, log } = await fleetAt(450_000);
+  const { path } = await plan();
+  goTo(2);
+  const { id } = await log(45_100);
+  await manager.post(`/odometer-readings/${id}/accept`, {});
+  expect(await manager.get(path)).toMatchObject({ dueKm: 60_100, kmLeft: 15_000 });
+  await manager.post(`/odometer-readings/${id}/void`, {});
+  expect((await manager.get(path)).dueKm).toBe(465_000);
+});

@@ -9,6 +9,7 @@ import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { write } from '../../api/calls';
 import { Section } from '../../components/Card';
 import { choicesOf } from '../../components/Chips';
+import type { Question } from '../../components/Dialog';
 import { AddOrEdit } from '../../components/form/AddOrEdit';
 import { ChoiceField } from '../../components/form/ChoiceFields';
 import { DateField } from '../../components/form/DateFields';
@@ -21,6 +22,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useParams } from '../../navigation/go';
 import { PlansField } from '../maintenance/PlansField';
 import { readingRemark, withRemark } from '../maintenance/unusualReading';
+import { useUnknownKmQuestion } from './unknownKm';
 
 interface Service {
   category: ExpenseCategory | null;
@@ -55,6 +57,7 @@ function ExpenseForm({ expense }: { expense?: ExpenseDetail }): ReactNode {
       odometerKm: orBlank(expense?.reading?.km),
       planIds,
     },
+    ask: ({ category }): Question | undefined => (category === 'service' ? unknownKm : undefined),
     save: async (values, { send, changes }) =>
       finishWith(
         await (expense
@@ -65,6 +68,7 @@ function ExpenseForm({ expense }: { expense?: ExpenseDetail }): ReactNode {
       finishWith(await send(expenseEndpoints.update, { ...withService(changes, values), id })),
   });
   const { vehicleId, category, odometerKm } = form.values;
+  const unknownKm = useUnknownKmQuestion(form.values);
   const keepOwnPlans = useEffectEvent(() =>
     form.set({ planIds: vehicleId === (start.vehicleId ?? null) ? planIds : [] }),
   );
