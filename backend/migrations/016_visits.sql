@@ -2,8 +2,8 @@
 ALTER TABLE service_requests
   DROP reminded,
   ADD started_at timestamptz,
-  -- Worked out: why the visit no longer fits its workshop.
-  ADD misfit text CHECK (misfit IN ('closed', 'full')),
+  -- Worked out: why the visit no longer fits.
+  ADD misfit text CHECK (misfit IN ('car_elsewhere', 'closed', 'full')),
   -- Contains the car's stay in any time zone, so that the visits of a day can be looked up. Work under way has no end.
   ADD around_stay tstzrange GENERATED ALWAYS AS (
     CASE WHEN status IN ('scheduled', 'in_progress', 'done') THEN tstzrange(
@@ -40,3 +40,4 @@ FROM service_requests r WHERE n.ref_path = '/service-requests/' || r.id AND r.sl
 -- The timeline says who confirmed which booking, so a confirmation that no longer counts goes without a guess.
 INSERT INTO outdated SELECT company_id, 'requests', id FROM service_requests WHERE slot_at IS NOT NULL AND status <> 'done';
 INSERT INTO outdated SELECT company_id, 'workshops', id FROM workshops;
+INSERT INTO outdated SELECT DISTINCT company_id, 'stays', vehicle_id FROM service_requests WHERE status = 'in_progress';

@@ -30,7 +30,7 @@ export interface AgreedStay extends BookedStay {
   outsideHours: boolean;
 }
 
-export const misfitSchema = z.enum(['closed', 'full']);
+export const misfitSchema = z.enum(['car_elsewhere', 'closed', 'full']);
 export type Misfit = z.infer<typeof misfitSchema>;
 
 export const clashSchema = z.object({
@@ -111,6 +111,10 @@ export function firstClosed({ start, end }: Stay, hours: OpeningSpan[], timeZone
   }
   return undefined;
 }
+
+/** Whether its car will still be at another workshop, which no manager can put up with. */
+export const isCarElsewhere = (stay: Stay, underWay: BookedStay[]): boolean =>
+  obstacles(stay, underWay, null).some(([kind]) => kind === 'car_elsewhere');
 
 /** Why a booked visit does not fit its workshop, leaving aside what a manager knew and chose. */
 export function misfitOf(

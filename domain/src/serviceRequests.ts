@@ -70,7 +70,9 @@ export const serviceRequestSchema = z
     slotPassed: z.boolean().describe('Still scheduled two hours after the slot'),
     workshop: z.string().nullable(),
     workshopId: field.id.nullable(),
-    misfit: misfitSchema.nullable().describe('Why a coming visit no longer fits its workshop'),
+    misfit: misfitSchema
+      .nullable()
+      .describe('Why a coming visit no longer fits its workshop or its car’s other visits'),
     confirmedAt: field.instant
       .nullable()
       .describe('Set while one of the car’s drivers has confirmed this slot and place'),

@@ -2,6 +2,7 @@ import type { AgendaCell } from '@corporate-car/domain/agenda';
 import type { AgreedStay, BookedStay, Misfit, Stay } from '@corporate-car/domain/booking';
 import sql, { type Sql } from 'sql-template-tag';
 import type { Scope } from '../context';
+import { idArray } from '../db/fragments';
 import { plate } from './serviceRequests';
 import { arrives, boundsOf, isBooked, isLate, isThereOn, leaves, plannedEnd, slotPassed } from './visitTimes';
 
@@ -19,13 +20,21 @@ export function staysDuring(scope: Scope, stay: Stay, exceptId: string): Promise
     ORDER BY r.slot_at, r.number`);
 }
 
-/** A workshop's open visits as they are planned, with what a manager put up with in any step that booked them so. */
-export function staysAt(
-  { db, company }: Scope,
-  workshopId: string,
-): Promise<(AgreedStay & { scheduled: boolean; misfit: Misfit | null })[]> {
+export type OpenStay = BookedStay & { scheduled: boolean; misfit: Misfit | null };
+
+const plannedColumns = sql`${stayColumns(plannedEnd)}, r.status = 'scheduled' AS scheduled, r.misfit`;
+
+/** The open visits of these cars, as they are planned. */
+export function staysOf({ db, company }: Scope, vehicleIds: string[]): Promise<OpenStay[]> {
   return db.rows(sql`
-    SELECT ${stayColumns(plannedEnd)}, r.status = 'scheduled' AS scheduled, r.misfit,
+    SELECT ${plannedColumns} FROM service_requests r
+    WHERE r.vehicle_id = ANY (${idArray(vehicleIds)}) AND r.company_id = ${company.id} AND ${isBooked}`);
+}
+
+/** A workshop's open visits as they are planned, with what a manager put up with in any step that booked them so. */
+export function staysAt({ db, company }: Scope, workshopId: string): Promise<(AgreedStay & OpenStay)[]> {
+  return db.rows(sql`
+    SELECT ${plannedColumns},
       agreed.overbooked IS TRUE AS overbooked, agreed.outside_hours IS TRUE AS "outsideHours"
     FROM service_requests r, LATERAL (
       SELECT bool_or(details -> 'overbooked' = 'true') AS overbooked, bool_or(details -> 'outsideHours' = 'true') AS outside_hours

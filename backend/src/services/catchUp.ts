@@ -5,7 +5,7 @@ import { documentsChanged } from './documents/standings';
 import { finesChanged } from './fines/consequences';
 import { mileageChanged } from './maintenance/mileage';
 import { policiesChanged } from './policies';
-import { requestsChanged, workshopsChanged } from './serviceRequests/consequences';
+import { requestsChanged, staysChanged, workshopsChanged } from './serviceRequests/consequences';
 import type { Consequence } from './shared/consequences';
 
 const RECORDS_AT_ONCE = 500;
@@ -14,6 +14,7 @@ const RECORDS_AT_ONCE = 500;
 const SUBJECTS: Record<string, Consequence> = {
   requests: requestsChanged,
   workshops: workshopsChanged,
+  stays: staysChanged,
   mileage: mileageChanged,
   documents: documentsChanged,
   fines: finesChanged,

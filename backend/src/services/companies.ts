@@ -9,9 +9,11 @@ import { deleteFirstSetupCodes, takeCode } from '../repositories/accessCodes';
 import { holdsAmounts, insertCompany, takeTurn, updateCompany } from '../repositories/companies';
 import { users } from '../repositories/members';
 import { markAllStale } from '../repositories/standings';
+import { workshopNames } from '../repositories/workshops';
 import { hashCode, hashPassword } from './accounts/secrets';
 import { openSession } from './accounts/sessions';
 import { freshenStandings } from './documents/standings';
+import { workshopsChanged } from './serviceRequests/consequences';
 import { commitWrite } from './shared/attempts';
 import { differences } from './shared/input';
 import { changed } from './shared/live';
@@ -71,6 +73,11 @@ export const changeSettings: Service<typeof api.update> = async (context, input)
   if (changes.timeZone || changes.requiredVehicleDocuments || changes.requiredDriverDocuments) {
     await markAllStale(context);
     await freshenStandings(scopeOf(context, company));
+  }
+  if (changes.timeZone) {
+    // Opening hours are wall times, so each slot now falls elsewhere in them.
+    const workshopIds = (await workshopNames(context)).map(({ id }) => id);
+    workshopsChanged(scopeOf(context, company), workshopIds);
   }
   changed(context, 'company', { roles: EVERYONE });
   return company;

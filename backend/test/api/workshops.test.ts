@@ -85,6 +85,44 @@ describe('a car in the workshop', () => {
     await manager.post(`${path}/complete`, { costMinor: 0 });
     expect(await numbers('queue=misfit')).toEqual([]);
   });
+
+  test('for longer than planned shows its own visits elsewhere, which cannot be kept', async () => {
+    const { manager, path, book, visit, numbers } = await startedOnWednesday({});
+    const { id: workshopId } = await manager.post('/workshops', { name: 'Body shop' });
+    const saved = await visit('2027-06-03T09:00', { workshopId });
+    await visit('2027-06-04T09:00', { workshop: 'Tyre shop' });
+    await book('2027-06-03T14:00');
+    const readyBy = (expectedReadyAt) => manager.post(`${path}/progress`, { expectedReadyAt });
+
+    await readyBy('2027-06-04T15:00');
+    expect(await numbers('queue=misfit')).toEqual([2, 3]);
+    await refused(manager.post(`${saved.path}/schedule`, { overbook: true }), 409);
+    await manager.patch(`/workshops/${workshopId}`, { capacity: 2 });
+    expect((await manager.get(saved.path)).misfit).toBe('car_elsewhere');
+    await readyBy('2027-06-03T15:00');
+    expect(await numbers('queue=misfit')).toEqual([2]);
+    await readyBy('2027-06-04T15:00');
+    await manager.post(`${path}/complete`, { costMinor: 0 });
+    expect(await numbers('queue=misfit')).toEqual([]);
+  });
+});
+
+test('keeping a slot outside the hours does not also overbook the workshop', async () => {
+  const { manager, book, other, edit } = await withWorkshop({ capacity: 2 });
+  const { path } = await book('2027-06-08T08:00');
+  await book('2027-06-08T08:00', {}, other);
+  await edit({ capacity: 1, openingHours: weekdays('08:30', '17:00') });
+  expect((await manager.post(`${path}/schedule`, {})).misfit).toBe('full');
+  expect((await manager.post(`${path}/schedule`, { overbook: true })).misfit).toBe(null);
+});
+
+test('another time zone lists the visits that now fall outside the hours', async () => {
+  const { admin, book, numbers } = await withWorkshop();
+  await book('2027-06-08T08:00');
+  await admin.patch('/company', { timeZone: 'Europe/London' });
+  expect(await numbers('queue=misfit')).toEqual([1]);
+  await admin.patch('/company', { timeZone: 'Europe/Berlin' });
+  expect(await numbers('queue=misfit')).toEqual([]);
 });
 
 test('a visit that is finished early leaves its future day', async () => {

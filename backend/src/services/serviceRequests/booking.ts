@@ -90,10 +90,10 @@ export async function rebook(context: Context, request: StoredRequest, input: Bo
   if (kept && !request.askedDate && !request.misfit) return detailOf(context, request);
   if (kept) requireSlotAhead(context, request);
   const { clashes, closedWarning } = await prospectsOf(context, request, place, slotAt);
-  if (!kept || request.misfit === 'full') requireRoom(clashes, input.overbook);
+  if (!kept || (request.misfit && request.misfit !== 'closed')) requireRoom(clashes, input.overbook);
 
   const kind = request.status === 'new' ? 'scheduled' : newSlot ? 'moved' : kept ? 'kept' : 'rebooked';
-  const agreed = { overbooked: clashes.length > 0, outsideHours: !!closedWarning };
+  const agreed = { overbooked: clashes.length > 0 && !!input.overbook, outsideHours: !!closedWarning };
   const body = describeSlot({ slotAt, workshop }, context.company.timeZone);
   return applyChange(context, request, {
     set: { ...changes, misfit: null, status: newSlot ? 'scheduled' : request.status },

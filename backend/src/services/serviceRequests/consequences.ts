@@ -1,10 +1,11 @@
-import { misfitOf } from '@corporate-car/domain/booking';
+import { isCarElsewhere, misfitOf, type Misfit } from '@corporate-car/domain/booking';
 import { MANAGERS } from '@corporate-car/domain/members';
 import { describeSlot } from '@corporate-car/domain/reminders';
+import { compact, uniq } from 'es-toolkit';
 import type { Scope } from '../../context';
 import { takeTurn } from '../../repositories/companies';
 import type { Notice, RecordState } from '../../repositories/notices';
-import { setMisfits, staysAt } from '../../repositories/stays';
+import { setMisfits, staysAt, staysOf, type OpenStay } from '../../repositories/stays';
 import { lockVisitFacts, requestIdsOf, setAnswers, type Answer, type VisitFacts } from '../../repositories/visits';
 import { findWorkshop } from '../../repositories/workshops';
 import { consequence } from '../shared/consequences';
@@ -71,6 +72,24 @@ export const visitsChanged = consequence(async (scope, vehicleIds) => {
   changed(scope, 'serviceRequests', { vehicleIds });
 });
 
+/** Stores why each scheduled one no longer fits: for its car's work under way, or else as `atWorkshop` says. */
+async function judgeStays<Judged extends OpenStay>(
+  scope: Scope,
+  stays: Judged[],
+  atWorkshop: (stay: Judged) => Misfit | null,
+): Promise<void> {
+  if (stays.length === 0) return;
+  const vehicleIds = uniq(stays.map(({ vehicleId }) => vehicleId));
+  const underWay = (await staysOf(scope, vehicleIds)).filter(({ scheduled }) => !scheduled);
+  const judged = stays.flatMap((stay) => {
+    const misfit = !stay.scheduled ? null : isCarElsewhere(stay, underWay) ? 'car_elsewhere' : atWorkshop(stay);
+    return misfit === stay.misfit ? [] : { id: stay.id, misfit };
+  });
+  if (judged.length === 0) return;
+  await setMisfits(scope, judged);
+  changed(scope, 'serviceRequests', { vehicleIds });
+}
+
 /** Works out which visits no longer fit, after a change to a workshop or to any stay there. */
 export const workshopsChanged = consequence(async (scope, workshopIds) => {
   await takeTurn(scope, 'booking');
@@ -78,12 +97,15 @@ export const workshopsChanged = consequence(async (scope, workshopIds) => {
     const workshop = await findWorkshop(scope, workshopId);
     if (!workshop) continue;
     const stays = await staysAt(scope, workshopId);
-    const judged = stays.flatMap((stay) => {
-      const misfit = stay.scheduled ? misfitOf(stay, stays, workshop, scope.company.timeZone) : null;
-      return misfit === stay.misfit ? [] : { id: stay.id, misfit };
-    });
-    if (judged.length === 0) continue;
-    await setMisfits(scope, judged);
-    changed(scope, 'serviceRequests');
+    await judgeStays(scope, stays, (stay) => misfitOf(stay, stays, workshop, scope.company.timeZone));
   }
+});
+
+/** The same for the other visits of cars whose work has begun, is taking another time or has ended. */
+export const staysChanged = consequence(async (scope, vehicleIds) => {
+  await takeTurn(scope, 'booking');
+  const stays = await staysOf(scope, vehicleIds);
+  workshopsChanged(scope, compact(stays.map(({ workshopId }) => workshopId)));
+  const atUnsavedPlaces = stays.filter(({ workshopId }) => !workshopId);
+  await judgeStays(scope, atUnsavedPlaces, () => null);
 });

@@ -25,7 +25,7 @@ import {
 import { appendStep, type Step } from '../../repositories/timeline';
 import { accessTo } from '../shared/access';
 import { changed, notify } from '../shared/live';
-import { requestsChanged, workshopsChanged } from './consequences';
+import { requestsChanged, staysChanged, workshopsChanged } from './consequences';
 import { noticeAbout, stepPremise } from './notices';
 
 export const access = accessTo('service_requests', 'service request', findRequest);
@@ -116,7 +116,10 @@ export async function applyChange(
     await serviceRequests.update(context, id, { ...set, updatedAt: now.toISOString() });
     requestsChanged(context, [id]);
   }
-  if (set?.status) workshopsChanged(context, compact([request.workshopId, set.workshopId]));
+  if (set?.status) {
+    if ([request.status, set.status].includes('in_progress')) staysChanged(context, [request.vehicleId]);
+    workshopsChanged(context, compact([request.workshopId, set.workshopId]));
+  }
   if (notice) {
     await notify(context, {
       ...noticeAbout(request, notice.title, notice.body),

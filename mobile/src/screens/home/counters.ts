@@ -38,7 +38,7 @@ export const ATTENTION: CounterLook[] = [
   { name: 'missingDocuments', label: 'Missing documents', icon: 'help-circle', tone: 'bad' },
   { name: 'slotsPassed', label: 'Visits whose slot passed', icon: 'alarm', tone: 'bad' },
   { name: 'lateVisits', label: 'Cars late at the workshop', icon: 'timer', tone: 'bad' },
-  { name: 'misfitVisits', label: 'Visits that no longer fit their workshop', icon: 'storefront', tone: 'caution' },
+  { name: 'misfitVisits', label: 'Visits that no longer fit', icon: 'storefront', tone: 'caution' },
   { name: 'askedToMove', label: 'Drivers asking for another time', icon: 'swap-horizontal', tone: 'caution' },
   { name: 'newRequests', label: 'Requests that need a slot', icon: 'calendar', tone: 'amber' },
   { name: 'gapsInCover', label: 'Gaps in cover', icon: 'remove-circle', tone: 'caution' },

@@ -59,6 +59,7 @@ export function RequestActions({ request }: { request: ServiceRequestDetail }): 
   const others = [
     manager &&
       slotAhead &&
+      misfit !== 'car_elsewhere' &&
       (askedDate !== null || misfit !== null) && {
         label: misfit === 'full' ? 'Keep the slot and overbook' : 'Keep the slot',
         onPress: async () =>

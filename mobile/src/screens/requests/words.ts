@@ -20,6 +20,7 @@ export const QUEUE_NAMES: Record<WorkQueue, string> = {
 };
 
 export const MISFITS: Record<Misfit, string> = {
+  car_elsewhere: 'The car will still be at another workshop',
   closed: 'No longer fits the opening hours',
   full: 'The workshop no longer has room then',
 };
@@ -44,8 +45,9 @@ export function outlookOf(request: ServiceRequest, { when }: AccountView, now: n
       : ['flag-outline', `Ready by ${when(expectedReadyAt)}`, 'sky'];
   }
   if (status !== 'scheduled') return ['flag-outline', null];
-  if (askedDate) return ['swap-horizontal-outline', `Asked to move to ${formatDay(askedDate, 'EEE d MMM')}`, 'caution'];
-  if (misfit) return ['warning-outline', MISFITS[misfit], 'caution'];
+  const wish = askedDate && `Asked to move to ${formatDay(askedDate, 'EEE d MMM')}`;
+  if (misfit) return ['warning-outline', [MISFITS[misfit], wish].filter(Boolean).join('. '), 'caution'];
+  if (wish) return ['swap-horizontal-outline', wish, 'caution'];
   return confirmedAt ? ['checkmark-done-outline', 'Confirmed', 'good'] : ['hourglass-outline', 'Not yet confirmed'];
 }
 
