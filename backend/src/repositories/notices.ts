@@ -2,7 +2,6 @@ import type { Member, Role } from '@corporate-car/domain/members';
 import type { Notification } from '@corporate-car/domain/notifications';
 import sql from 'sql-template-tag';
 import type { Scope, Work } from '../context';
-import { allOf, matching } from '../db/fragments';
 
 /** Members by role, by a vehicle that they drive, and by name. */
 export interface Audience {
@@ -92,14 +91,4 @@ export function markWithdrawn({ db, company, now }: Scope, records: RecordState[
     WHERE id = ANY (ARRAY(SELECT id FROM judged WHERE shown <> applies))
       AND (withdrawn_at IS NULL) = (id IN (SELECT id FROM judged WHERE shown))
     RETURNING user_id`);
-}
-
-/** Returns who had them. */
-export function deleteNotifications(
-  { db, company }: Scope,
-  about: { refPath: string; key?: string; userId?: string },
-): Promise<string[]> {
-  return db.column(
-    sql`DELETE FROM notifications n WHERE ${allOf(...matching('n', { ...about, companyId: company.id }))} RETURNING user_id`,
-  );
 }

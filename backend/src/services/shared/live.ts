@@ -4,7 +4,6 @@ import { MANAGERS } from '@corporate-car/domain/members';
 import type { Actor, Scope, Work } from '../../context';
 import type { Signal } from '../../db/bus';
 import {
-  deleteNotifications,
   insertNotifications,
   markWithdrawn,
   type Audience,
@@ -63,8 +62,4 @@ export async function notify(scope: Scope, what: Notice | Notice[]): Promise<num
 /** Hides the notices about these records that no longer apply, and shows those again that do. None is deleted or marked seen. */
 export async function reviewNotices(scope: Scope, records: RecordState[]): Promise<void> {
   if (records.length > 0) changed(scope, 'notifications', { roles: [], userIds: await markWithdrawn(scope, records) });
-}
-
-export async function withdrawNotices(scope: Scope, about: Parameters<typeof deleteNotifications>[1]): Promise<void> {
-  changed(scope, 'notifications', { roles: [], userIds: await deleteNotifications(scope, about) });
 }
