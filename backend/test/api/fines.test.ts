@@ -202,13 +202,14 @@ test('totals cover the whole period, both ends included, and follow edits', asyn
   expect((await may()).totalMinor).toBe(20_000_000);
 });
 
-test('a manager who becomes a driver keeps no notice of another’s fine or request, until that is undone', async () => {
+test('a manager who becomes a driver keeps no notice of another’s fine, request or chat, until that is undone', async () => {
   const { admin, manager, d1, fine, request } = await newFleet(server);
   await d1.post(`${(await fine()).path}/dispute`, { reason: 'I was in hospital' });
   await request();
+  await d1.post(`/threads/${d1.id}/messages`, { text: 'I am ill' });
   const before = await manager.titles();
   await admin.patch(`/members/${manager.id}`, { role: 'driver' });
-  expect([before.length, await manager.titles()]).toEqual([2, []]);
+  expect([before.length, await manager.titles()]).toEqual([3, []]);
   await admin.patch(`/members/${manager.id}`, { role: 'manager' });
   expect(await manager.titles()).toEqual(before);
 });
