@@ -40,9 +40,14 @@ export function setCompletions({ db }: Scope, expenseId: string, planIds: string
     ON CONFLICT DO NOTHING`);
 }
 
+/** A finished visit stops naming the plan together with its expense. */
 export function deleteCompletionsSince({ db }: Scope, planId: string, day: string): Promise<void> {
   return db.run(sql`
-    DELETE FROM plan_completions WHERE plan_id = ${planId} AND (SELECT date FROM expenses WHERE id = expense_id) >= ${day}`);
+    WITH dropped AS (
+      DELETE FROM plan_completions WHERE plan_id = ${planId} AND (SELECT date FROM expenses WHERE id = expense_id) >= ${day}
+      RETURNING (SELECT source_id FROM expenses WHERE id = expense_id) AS request_id)
+    UPDATE service_requests SET plan_ids = array_remove(plan_ids, ${planId}::uuid)
+    WHERE id = ANY (ARRAY(SELECT request_id FROM dropped))`);
 }
 
 /** Works out every derived column of the vehicles' plans afresh. */

@@ -168,3 +168,15 @@ test('accepting the true reading of a car that was added with a typo puts its pl
   await manager.post(`/odometer-readings/${id}/void`, {});
   expect((await manager.get(path)).dueKm).toBe(465_000);
 });
+
+test('a visit that a typed “last done” replaced no longer names the plan, and can name it again', async () => {
+  goTo(0);
+  const { manager, plan, visit } = await fleetAt(45_000);
+  const oil = await plan();
+  const { path } = await visit('2027-06-02T10:00');
+  await manager.post(`${path}/complete`, { costMinor: 0, odometerKm: 45_200, planIds: [oil.id] });
+  await manager.patch(oil.path, { lastDoneOn: '2027-01-06', lastDoneKm: 40_000 });
+  expect([(await manager.get(path)).planIds, (await manager.get(oil.path)).dueKm]).toEqual([[], 55_000]);
+  await manager.post(`${path}/correct-cost`, { reason: 'The oil was changed', planIds: [oil.id] });
+  expect((await manager.get(oil.path)).dueKm).toBe(60_200);
+});

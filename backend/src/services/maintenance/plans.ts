@@ -104,6 +104,7 @@ export const applyPlan: Service<typeof api.apply> = async (context, input) => {
 async function restart(context: Context, vehicle: VehicleBrief, plan: PlanInput & { id: string }): Promise<Start> {
   const start = await startOf(context, [vehicle], plan);
   await deleteCompletionsSince(context, plan.id, start.startOn);
+  changed(context, 'serviceRequests', { vehicleIds: [vehicle.id] });
   return start;
 }
 
