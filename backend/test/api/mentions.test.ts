@@ -67,6 +67,32 @@ describe('an erasure leaves alone', () => {
 });
 
 describe('the preview', () => {
+  test.each([
+    ["Una O'Brien", 'Ask Una O’Brien', 'Ask [Una O’Brien] (ticked)'],
+    ['Νίκος Παππάς', 'ΝΙΚΟΣ ΠΑΠΠΑΣ', '[ΝΙΚΟΣ ΠΑΠΠΑΣ] (ticked)'],
+    ['İsmail Çelik', 'İSMAİL ÇELİK', '[İSMAİL ÇELİK] (ticked)'],
+    ['Işık', 'sor ışık', 'sor [ışık] (unticked)'],
+    ['山田 太郎', '山田太郎です', '[山田太郎]です (ticked)'],
+    ['김민수', '김민수가 운전했다', '[김민수]가 운전했다 (unticked)'],
+    ['أحمد', 'أنا وأحمد', 'أنا [وأحمد] (unticked)'],
+    ['Иван Петров', 'Отдал Петрову', 'Отдал [Петрову] (unticked)'],
+    ['Anna Roth', 'Annas Auto', '[Annas] Auto (unticked)'],
+  ])('finds %s in “%s”', async (name, description, expected) => {
+    const { d2, incident, mentions, readAll, complete } = await fleetWith(name);
+    const record = await incident({ description }, d2);
+    expect((await mentions()).map(shown)).toEqual([expected]);
+    await complete(() => true);
+    expect(await readAll([record])).toMatchObject([
+      { description: expected.replace(/\[.*\]/, 'Deleted user').replace(/ \(\w+\)$/, '') },
+    ]);
+  });
+
+  test('is never certain of a name with an ending, even in their own report', async () => {
+    const { incident, mentions } = await fleetWith('Mark Roth');
+    await incident({ description: 'Marks on the door' });
+    expect((await mentions()).map(shown)).toEqual(['[Marks] on the door (unticked)']);
+  });
+
   test('is certain only of the e-mail, and of the name and phone in their own records', async () => {
     const { d1, d2, incident, mentions, readAll, complete } = await fleetWith('Mark van Test', 'Mark Other');
     await d1.patch('/me', { phone: '0171 555 0199' });

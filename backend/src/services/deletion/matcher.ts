@@ -1,7 +1,7 @@
 import { DELETED_USER } from '@corporate-car/domain/deletionRequests';
 import { sortBy } from 'es-toolkit';
 import type { Person } from '../../repositories/erasure';
-import { emailAddress, fullName, LINKS, phoneNumber, spelled, wholeWords, wordsOf } from './patterns';
+import { emailAddress, fullName, inflected, LINKS, phoneNumber, spelled, wholeWords, wordsOf } from './patterns';
 
 export interface Span {
   start: number;
@@ -20,7 +20,7 @@ const isCapitalised = (word: string): boolean => /^[\p{Lu}\p{Lt}]/u.test(word);
 const isWrittenAsName = (text: string): boolean => isCapitalised(text) && isCapitalised(wordsOf(text).at(-1) ?? '');
 const hasLetters = (word: string): boolean => /\p{L}/u.test(word);
 const overlap = (a: Span, b: Span): boolean => a.start < b.end && b.start < a.end;
-const folded = (text: string): string => text.normalize('NFC').toLowerCase();
+const contains = (text: string, word: string): boolean => new RegExp(spelled(word), 'iu').test(text);
 
 const spansOf = (text: string, pattern: RegExp): Span[] =>
   [...text.matchAll(pattern)].map(({ index, 0: words }) => ({ start: index, end: index + words.length }));
@@ -64,9 +64,10 @@ export function matcherFor({ email, names, phones }: Person, otherNames: string[
     .toSorted((a, b) => b.length - a.length)
     .map((words) => ({
       pattern: wholeWords(fullName(words)),
-      unique: !otherNames.some((other) => words.every((word) => folded(other).includes(folded(word)))),
+      unique: !otherNames.some((other) => words.every((word) => contains(other, word))),
     }));
   const singleWords = names.flatMap(tellingWords).map((word) => wholeWords(spelled(word)));
+  const inflections = names.flatMap(tellingWords).map(inflected);
   const colleagues = severalWords(otherNames).map((words) => wholeWords(fullName(words)));
   const struck = new RegExp(DELETED_USER, 'g');
 
@@ -92,6 +93,7 @@ export function matcherFor({ email, names, phones }: Person, otherNames: string[
     for (const pattern of singleWords) add(pattern, isCapitalised, own);
     for (const { pattern, unique } of fullNames) add(pattern, () => true, false, unique);
     for (const pattern of singleWords) add(pattern, (word) => !/^\p{Ll}{2}$/u.test(word), false);
+    for (const pattern of inflections) add(pattern, (word) => !/^\p{Ll}/u.test(word), false);
     return joinNeighbours(text, matches);
   };
 }
