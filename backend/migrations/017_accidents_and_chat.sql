@@ -9,7 +9,7 @@ ALTER TABLE incidents ADD logged_by_id uuid, ADD FOREIGN KEY (logged_by_id, comp
 CREATE INDEX incidents_unacknowledged ON incidents (company_id, injuries, seq) WHERE kind = 'accident' AND status = 'reported';
 
 UPDATE notifications n
-SET premise = 'reported:' || i.kind || ':' || i.vehicle_id || ':' || i.injuries,
+SET premise = 'reported:' || i.kind || ':' || i.vehicle_id || ':' || i.driver_id || ':' || i.injuries,
   withdrawn_at = CASE WHEN i.status <> 'reported' THEN
     coalesce((SELECT min(at) FROM timeline_entries WHERE record_id = i.id AND status <> 'reported'), n.created_at) END
 FROM incidents i WHERE n.urgent AND n.ref_path = '/incidents/' || i.id;

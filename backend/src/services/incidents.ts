@@ -30,18 +30,20 @@ const pathOf = (id: string): string => `/incidents/${id}`;
 const noticeOf = ({ actor }: Context, id: string) =>
   ({ category: 'incident', refPath: pathOf(id), exceptUserId: actor.id, aboutUserId: actor.id }) as const;
 
-/** What the title of a report's notice claims. */
-const claimOf = ({ kind, vehicleId, injuries }: Incident): string => `reported:${kind}:${vehicleId}:${injuries}`;
+/** What a report's notice claims. */
+const claimOf = ({ kind, vehicleId, driverId, injuries }: Incident): string =>
+  `${kind}:${vehicleId}:${driverId}:${injuries}`;
 /** An accident's notice asks for a manager, until one has answered. */
 const isAnswered = ({ kind, status }: Incident): boolean => kind === 'accident' && status !== 'reported';
+const premiseOf = (incident: Incident): string =>
+  `${isAnswered(incident) ? 'answered' : 'reported'}:${claimOf(incident)}`;
 
 const incidentsChanged = consequence(async (scope, ids) => {
   for (const id of ids) {
     const incident = await findIncident(scope, id);
     if (!incident) continue;
-    const premises = isAnswered(incident) ? [] : [claimOf(incident)];
     const readers = { roles: MANAGERS, userIds: [incident.driverId] };
-    await reviewNotices(scope, [{ refPath: pathOf(id), premises, readers }]);
+    await reviewNotices(scope, [{ refPath: pathOf(id), premises: [premiseOf(incident)], readers }]);
     changed(scope, 'incidents', { id, ...readers });
   }
 });
@@ -55,7 +57,7 @@ async function announce(context: Context, incident: Incident): Promise<void> {
     body: shortened(`${driverName}${late}: ${description}`),
     aboutUserId: driverId,
     urgent: kind === 'accident',
-    premise: isAnswered(incident) ? undefined : claimOf(incident),
+    premise: premiseOf(incident),
     roles: MANAGERS,
     userIds: [driverId],
   });

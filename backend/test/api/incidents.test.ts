@@ -115,6 +115,18 @@ test('a corrected report raises the alarm that it should have, and takes back th
   await refused(correct({ description: 'Something else' }), 403);
 });
 
+test('an alarm that names the wrong driver is replaced, and so is one that came after the acknowledgement', async () => {
+  const { admin, manager, d1, d2, incident } = await newFleet(server);
+  const { path } = await incident({ driverId: d1.id }, manager);
+  await manager.post(`${path}/correct`, { driverId: d2.id });
+  expect(await admin.notices()).toMatchObject([{ urgent: true, body: expect.stringMatching(/^Driver Two/) }]);
+
+  await manager.patch(path, { status: 'acknowledged' });
+  await manager.post(`${path}/correct`, { injuries: true });
+  await manager.post(`${path}/correct`, { injuries: false });
+  expect(await admin.titles()).toEqual(['Accident: AB 123 C']);
+});
+
 test('an upgrade dates reports on their arrival, and withdraws the alarms that were answered', async () => {
   const waiting = randomUUID();
   const { signIn } = await upgradedServer((rows) => {
