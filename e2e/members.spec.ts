@@ -1,6 +1,14 @@
 import { DESK, expect, SMALL, test } from './support/app';
 import { day } from './support/fleet';
 
+test('removing the manager whose phone is the duty number says so', async ({ fleet, open }) => {
+  await fleet.admin.api('/company', { dutyNumber: '030 23125100' }, 'PATCH');
+  const app = await open(fleet.admin, DESK);
+  await app.moveTo(`/members/${fleet.manager.id}`);
+  await app.tap('Remove member');
+  await expect(app.page.getByRole('dialog')).toContainText('Their phone is the duty number');
+});
+
 test('an admin erases a removed member, after seeing and choosing what is struck', async ({ fleet, open }) => {
   const { admin, d1, vehicleId } = fleet;
   await d1.api('/me', { displayName: 'Max Roth' }, 'PATCH');

@@ -27,9 +27,18 @@ function carsLost(cars: Props['cars']): string {
   return plates && `They are unassigned from ${plates}${cars.nextCursor ? ' and others' : ''}. `;
 }
 
+/** By its last digits, since either number may be written without the country code. */
+function dutyWarning(phone: string | null, dutyNumber: string | null): string {
+  const [theirs, duty] = [phone, dutyNumber].map((number) => number?.replace(/\D/g, '').slice(-8));
+  return theirs && theirs === duty
+    ? ' Their phone is the duty number, which drivers call after an accident. An admin can change it under Company.'
+    : '';
+}
+
 export function AccessSection({ member, email, cars }: Props): ReactNode {
   const { userId, displayName, role, status } = member;
-  const admin = useAccount().user.role === 'admin';
+  const { user, company } = useAccount();
+  const admin = user.role === 'admin';
   const [issued, setIssued] = useState<IssuedCode>();
 
   async function changeRole(next: Role): Promise<void> {
@@ -78,7 +87,7 @@ export function AccessSection({ member, email, cars }: Props): ReactNode {
         {status !== 'removed' && (
           <RemoveButton
             label="Remove member"
-            warning={`${displayName} loses access at once. ${carsLost(cars)}Their licence is no longer watched. Their records stay, and open ones are left to the managers.`}
+            warning={`${displayName} loses access at once. ${carsLost(cars)}Their licence is no longer watched. Their records stay, and open ones are left to the managers.${dutyWarning(member.phone, company.dutyNumber)}`}
             remove={() => write(memberEndpoints.remove, { userId })}
           />
         )}
