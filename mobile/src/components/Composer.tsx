@@ -10,6 +10,7 @@ import { useLeaveGuard } from './form/useLeaveGuard';
 import { Column, Row } from './Layout';
 import { FilePicker } from './media/FilePicker';
 import { Text } from './Text';
+import { typedSince } from './typedSince';
 
 const MAX_LENGTH = { message: MAX_MESSAGE_LENGTH, comment: 2000 };
 
@@ -72,8 +73,7 @@ export function Composer({ kind, id, onSent }: Props): ReactNode {
     // The picker says why a photo could not be prepared, and the text waits for another.
     if (prepared?.length === 0 || !hasContent({ text, photos })) return;
     await enqueue(kind, { id, text: text.trim() }, photos, edited);
-    // Whatever was typed meanwhile stays.
-    change((now) => ({ text: now.text.startsWith(text) ? now.text.slice(text.length) : now.text, photos: undefined }));
+    change((now) => ({ text: typedSince(text, now.text), photos: undefined }));
     if (edited) stopEditing();
     onSent?.();
   }

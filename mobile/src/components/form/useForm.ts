@@ -1,5 +1,5 @@
 import { NavigationContext } from '@react-navigation/native';
-import { isEqual, mapValues, pickBy } from 'es-toolkit';
+import { isEqual, mapValues, omit, pickBy } from 'es-toolkit';
 import { randomUUID } from 'expo-crypto';
 import { useContext, useRef, useState } from 'react';
 import { useForm as useHookForm, useWatch, type Control, type FieldValues } from 'react-hook-form';
@@ -58,6 +58,10 @@ export interface Form<Values = unknown> extends FormStatus {
   set: (changes: Partial<Values>) => void;
   /** Sets values that do not count as the user's unsaved typing. */
   prefill: (values: Partial<Values>) => void;
+  /** The same for a guess that may come late: it leaves what the user has chosen. */
+  suggest: (values: Partial<Values>) => void;
+  /** The values now, which after a wait may be newer than those that were saved. */
+  latest: () => Values;
   /** It holds typing or an unsettled attempt, so it must stay on the screen even if its step is no longer possible. */
   unsaved: boolean;
   /** Asks first if something typed would be lost. */
@@ -111,6 +115,10 @@ export function useForm<Values extends FieldValues>(options: Options<Values>): F
     isWaiting: () => work.current.saving || inDoubt,
     onNotes: (news) => setNotes((known) => ({ ...known, ...news })),
   });
+  function prefill(given: FieldValues): void {
+    basis.accept(given);
+    set(given);
+  }
   const isTouched = (now?: FieldValues): boolean => !isEqual(basis.touched(now), {});
   const hasUnsaved = (): boolean => isTouched() && !work.current.saving;
   useLeaveGuard(hasUnsaved, () => attempts.mayBeStored);
@@ -202,10 +210,9 @@ export function useForm<Values extends FieldValues>(options: Options<Values>): F
     }),
     set,
     mayDiscard: async () => !hasUnsaved() || agreesToDiscard(attempts.mayBeStored),
-    prefill: (given) => {
-      basis.accept(given);
-      set(given);
-    },
+    prefill,
+    suggest: (given) => prefill(omit<FieldValues, string>(given, Object.keys(basis.touched()))),
+    latest: () => getValues() as Values,
   };
 }
 

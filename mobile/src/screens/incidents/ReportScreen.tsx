@@ -82,7 +82,7 @@ function Report({ draft, ownCar }: VehicleFormProps<'incident'>): ReactNode {
   const driverIds = useVehicle(manager ? chosenId : null).data?.driverIds;
   const soleDriver = driverIds?.length === 1 && driverIds[0] !== user.id ? driverIds[0] : undefined;
   const nameDriver = useEffectEvent(
-    () => chosenId !== draft?.args.vehicleId && form.prefill({ driverId: soleDriver ?? null }),
+    () => chosenId !== draft?.args.vehicleId && form.suggest({ driverId: soleDriver ?? null }),
   );
   useEffect(() => void nameDriver(), [chosenId, soleDriver]);
 

@@ -30,7 +30,8 @@ export function StatusForm({ incident }: { incident: Incident }): ReactNode {
   if (resolved && !(form.unsaved && form.values.status === 'resolved')) return null;
   return (
     <Section icon="flag" title={resolved ? 'Already resolved' : 'Next step'}>
-      {!resolved && <ChoiceField {...form.field('status', 'Status')} choices={choicesOf(ahead)} />}
+      {/* Its default is the next step, which a note would pass off as the report's new status. */}
+      {!resolved && <ChoiceField {...form.field('status', 'Status')} note={undefined} choices={choicesOf(ahead)} />}
       {form.values.status === 'resolved' && <TextField {...form.field('resolution', 'Resolution')} kind="long" />}
       <Submit form={form} action={resolved ? 'Replace resolution' : 'Set status'} />
     </Section>

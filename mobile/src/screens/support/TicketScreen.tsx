@@ -10,6 +10,7 @@ import { RecordCard } from '../../components/RecordCard';
 import { PendingScreen } from '../../components/Screen';
 import { StatusTag } from '../../components/Tag';
 import { showDone } from '../../components/Toasts';
+import { typedSince } from '../../components/typedSince';
 import { useAccount } from '../../hooks/useAccount';
 import { useKept } from '../../hooks/useKept';
 import { useSeen } from '../../hooks/useSeen';
@@ -23,13 +24,14 @@ export function TicketScreen(): ReactNode {
   useSeen(`/support-tickets/${id}`);
   const form = useForm({
     defaults: { text: orBlank<string>() },
-    save: async ({ text }, { send }) => clear('Reply added', await send(supportTicketEndpoints.reply, { id, text })),
+    save: async ({ text }, { send }) =>
+      clear('Reply added', text, await send(supportTicketEndpoints.reply, { id, text })),
     amend: async ({ text }, { send }) =>
-      clear('Reply corrected', await send(supportTicketEndpoints.correct, { id, text })),
+      clear('Reply corrected', text, await send(supportTicketEndpoints.correct, { id, text })),
   });
-  function clear(message: string, answer: unknown): void {
+  function clear(message: string, sent: string | null, answer: unknown): void {
     showDone(message, answer);
-    form.prefill({ text: null });
+    form.set({ text: typedSince(sent ?? '', form.latest().text ?? '') || null });
   }
   const ticket = useKept(reading.data, id);
   if (!ticket) return <PendingScreen title="Ticket" reading={reading} />;
