@@ -38,7 +38,7 @@ const isAnswered = ({ kind, status }: Incident): boolean => kind === 'accident' 
 const premiseOf = (incident: Incident): string =>
   `${isAnswered(incident) ? 'answered' : 'reported'}:${claimOf(incident)}`;
 
-const incidentsChanged = consequence(async (scope, ids) => {
+export const incidentsChanged = consequence(async (scope, ids) => {
   for (const id of ids) {
     const incident = await findIncident(scope, id);
     if (!incident) continue;

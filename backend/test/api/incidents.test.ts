@@ -148,3 +148,12 @@ test('an upgrade dates reports on their arrival, and withdraws the alarms that w
   await manager.patch(`/incidents/${waiting}`, { status: 'acknowledged' });
   expect(await alarms()).toEqual([]);
 });
+
+test('a manager who becomes a driver keeps no notice of another’s accident, until that is undone', async () => {
+  const { admin, manager, incident } = await newFleet(server);
+  await incident();
+  await admin.patch(`/members/${manager.id}`, { role: 'driver' });
+  expect(await manager.titles()).toEqual([]);
+  await admin.patch(`/members/${manager.id}`, { role: 'manager' });
+  expect(await manager.titles()).toEqual(['Accident: AB 123 C']);
+});

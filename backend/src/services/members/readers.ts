@@ -4,6 +4,7 @@ import { ownersOfDocuments } from '../../repositories/documentReminders';
 import { recordsNotifiedTo } from '../../repositories/notices';
 import { documentsChanged } from '../documents/standings';
 import { finesChanged } from '../fines/consequences';
+import { incidentsChanged } from '../incidents';
 import { requestsChanged } from '../serviceRequests/consequences';
 import { reviewNotices } from '../shared/live';
 import { ticketsChanged } from '../supportTickets';
@@ -13,6 +14,7 @@ export async function readerChanged(scope: Scope, userId: string): Promise<void>
   const idsUnder = (list: string): Promise<string[]> => recordsNotifiedTo(scope, userId, list);
   documentsChanged(scope, await ownersOfDocuments(scope, await idsUnder('/documents')));
   finesChanged(scope, await idsUnder('/fines'));
+  incidentsChanged(scope, await idsUnder('/incidents'));
   requestsChanged(scope, await idsUnder('/service-requests'));
   ticketsChanged(scope, await idsUnder('/support-tickets'));
   // A chat has its driver's id, and its notices have no premise.
