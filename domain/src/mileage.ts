@@ -107,6 +107,22 @@ const isOverruled = (reading: ReadingFacts, correction: ReadingFacts): boolean =
   reading.km > correction.km &&
   (reading.to < correction.from || (reading.from <= correction.from && reading.seq < correction.seq));
 
+/** A later correction bears out a reading that this one overruled, sooner than the car could have been driven there. */
+const isRetyped = (correction: ReadingFacts, later: ReadingFacts, readings: ReadingFacts[]): boolean =>
+  later.km - correction.km > (USUAL_MAX_KM_PER_DAY * (later.from - correction.from)) / DAY_MS &&
+  readings.some((reading) => reading.decision !== 'void' && reading.km <= later.km && isOverruled(reading, correction));
+
+/** The corrections that were not themselves corrected, downwards or upwards. */
+function standingCorrections(readings: ReadingFacts[]): ReadingFacts[] {
+  const corrections = readings.filter(({ overrules, decision }) => overrules && decision !== 'void');
+  const standing: ReadingFacts[] = [];
+  for (const correction of corrections.sort((a, b) => b.from - a.from || b.seq - a.seq)) {
+    if (!standing.some((later) => isOverruled(correction, later) || isRetyped(correction, later, readings)))
+      standing.push(correction);
+  }
+  return standing;
+}
+
 export interface Judgement<R> {
   verdicts: { reading: R; status: ReadingStatus; at: number }[];
   /** What the vehicle shows. */
@@ -117,9 +133,11 @@ export interface Judgement<R> {
 
 /** Which of one vehicle's readings count. It depends on these facts alone, not on how they came to be on file. */
 export function judgeReadings<R extends ReadingFacts>(readings: R[]): Judgement<R> {
-  const corrections = readings.filter(({ overrules, decision }) => overrules && decision !== 'void');
+  const corrections = standingCorrections(readings);
   const isVoid = (reading: R): boolean =>
-    reading.decision === 'void' || corrections.some((correction) => isOverruled(reading, correction));
+    reading.overrules
+      ? !corrections.includes(reading)
+      : reading.decision === 'void' || corrections.some((correction) => isOverruled(reading, correction));
   const placed = inOrderTaken(readings.filter((reading) => !isVoid(reading)));
   const trail = trailThrough(placed);
   const accepted = new Set<ReadingFacts>();

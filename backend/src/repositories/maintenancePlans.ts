@@ -71,6 +71,9 @@ export function findPlan(scope: Scope, id: string): Promise<MaintenancePlan | un
 export const planIdsOf = ({ db }: Scope, vehicleId: string): Promise<string[]> =>
   db.column(sql`SELECT id FROM maintenance_plans WHERE vehicle_id = ${vehicleId}`);
 
+export const vehiclesOfPlans = ({ db }: Scope, planIds: string[]): Promise<string[]> =>
+  db.column(sql`SELECT DISTINCT vehicle_id FROM maintenance_plans WHERE id = ANY (${planIds}::uuid[])`);
+
 export function plansNamed(
   { db }: Scope,
   vehicleIds: string[],

@@ -70,6 +70,17 @@ export function deleteRecordReading({ db, company }: Scope, recordId: string): P
   return db.run(sql`DELETE FROM odometer_readings WHERE record_id = ${recordId} AND company_id = ${company.id}`);
 }
 
+/** Gives a request's reading to the first other one that states the figure and has none. It is no fresher for that. */
+export function passOnReading({ db }: Scope, requestId: string): Promise<void> {
+  return db.run(sql`
+    UPDATE odometer_readings o SET record_id = coalesce((
+      SELECT r.id FROM service_requests r
+      WHERE r.vehicle_id = o.vehicle_id AND r.odometer_km = o.km AND r.updated_at >= o.taken_at
+        AND ${readingOfRecord(sql`r.id`)} IS NULL
+      ORDER BY r.number LIMIT 1), record_id)
+    WHERE record_id = ${requestId}`);
+}
+
 /** Whether the figure only repeats an accepted reading from elsewhere. That of the record itself never does. */
 export function repeatsReading({ db }: Scope, vehicleId: string, recordId: string, km: number): Promise<boolean> {
   return db.value(sql`

@@ -180,3 +180,43 @@ test('a visit that a typed “last done” replaced no longer names the plan, an
   await manager.post(`${path}/correct-cost`, { reason: 'The oil was changed', planIds: [oil.id] });
   expect((await manager.get(oil.path)).dueKm).toBe(60_200);
 });
+
+test('a figure that two requests state stays, no fresher than it was, until both are deleted', async () => {
+  goTo(0);
+  const { manager, d1, request, vehicle, readings } = await fleetAt(45_000);
+  const first = await request({ odometerKm: 45_300 });
+  const { odometerAt } = await manager.get(vehicle);
+  goTo(1);
+  const second = await request({ odometerKm: 45_300 });
+  await d1.delete(first.path);
+  expect(await manager.get(vehicle)).toMatchObject({ odometerKm: 45_300, odometerAt });
+  expect((await d1.get(second.path)).reading).toEqual({ km: 45_300, status: 'accepted' });
+  await d1.delete(second.path);
+  expect(await readings()).toEqual(['45000 accepted']);
+});
+
+test.each([
+  [1, ['45000 accepted', '46000 accepted', '45100 void', '46100 accepted']],
+  [30, ['45000 accepted', '46000 void', '45100 accepted', '46100 accepted']],
+])('a higher figure %i days after a correction undoes it only if the car cannot have got there', async (days, log) => {
+  goTo(0);
+  const fleet = await fleetAt(45_000);
+  await fleet.log(46_000);
+  await fleet.manager.patch(fleet.vehicle, { odometerKm: 45_100 });
+  goTo(days);
+  await fleet.manager.patch(fleet.vehicle, { odometerKm: 46_100 });
+  expect(await fleet.readings()).toEqual(log);
+});
+
+test('an admin who becomes a driver keeps no notice of plans or deletion requests, until that is undone', async () => {
+  const { admin, manager, d1, plan } = await fleetAt(45_000);
+  const become = (role) => admin.patch(`/members/${manager.id}`, { role });
+  await become('admin');
+  await plan({ lastDoneKm: 20_000 });
+  await d1.post('/deletion-requests', {});
+  const before = await manager.titles();
+  await become('driver');
+  expect([before.length, await manager.titles()]).toEqual([2, []]);
+  await become('admin');
+  expect(await manager.titles()).toEqual(before);
+});

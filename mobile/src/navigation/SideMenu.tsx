@@ -22,7 +22,10 @@ function open({ name, isTab }: Module): void {
     );
 }
 
-const subjectOf = (name: RouteName): string | undefined => ROUTES[name].path.split('/')[0];
+/** Screens whose address does not start with that of their module. */
+const PART_OF: Partial<Record<RouteName, RouteName>> = { Readings: 'Vehicles' };
+
+const subjectOf = (name: RouteName): string | undefined => ROUTES[PART_OF[name] ?? name].path.split('/')[0];
 
 /** Marks the module that the last screen of the trail belongs to. */
 export function SideMenu({ trail }: { trail: RouteName[] }): ReactNode {

@@ -56,7 +56,7 @@ async function decide(context: Context, id: string, decision: 'accepted' | 'void
 export const acceptReading: Service<typeof api.accept> = async (context, { id }) => {
   const reading = await decide(context, id, 'accepted');
   if (reading.status === 'accepted') return reading;
-  throw conflict('overruled', 'A lower figure was entered on the vehicle’s form after this one. Void that first.');
+  throw conflict('overruled', 'A later figure on the vehicle’s form corrected this one. Void that first.');
 };
 
 export const voidReading: Service<typeof api.void> = async (context, { id }) => {

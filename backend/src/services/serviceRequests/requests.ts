@@ -11,6 +11,7 @@ import type { Context, Scope } from '../../context';
 import { forbidden, invalid } from '../../errors';
 import { keepRemains } from '../../repositories/clientWrites';
 import { findDocument } from '../../repositories/documents';
+import { passOnReading } from '../../repositories/odometer';
 import { findRequest, insertRequest, serviceRequests, type StoredRequest } from '../../repositories/serviceRequests';
 import { appendStep, deleteTimeline } from '../../repositories/timeline';
 import { findVehicle } from '../../repositories/vehicles';
@@ -133,6 +134,7 @@ export const removeRequest: Service<typeof api.remove> = async (context, { id })
   await deleteTimeline(context, id);
   await detach(context, [id]);
   await reviewNotices(context, [{ refPath: pathOf(id), gone: true }]);
+  await passOnReading(context, id);
   await setReading(context, { recordId: id, vehicleId: request.vehicleId, km: null });
   linksChanged(context, request);
   announceRequest(context, request);
