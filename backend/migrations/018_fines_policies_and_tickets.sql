@@ -16,10 +16,12 @@ ALTER TABLE policies ADD announcements integer NOT NULL DEFAULT 0;
 UPDATE notifications SET premise = CASE WHEN body LIKE 'Please read%' THEN 'confirm:0' ELSE 'read:0' END
 WHERE category = 'policy';
 
--- A dispute ends when the fine goes to another driver.
+-- A driver's own dispute ends when the fine goes to another driver.
 UPDATE fines f SET status = 'unpaid', version = version + 1
 WHERE status = 'disputed'
-  AND (SELECT kind FROM timeline_entries WHERE record_id = f.id ORDER BY seq DESC LIMIT 1) = 'assigned';
+  AND (SELECT kind FROM timeline_entries WHERE record_id = f.id ORDER BY seq DESC LIMIT 1) = 'assigned'
+  AND (SELECT u.role = 'driver' AND u.id IS DISTINCT FROM f.driver_id FROM timeline_entries t JOIN users u ON u.id = t.actor_id
+    WHERE t.record_id = f.id AND t.kind = 'disputed' ORDER BY t.seq DESC LIMIT 1);
 
 -- Each notice about a fine was sent with one step of its timeline, or with the fine itself.
 WITH titles (title, kind, claim) AS (VALUES

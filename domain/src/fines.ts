@@ -135,7 +135,8 @@ export const fineEndpoints = {
   update: endpoint({
     method: 'PATCH',
     path: '/fines/:id',
-    summary: 'Edit or assign an unpaid or disputed fine. Its driver is told of new terms; a new driver ends a dispute',
+    summary:
+      'Edit or assign an unpaid or disputed fine. Its driver is told of new terms; a driver’s own dispute ends when it leaves them',
     body: fineInput.extend({ version }).partial(),
     response,
     tells: true,
@@ -182,7 +183,8 @@ export const fineEndpoints = {
   reopen: endpoint({
     method: 'POST',
     path: '/fines/:id/reopen',
-    summary: 'Send a payment back, or end a dispute, as unpaid. A paid fine needs a reason, and loses its expense',
+    summary:
+      'Send a payment back, or end a dispute, as unpaid. A paid fine needs a reason, and loses its expense. The receipt stays',
     body: z.object({ reason: field.text(0, 2000).nullish(), version }),
     response,
     tells: true,

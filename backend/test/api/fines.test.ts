@@ -213,3 +213,24 @@ test('a manager who becomes a driver keeps no notice of another’s fine, reques
   await admin.patch(`/members/${manager.id}`, { role: 'manager' });
   expect(await manager.titles()).toEqual(before);
 });
+
+test('a manager’s dispute outlasts giving the fine its first driver, or another', async () => {
+  const { manager, d1, d2, fine } = await newFleet(server);
+  const { path } = await fine({ driverId: null });
+  await manager.post(`${path}/dispute`, { reason: 'The sign was hidden' });
+  for (const { id } of [d1, d2]) expect((await manager.patch(path, { driverId: id })).status).toBe('disputed');
+});
+
+test('a receipt outlasts the correction of a paid amount, and does not pass to another driver', async () => {
+  const { manager, d1, d2, fine } = await newFleet(server);
+  const [{ path }, receiptPath] = [await fine(), await d1.upload()];
+  await d1.post(`${path}/mark-paid`, { receiptPath });
+  await manager.post(`${path}/confirm`);
+  await manager.post(`${path}/reopen`, { reason: 'Wrong amount' });
+  await manager.patch(path, { amountMinor: 500 });
+  expect(await manager.post(`${path}/mark-paid`, { receiptPath: null })).toMatchObject({ receiptPath });
+  expect((await manager.get(receiptPath)).length).toBeGreaterThan(0);
+  await manager.post(`${path}/reopen`, { reason: 'Wrong driver' });
+  expect((await manager.patch(path, { driverId: d2.id })).receiptPath).toBeNull();
+  await expect(d2.get(receiptPath)).rejects.toThrow();
+});

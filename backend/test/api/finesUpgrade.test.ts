@@ -25,8 +25,10 @@ const ROWS_OF_THE_FIRST_RELEASE = `
   INSERT INTO expenses (id, company_id, vehicle_id, date, category, amount_minor, note, source_id, driver_id)
   VALUES (gen_random_uuid(), '${company}', '${car}', '2027-05-02', 'fine', 5000, 'As stored', '${paid}', '${d1}');
   INSERT INTO timeline_entries (record_id, seq, company_id, kind, status, actor_id, at)
-  SELECT id::uuid, seq, '${company}', kind, nullif(kind, 'assigned'), '${manager}', at
+  SELECT id::uuid, seq, '${company}', kind, nullif(kind, 'assigned'),
+    CASE WHEN id = '${moved}' AND seq = 1 THEN '${d1}' ELSE '${manager}' END::uuid, at
   FROM (VALUES ('${moved}', 1, 'disputed', ${at(2)}), ('${moved}', 2, 'assigned', ${at(3)}), ('${disputed}', 1, 'disputed', ${at(2)}),
+    ('${disputed}', 2, 'assigned', ${at(1)}),
     ('${paid}', 1, 'pending_confirmation', ${at(2)}), ('${paid}', 2, 'paid', ${at(3)})) t (id, seq, kind, at);
   INSERT INTO policies (id, company_id, kind, title, body_md, requires_ack, status, created_at)
   SELECT id::uuid, '${company}', 'rule', 'Rule', 'Text', id = '${required}', 'published', ${at(1)}

@@ -20,8 +20,9 @@ import { compact } from 'es-toolkit';
 import type * as z from 'zod';
 import type { Context, Scope } from '../../context';
 import { conflict, requireValid, requireVersion } from '../../errors';
-import { findFine, fines, type FineRow } from '../../repositories/fines';
+import { findFine, fines, type FinePayment, type FineRow } from '../../repositories/fines';
 import { appendStep, deleteTimeline, type Step } from '../../repositories/timeline';
+import { detach, replaceAttachments } from '../media/attachments';
 import { accessTo, requireAssignable, requireVehicles } from '../shared/access';
 import { differences, readInstant } from '../shared/input';
 import { changed, notify } from '../shared/live';
@@ -144,6 +145,13 @@ function stepFor(fine: Fine, changes: Partial<FineRow>): Step | undefined {
   return { kind: 'changed', details: Object.fromEntries(details) };
 }
 
+/** A driver's own dispute and receipt do not pass to the next one. */
+function withoutItsDriver({ driverId, status, timeline }: FineDetail): Partial<FinePayment> {
+  if (!driverId) return {};
+  const disputedBy = status === 'disputed' && timeline.findLast(({ kind }) => kind === 'disputed')?.actorId;
+  return { receiptPath: null, status: disputedBy === driverId ? 'unpaid' : undefined };
+}
+
 export const updateFine: Service<typeof api.update> = async (
   context,
   { id, version, location, issuedAt, ...input },
@@ -167,8 +175,9 @@ export const updateFine: Service<typeof api.update> = async (
   if (changes.driverId) await requireAssignable(context, 'driverId', [changes.driverId]);
 
   const [step, reassigned] = [stepFor(fine, changes), 'driverId' in changes];
-  const status = reassigned && fine.status === 'disputed' ? 'unpaid' : undefined;
-  await fines.update(context, id, { ...changes, status });
+  const { status, receiptPath } = reassigned ? withoutItsDriver(fine) : {};
+  await replaceAttachments(context, { holder: 'fines', ids: [id], field: 'receiptPath', paths: receiptPath });
+  await fines.update(context, id, { ...changes, status, receiptPath });
   if (step) await appendStep(context, id, step);
   if (reassigned) await appendStep(context, id, { kind: 'assigned', status });
   fineChanged(context, id, fine.driverId, edited.driverId);
@@ -182,5 +191,6 @@ export const removeFine: Service<typeof api.remove> = async (context, { id }) =>
   requireMove(fine, 'remove');
   await fines.remove(context, id);
   await deleteTimeline(context, id);
+  await detach(context, [id]);
   fineChanged(context, id, fine.driverId);
 };

@@ -111,5 +111,5 @@ export const reopen: Service<typeof api.reopen> = async (context, { id, version,
   const fine = await access.lock(context, { id });
   requireMove(fine, 'reopen', version);
   if (fine.status === 'paid' && !reason) throw invalid({ reason: 'Say why this fine is not paid after all.' });
-  return move(context, fine, { status: 'unpaid', paidOn: null, receiptPath: null }, reason);
+  return move(context, fine, { status: 'unpaid', paidOn: null }, reason);
 };

@@ -70,9 +70,9 @@ function CorrectPayment({ fine }: { fine: Fine }): ReactNode {
   );
 }
 
-function whatReopeningRemoves({ status, receiptPath }: Fine): string | undefined {
-  if (status === 'paid') return `Its expense leaves History${receiptPath ? ', and its receipt is deleted' : ''}.`;
-  return receiptPath ? 'Its receipt is deleted.' : undefined;
+function whatReopeningDoes({ status, receiptPath }: Fine): string | undefined {
+  if (status === 'paid') return `Its expense leaves History${receiptPath ? ', and its receipt stays' : ''}.`;
+  return receiptPath ? 'Its receipt stays until another replaces it.' : undefined;
 }
 
 function GiveReason({ fine, disputing }: { fine: Fine; disputing: boolean }): ReactNode {
@@ -92,7 +92,7 @@ function GiveReason({ fine, disputing }: { fine: Fine; disputing: boolean }): Re
         <TextField
           {...form.field('reason', disputing || fine.status === 'paid' ? 'Reason' : 'Reason (optional)')}
           kind="long"
-          hint={disputing ? undefined : whatReopeningRemoves(fine)}
+          hint={disputing ? undefined : whatReopeningDoes(fine)}
         />
       </Section>
     </FormScreen>
