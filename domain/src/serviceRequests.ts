@@ -57,6 +57,7 @@ export const serviceRequestSchema = z
     plate: z.string(),
     driverId: field.id,
     driverName: z.string(),
+    broughtBy: z.string().nullable().describe('While it is scheduled: the names of the car’s present drivers'),
     type: requestType,
     description: z.string(),
     odometerKm: z.number(),
@@ -77,6 +78,7 @@ export const serviceRequestSchema = z
       .nullable()
       .describe('Set while one of the car’s drivers has confirmed this slot and place'),
     askedDate: field.date.nullable().describe('Set while a driver is asking for another time'),
+    startedAt: field.instant.nullable().describe('When the work was started'),
     expectedReadyAt: field.instant.nullable(),
     late: z.boolean().describe('Still in the workshop after its ready time'),
     note: z.string().nullable().describe('Why another time is asked for, what the work waits for, or what was done'),

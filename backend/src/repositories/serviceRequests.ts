@@ -22,9 +22,7 @@ import { boundsOf, isBooked, isLate, isThereOn, slotPassed } from './visitTimes'
 
 export type StoredRequest = Omit<ServiceRequestDetail, 'warnings'>;
 export type RequestChanges = Partial<
-  Omit<ServiceRequest, 'plate' | 'driverName' | 'slotPassed' | 'late' | 'confirmedAt' | 'version'> & {
-    startedAt: string;
-  }
+  Omit<ServiceRequest, 'plate' | 'driverName' | 'broughtBy' | 'slotPassed' | 'late' | 'confirmedAt' | 'version'>
 >;
 
 export const serviceRequests = writesTo<never, RequestChanges>('service_requests', { version: true });
@@ -59,9 +57,15 @@ const QUEUES: Record<WorkQueue, (scope: Scope) => Sql> = {
   upcoming: (scope) => sql`r.status = 'scheduled' AND ${fromDay(scope, addDays(scope.today, 1))}`,
 };
 
+const namesOfDrivers = sql`(
+  SELECT string_agg(name, ', ' ORDER BY name) FROM (
+    SELECT (SELECT display_name FROM users WHERE id = d.user_id) AS name
+    FROM vehicle_drivers d WHERE d.vehicle_id = r.vehicle_id OFFSET 0) drivers)`;
+
 const columns = (scope: Scope): Sql => sql`
   r.id, r.company_id AS "companyId", r.number, r.vehicle_id AS "vehicleId", ${plate}, r.driver_id AS "driverId",
   (SELECT display_name FROM users WHERE id = r.driver_id) AS "driverName", r.type, r.description,
+  CASE WHEN r.status = 'scheduled' THEN ${namesOfDrivers} END AS "broughtBy", iso(r.started_at) AS "startedAt",
   r.odometer_km AS "odometerKm", r.photo_paths AS "photoPaths", r.preferred_date AS "preferredDate",
   r.plan_ids AS "planIds", r.document_id AS "documentId", r.status, iso(r.slot_at) AS "slotAt",
   r.duration_min AS "durationMin", ${slotPassed(scope)} AS "slotPassed", r.workshop, r.workshop_id AS "workshopId",

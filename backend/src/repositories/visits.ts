@@ -25,7 +25,7 @@ export interface VisitFacts extends Pick<
   ServiceRequestDetail,
   'id' | 'number' | 'plate' | 'vehicleId' | 'status' | 'slotAt' | 'workshop' | 'timeline'
 > {
-  savedWorkshop: Pick<Workshop, 'id' | 'address' | 'openingHours'> | null;
+  savedWorkshop: Pick<Workshop, 'id' | 'name' | 'address' | 'openingHours'> | null;
   activeDriverIds: string[];
   /** The car's drivers, or the managers if it has none. */
   answererIds: string[];
@@ -38,7 +38,7 @@ export async function lockVisitFacts(scope: Scope, ids: string[]): Promise<Visit
   await scope.db.run(sql`SELECT FROM ${these} ORDER BY r.id FOR NO KEY UPDATE`);
   return scope.db.rows(sql`
     SELECT ${visitColumns}, r.status, ${timelineOf(sql`r.id`)} AS timeline,
-      (SELECT json_build_object('id', id, 'address', address, 'openingHours', opening_hours)
+      (SELECT json_build_object('id', id, 'name', name, 'address', address, 'openingHours', opening_hours)
         FROM workshops WHERE id = r.workshop_id) AS "savedWorkshop",
       ${activeDriverIds} AS "activeDriverIds", coalesce(nullif(${driverIds}, '{}'), ARRAY(${managers(scope)})) AS "answererIds",
       (SELECT coalesce(json_agg(json_build_object('userId', user_id, 'premise', premise)), '[]') FROM ${itsNotices}) AS sent

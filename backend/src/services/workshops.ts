@@ -26,7 +26,8 @@ async function passOnToVisits(context: Context, id: string, before?: Workshop): 
     visits.flatMap((visit) => {
       const { text, premise } = directionsTo(workshop, visit.slotAt, timeZone);
       if (!before || premise === directionsTo(before, visit.slotAt, timeZone).premise) return [];
-      const notice = noticeAbout(visit, 'Workshop changed', `${workshop.name}: ${text}`);
+      const renamed = before.name === workshop.name ? '' : `${before.name} is now `;
+      const notice = noticeAbout(visit, 'Workshop changed', renamed + text);
       return { ...notice, premise, vehicleIds: [visit.vehicleId], exceptUserId: context.actor.id };
     }),
   );

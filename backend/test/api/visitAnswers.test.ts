@@ -139,3 +139,33 @@ test('a move changes only what it names, and a first booking needs a slot', asyn
     durationMin: 120,
   });
 });
+
+test('a coming visit names the car’s present drivers beside its author', async () => {
+  const { manager, d1, d2, handTo } = await confirmedVisit();
+  await handTo(d2);
+  const { displayName } = await manager.get(`/members/${d2.id}`);
+  expect(await d2.list('/service-requests')).toMatchObject([{ driverId: d1.id, broughtBy: displayName }]);
+  await handTo();
+  expect(await manager.list('/service-requests')).toMatchObject([{ broughtBy: null }]);
+});
+
+test('a typed workshop that is saved and renamed keeps its confirmation, and the driver hears the name', async () => {
+  const { manager, d1, path, confirmedAt, confirmation } = await confirmedVisit();
+  await manager.post(`${path}/schedule`, { durationMin: 30 });
+  const { id } = await manager.post('/workshops', { name: 'Garage' });
+  expect((await manager.patch(`/workshops/${id}`, { name: 'Motor Works' })).told.reachedCount).toBe(1);
+  expect(await bodies(d1)).toContainEqual(expect.stringContaining('#1 · Garage is now Motor Works: Open'));
+  await manager.post(`${path}/schedule`, { durationMin: 90 });
+  expect(await confirmation()).toBe(confirmedAt);
+  await manager.post(`${path}/schedule`, { workshop: 'Tyre Depot' });
+  expect(await confirmation()).toBeNull();
+});
+
+test('a slot or ready time lies within five years, and work that starts early says when', async () => {
+  const { manager, path } = await confirmedVisit();
+  await refused(manager.post(`${path}/schedule`, { slotAt: '2072-06-03T09:00' }), 400, 'slotAt');
+  await refused(manager.post(`${path}/start`, { expectedReadyAt: '2072-06-03T09:00' }), 400, 'expectedReadyAt');
+  await manager.post(`${path}/schedule`, { slotAt: '2032-05-03T09:00' });
+  const { startedAt, updatedAt } = await manager.post(`${path}/start`);
+  expect(startedAt).toBe(updatedAt);
+});

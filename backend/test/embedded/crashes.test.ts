@@ -18,12 +18,13 @@ test(
     const server = await serve(settings);
     const { admin, manager, request } = await newFleet(server);
     const acknowledged = new Map();
+    const slotAt = `${new Date().getFullYear() + 2}-01-05T09:00`;
 
     async function write() {
       for (;;) {
         const { id, path } = await request();
         acknowledged.set(id, ['new', 'scheduled', 'done']);
-        await manager.post(`${path}/schedule`, { slotAt: '2099-01-05T09:00', overbook: true });
+        await manager.post(`${path}/schedule`, { slotAt, overbook: true });
         acknowledged.set(id, ['scheduled', 'done']);
         await manager.post(`${path}/complete`, { costMinor: 100 });
         acknowledged.set(id, ['done']);

@@ -2,7 +2,13 @@ import type { Home } from '@corporate-car/domain/home';
 import { USUAL_MAX_KM_PER_DAY } from '@corporate-car/domain/mileage';
 import type { ServiceRequest } from '@corporate-car/domain/serviceRequests';
 
-const withoutTrouble = (visit: ServiceRequest): ServiceRequest => ({ ...visit, late: false, misfit: null });
+const fromFormerVisit = (visit: ServiceRequest): ServiceRequest => ({
+  ...visit,
+  late: false,
+  misfit: null,
+  broughtBy: visit.driverName,
+  startedAt: null,
+});
 
 /**
  * A Home that release 1.0.0 saved, with the fields that it lacks. They are filled in from its other parts, and what that
@@ -35,7 +41,7 @@ export function fromFormerHome(home: Home): Home {
     vehicles: home.vehicles.map((vehicle) => ({ ...vehicle, maxKmPerDay: USUAL_MAX_KM_PER_DAY })),
     serviceRequests: {
       counts: { ...queues, late: 0, misfit: 0 },
-      visits: serviceRequests.visits.map(withoutTrouble),
+      visits: serviceRequests.visits.map(fromFormerVisit),
       upcoming: [],
     },
     incidents: {

@@ -18,7 +18,7 @@ import { takeTurn } from '../../repositories/companies';
 import type { StoredRequest } from '../../repositories/serviceRequests';
 import { staysDuring } from '../../repositories/stays';
 import { findWorkshop, findWorkshopByName } from '../../repositories/workshops';
-import { differences, readInstant } from '../shared/input';
+import { differences, readInstant, requireComing } from '../shared/input';
 import type { Service } from '../shared/service';
 import { access, applyChange, detailOf, lapsesBy, lockAs, requireMove, requireSlotAhead } from './steps';
 
@@ -79,7 +79,8 @@ const TITLES = {
 export async function rebook(context: Context, request: StoredRequest, input: Booking): Promise<ServiceRequestDetail> {
   const slotAt = input.slotAt ? readInstant(context, 'slotAt', input.slotAt) : request.slotAt;
   const newSlot = slotAt !== request.slotAt;
-  if (!slotAt || (newSlot && slotAt <= context.now.toISOString())) throw invalid({ slotAt: 'Choose a future time.' });
+  if (!slotAt) throw invalid({ slotAt: 'Choose a future time.' });
+  if (newSlot) requireComing(context, 'slotAt', slotAt);
 
   await takeTurn(context, 'booking');
   const place = await placeFor(context, request, input);
@@ -93,11 +94,12 @@ export async function rebook(context: Context, request: StoredRequest, input: Bo
   if (!kept || (request.misfit && request.misfit !== 'closed')) requireRoom(clashes, input.overbook);
 
   const kind = request.status === 'new' ? 'scheduled' : newSlot ? 'moved' : kept ? 'kept' : 'rebooked';
+  const before = { oldSlotAt: request.slotAt, oldWorkshopId: request.workshopId };
   const agreed = { overbooked: clashes.length > 0 && !!input.overbook, outsideHours: !!closedWarning };
   const body = describeSlot({ slotAt, workshop }, context.company.timeZone);
   return applyChange(context, request, {
     set: { ...changes, misfit: null, status: newSlot ? 'scheduled' : request.status },
-    step: { kind, details: { oldSlotAt: request.slotAt, slotAt, workshop, workshopId, durationMin, ...agreed } },
+    step: { kind, details: { ...before, slotAt, workshop, workshopId, durationMin, ...agreed } },
     notice: kept && !request.askedDate ? undefined : { title: TITLES[kind], body, passing: true },
   });
 }

@@ -14,10 +14,18 @@ export interface History {
 
 const isBooking = ({ kind }: TimelineEntry): boolean => BOOKING_STEPS.includes(kind);
 
-function samePlace({ details: one }: TimelineEntry, { details: other }: TimelineEntry): boolean {
-  return one.workshopId && other.workshopId
-    ? one.workshopId === other.workshopId
-    : String(one.workshop).toLowerCase() === String(other.workshop).toLowerCase();
+const nameOf = ({ details }: TimelineEntry): string => String(details.workshop).toLowerCase();
+
+/** A typed workshop may have been saved since. The booking that left it says as which, whatever its name by then. */
+function samePlace(bookings: TimelineEntry[], one: TimelineEntry, other: TimelineEntry): boolean {
+  const [oneId, otherId] = [one, other].map(
+    (booking) =>
+      booking.details.workshopId ??
+      bookings
+        .map((left, index) => nameOf(left) === nameOf(booking) && bookings[index + 1]?.details.oldWorkshopId)
+        .find(Boolean),
+  );
+  return oneId && otherId ? oneId === otherId : nameOf(one) === nameOf(other);
 }
 
 /**
@@ -25,7 +33,8 @@ function samePlace({ details: one }: TimelineEntry, { details: other }: Timeline
  * booking is the present one, so it counts again once a mistaken move or handover is undone.
  */
 export function readHistory(timeline: TimelineEntry[], answererIds: string[]): History {
-  const present = timeline.findLast(isBooking);
+  const bookings = timeline.filter(isBooking);
+  const present = bookings.at(-1);
   if (!present) return { bookings: [] };
 
   const outlook = timeline.findLast(({ kind }) => kind === 'started' || kind === 'progress');
@@ -34,7 +43,7 @@ export function readHistory(timeline: TimelineEntry[], answererIds: string[]): H
   for (const step of timeline) {
     if (isBooking(step)) booking = step;
     if (!booking || booking.details.slotAt !== present.details.slotAt) continue;
-    const here = samePlace(booking, present);
+    const here = samePlace(bookings, booking, present);
     if (step === booking && here) history.bookings.push(step);
     if (step.kind === 'kept') history.wish = undefined;
     if (!answererIds.includes(step.actorId)) continue;

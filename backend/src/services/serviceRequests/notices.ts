@@ -24,15 +24,15 @@ export function noticeAbout(
   };
 }
 
-/** Where a driver finds the workshop on the day of a visit, and when. */
+/** Under what name and where a driver finds the workshop on the day of a visit, and when. */
 export function directionsTo(
-  { id, address, openingHours }: Pick<Workshop, 'id' | 'address' | 'openingHours'>,
+  { id, name, address, openingHours }: Pick<Workshop, 'id' | 'name' | 'address' | 'openingHours'>,
   slotAt: string,
   timeZone: string,
 ): { text: string; premise: string } {
   const day = dayIn(slotAt, timeZone);
   const hours = spansOn(day, openingHours).map(({ opens, closes }) => `${opens}–${closes}`);
   const open = hours.length > 0 ? `Open ${hours.join(', ')}` : 'Closed';
-  const text = `${address ? `${address}. ` : ''}${open} on ${formatDay(day, 'EEE d MMM')}.`;
+  const text = `${name}: ${address ? `${address}. ` : ''}${open} on ${formatDay(day, 'EEE d MMM')}.`;
   return { text, premise: `directions:${sha256(id + text).slice(0, 16)}` };
 }

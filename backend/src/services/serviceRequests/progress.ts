@@ -2,8 +2,7 @@ import { formatInstant } from '@corporate-car/domain/dates';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import type { serviceRequestEndpoints as api } from '@corporate-car/domain/serviceRequests';
 import type { Context } from '../../context';
-import { invalid } from '../../errors';
-import { differences, readInstant } from '../shared/input';
+import { differences, readInstant, requireComing } from '../shared/input';
 import type { Service } from '../shared/service';
 import { applyChange, detailOf, lockAs, requireMove } from './steps';
 
@@ -18,8 +17,8 @@ const NO_OUTLOOK: Outlook = { expectedReadyAt: null, note: null };
 function outlookAfter(context: Context, known: Outlook, input: InputOf<typeof api.start>): Outlook {
   const { expectedReadyAt: given = known.expectedReadyAt, note = known.note } = input;
   const expectedReadyAt = given && readInstant(context, 'expectedReadyAt', given);
-  if (expectedReadyAt && expectedReadyAt !== known.expectedReadyAt && expectedReadyAt <= context.now.toISOString())
-    throw invalid({ expectedReadyAt: 'Choose a future time.' });
+  if (expectedReadyAt && expectedReadyAt !== known.expectedReadyAt)
+    requireComing(context, 'expectedReadyAt', expectedReadyAt);
   return { expectedReadyAt, note: note || null };
 }
 

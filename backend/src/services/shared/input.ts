@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import { toInstant } from '@corporate-car/domain/dates';
+import { DAY_MS, toInstant } from '@corporate-car/domain/dates';
 import type { Scope } from '../../context';
 import { invalid } from '../../errors';
 
@@ -15,6 +15,16 @@ export function readInstant({ company }: Scope, field: string, value: string): s
 export function readPastInstant(scope: Scope, field: string, value: string, latest = scope.now.toISOString()): string {
   const instant = readInstant(scope, field, value);
   return instant < latest ? instant : latest;
+}
+
+const MAX_YEARS_AHEAD = 5;
+
+/** For an appointment. One that lies years ahead is a slip in the year. */
+export function requireComing({ now }: Scope, field: string, instant: string): void {
+  const daysAhead = (Date.parse(instant) - now.getTime()) / DAY_MS;
+  if (daysAhead <= 0) throw invalid({ [field]: 'Choose a future time.' });
+  if (daysAhead > MAX_YEARS_AHEAD * 365.25)
+    throw invalid({ [field]: `Choose a time within ${MAX_YEARS_AHEAD} years. Check the year.` });
 }
 
 export function requireNotFuture({ today }: Scope, field: string, day: string | null | undefined): void {

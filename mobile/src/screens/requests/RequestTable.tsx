@@ -10,7 +10,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { go } from '../../navigation/go';
 import { VisitCard } from './VisitCard';
-import { outlookOf, shownStatus } from './words';
+import { beginningOf, outlookOf, shownStatus, whoseVisit } from './words';
 
 const STAGE_NAMES: Partial<Record<RequestStatus, string>> = {
   in_progress: 'In the workshop',
@@ -39,11 +39,20 @@ export function RequestTable({ byStage, ...props }: ListProps<ServiceRequest> & 
       card={card}
       columns={[
         { label: 'Request', text: ({ number, description }) => `#${number} ${description}`, flex: 2.2, least: 130 },
-        { label: 'Vehicle', text: ({ plate, driverName }) => `${plate}\n${driverName}`, flex: 1.3, under: 'Request' },
+        {
+          label: 'Vehicle',
+          text: (request) => `${request.plate}\n${whoseVisit(request)}`,
+          flex: 1.3,
+          under: 'Request',
+        },
         {
           label: `Visit${account.zoneNote}`,
-          text: ({ slotAt, workshop, preferredDate }) =>
-            slotAt ? `${account.when(slotAt)}\n${workshop ?? ''}` : `Prefers ${formatDay(preferredDate)}`,
+          text: (request) => {
+            const beginsAt = beginningOf(request);
+            return beginsAt
+              ? `${account.when(beginsAt)}\n${request.workshop ?? ''}`
+              : `Prefers ${formatDay(request.preferredDate)}`;
+          },
           flex: 1.4,
           least: 150,
         },

@@ -11,7 +11,7 @@ import { useAccount } from '../../hooks/useAccount';
 import { useNow } from '../../hooks/useNow';
 import { go } from '../../navigation/go';
 import { RADIUS, useTheme, type Tone } from '../../theme';
-import { outlookOf, shownStatus } from './words';
+import { beginningOf, outlookOf, shownStatus, whoseVisit } from './words';
 
 function FactBox({ label, value, tone }: { label: string; value: string; tone: Tone }): ReactNode {
   return (
@@ -37,9 +37,10 @@ function FactBox({ label, value, tone }: { label: string; value: string; tone: T
 /** `whole` is for the request's own screens, where it shows all of its text and leads nowhere. */
 export function VisitCard({ request, whole }: { request: ServiceRequest; whole?: boolean }): ReactNode {
   const [account, now] = [useAccount(), useNow()];
-  const { id, slotAt, costMinor } = request;
+  const { id, costMinor } = request;
+  const beginsAt = beginningOf(request);
   const status = shownStatus(request, now);
-  const day = request.completedOn ?? (slotAt ? account.dayOf(slotAt) : request.preferredDate);
+  const day = request.completedOn ?? (beginsAt ? account.dayOf(beginsAt) : request.preferredDate);
   return (
     <Card stripe={toneOf(status)} onPress={whole ? undefined : () => go('Request', { id })}>
       <Row wrap spread>
@@ -50,18 +51,18 @@ export function VisitCard({ request, whole }: { request: ServiceRequest; whole?:
         {request.description}
       </Text>
       <Column gap={3}>
-        <DetailLine line={['car-outline', `${request.plate} · ${request.driverName}`]} />
+        <DetailLine line={['car-outline', `${request.plate} · ${whoseVisit(request)}`]} />
         <DetailLine line={['location-outline', request.workshop]} />
         <DetailLine line={outlookOf(request, account, now)} />
       </Column>
       <Row wrap>
         <FactBox
-          label={slotAt ? 'Date' : 'Preferred date'}
+          label={beginsAt ? 'Date' : 'Preferred date'}
           value={formatDay(day, day.startsWith(account.today.slice(0, 4)) ? 'EEE d MMM' : undefined)}
           tone="brand"
         />
-        {slotAt && !request.completedOn && (
-          <FactBox label={`Time${account.zoneNote}`} value={account.timeOf(slotAt)} tone="violet" />
+        {beginsAt && !request.completedOn && (
+          <FactBox label={`Time${account.zoneNote}`} value={account.timeOf(beginsAt)} tone="violet" />
         )}
         {costMinor !== null && <FactBox label="Cost" value={account.money(costMinor)} tone="green" />}
       </Row>

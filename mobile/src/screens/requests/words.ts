@@ -34,6 +34,14 @@ export function shownStatus({ status, slotAt, slotPassed, expectedReadyAt, late 
   return status === 'in_progress' && (late || reached(expectedReadyAt)) ? 'late' : status;
 }
 
+/** A coming visit is the business of the car's present drivers, whoever asked for it. */
+export const whoseVisit = ({ status, broughtBy, driverName }: ServiceRequest): string =>
+  status === 'scheduled' ? (broughtBy ?? 'No driver') : driverName;
+
+/** The slot, or the start of the work if that came first. */
+export const beginningOf = ({ slotAt, startedAt }: ServiceRequest): string | null =>
+  startedAt && slotAt && startedAt < slotAt ? startedAt : slotAt;
+
 /** What the request is waiting for. */
 export function outlookOf(request: ServiceRequest, { when }: AccountView, now: number): Line {
   const { status, askedDate, confirmedAt, expectedReadyAt, misfit } = request;
