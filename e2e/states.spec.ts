@@ -7,7 +7,7 @@ import { MODULE_PATHS, pathsFor } from './support/paths';
 /** What only the server's answer entitles a screen to say. */
 const ALL_CLEAR = /^(No (?!connection)|None\b|Nothing\b|Nobody\b|0$|Turn on$)/m;
 const OPENS_AT_ONCE =
-  /^\/(\w[\w-]*\/edit|members\/invite|company|import\/\w+|(documents|support-tickets)\/new|profile\/password|outbox)$/;
+  /^\/(\w[\w-]*\/edit|members\/invite|company|import\/\w+|(documents|support-tickets)\/new|documents\/settings|profile\/password|outbox)$/;
 const opensAtOnce = (role, path) =>
   OPENS_AT_ONCE.test(path) || (role === 'support' && path === '/notifications/settings');
 /** What the app fetches whatever the screen, pictures, and reads that may give only a title or a hint. */
