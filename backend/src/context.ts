@@ -2,6 +2,7 @@ import type { KeyObject } from 'node:crypto';
 import type { User } from '@corporate-car/domain/accounts';
 import type { Company } from '@corporate-car/domain/companies';
 import { dayIn } from '@corporate-car/domain/dates';
+import type { Semaphore } from 'async-mutex';
 import type { Config } from './config/config';
 import type { Bus } from './db/bus';
 import type { Database, Db } from './db/database';
@@ -15,6 +16,8 @@ export interface Runtime {
   database: Database;
   bus: Bus;
   signingKey: KeyObject;
+  /** Long work takes turns here, through `services/shared/steps.ts`. */
+  lane: Semaphore;
 }
 
 /** A write that came with an Idempotency-Key. */

@@ -1,4 +1,5 @@
 import { mkdir } from 'node:fs/promises';
+import { Semaphore } from 'async-mutex';
 import type { Config } from './config/config';
 import type { Runtime } from './context';
 import { Bus } from './db/bus';
@@ -8,7 +9,8 @@ import { loadSigningKey } from './disk/signingKey';
 export async function openRuntime(config: Config): Promise<Runtime> {
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   const signingKey = await loadSigningKey(config.dataDir);
-  return { config, signingKey, bus: new Bus(), database: await openDatabase(config) };
+  const lane = new Semaphore(config.databaseUrl ? 2 : 1);
+  return { config, signingKey, lane, bus: new Bus(), database: await openDatabase(config) };
 }
 
 export async function withRuntime<T>(config: Config, work: (runtime: Runtime) => Promise<T>): Promise<T> {

@@ -9,6 +9,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { api } from '../api/api';
 import { refetch } from '../api/calls';
 import { isConnected } from '../api/http';
+import { announceProgress } from '../api/progress';
 import { openStream } from '../api/stream';
 import { tagsForChange, type CacheTag } from '../api/topics';
 import { reportError } from '../services/crashReports';
@@ -38,6 +39,7 @@ function followServer(): () => void {
 
   const close = openStream('/events', (name, data) => {
     const event = (name === 'resync' ? { type: name } : data) as LiveEvent;
+    if (event.type === 'progress') return announceProgress(event);
     if (event.type === 'resync') flushOutbox();
     if (event.type === 'change' && event.id) retryPhotosOf(event.id);
     stale.push(
