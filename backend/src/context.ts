@@ -3,6 +3,7 @@ import type { User } from '@corporate-car/domain/accounts';
 import type { Company } from '@corporate-car/domain/companies';
 import { dayIn } from '@corporate-car/domain/dates';
 import type { Semaphore } from 'async-mutex';
+import type { ClockState } from './clock';
 import type { Config } from './config/config';
 import type { Bus } from './db/bus';
 import type { Database, Db } from './db/database';
@@ -16,6 +17,8 @@ export interface Runtime {
   database: Database;
   bus: Bus;
   signingKey: KeyObject;
+  /** As the watch job last left it. */
+  clockState?: ClockState;
   /** Long work takes turns here, through `services/shared/steps.ts`. */
   lane: Semaphore;
 }
