@@ -12,7 +12,7 @@ const opensAtOnce = (role, path) =>
   OPENS_AT_ONCE.test(path) || (role === 'support' && path === '/notifications/settings');
 /** What the app fetches whatever the screen, pictures, and reads that may give only a title or a hint. */
 const BACKGROUND =
-  /^\/(me|company|home|glovebox|reminders|support-tickets|.*events|notifications\?limit.*|media\/.*|(threads|vehicles)\/[\w-]+)$/;
+  /^\/(me|company|home|glovebox|reminders|support-tickets|.*events|notifications\?limit.*|media\/.*|(threads|vehicles|members)\/[\w-]+)$/;
 /** What a driver's app fetches besides, to have it on the road. */
 const KEPT = /^\/(service-requests\?open=true|policies|(service-requests|policies)\/[\w-]+)$/;
 const NEVER_SAVED = /slot|events|^\/(me$|media|notifications\?limit)/;
