@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import { check, describeFields } from '@corporate-car/domain/errors';
 import { queryNumber } from '@corporate-car/domain/fields';
 import { config as loadDotEnv } from 'dotenv';
@@ -10,6 +10,7 @@ export interface Config {
   port: number;
   host: string;
   dataDir: string;
+  backupDir: string;
   databaseUrl?: string;
   publicUrl?: string;
   tls?: { certPath: string; keyPath: string };
@@ -29,6 +30,7 @@ const settingsSchema = z.object({
   PORT: queryNumber(0, 65535).default(3000),
   HOST: z.string().default('127.0.0.1'),
   DATA_DIR: z.string().default('data'),
+  BACKUP_DIR: z.string().optional(),
   DATABASE_URL: z
     .string()
     .regex(/^postgres(ql)?:\/\//, 'Write it as postgres://user:password@host/database.')
@@ -62,6 +64,7 @@ export function parseConfig(environment: NodeJS.ProcessEnv): Config {
     port: settings.PORT,
     host: settings.HOST,
     dataDir: resolve(settings.DATA_DIR),
+    backupDir: resolve(settings.BACKUP_DIR ?? join(settings.DATA_DIR, 'backups')),
     databaseUrl: settings.DATABASE_URL,
     publicUrl: settings.PUBLIC_URL && new URL(settings.PUBLIC_URL).origin,
     tls: certPath && keyPath ? { certPath, keyPath } : undefined,
