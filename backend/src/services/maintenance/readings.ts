@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import type { Context } from '../../context';
+import { lockOdometers } from '../../repositories/mileage';
 import {
   deleteRecordReading,
+  passOnReading,
   putRecordReading,
   readings,
   repeatsReading,
@@ -54,6 +56,14 @@ export async function setReading(
     });
   }
   mileageChanged(context, [vehicleId]);
+}
+
+/** For a deleted request: its reading goes, unless another request states the same figure. */
+export async function releaseReading(context: Context, request: { id: string; vehicleId: string }): Promise<void> {
+  // Two deletions at once would choose the same heir, or each other.
+  await lockOdometers(context, [request.vehicleId]);
+  await passOnReading(context, request.id);
+  await setReading(context, { recordId: request.id, vehicleId: request.vehicleId, km: null });
 }
 
 /** A manager's word on what the odometer shows now. */
