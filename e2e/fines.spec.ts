@@ -23,7 +23,13 @@ test('a late fine is added to an archived car, once its dates make sense', async
   const app = await open(admin, DESK);
   await app.goTo('/fines/edit');
   await app.pick('Vehicle', 'Skoda Octavia · Archived');
-  await app.save({ Reference: 'L1', Violation: 'Parking', 'Amount (EUR)': 20, 'Issued: date': day(1), 'Due date': day(-9) });
+  await app.save({
+    Reference: 'L1',
+    Violation: 'Parking',
+    'Amount (EUR)': 20,
+    'Issued: date': day(1),
+    'Due date': day(-9),
+  });
   await app.sees('cannot be issued in the future');
   await app.save({ 'Issued: date': day(-2) });
   await app.sees('cannot be due before it was issued');
