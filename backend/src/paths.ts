@@ -6,6 +6,7 @@ const near = (path: string): string => fileURLToPath(new URL(path, import.meta.u
 
 export const MIGRATIONS_DIR = near('../migrations');
 export const WEB_DIR = near('../../dist/web');
-/** Always the built file, since a thread cannot load TypeScript. */
+/** These two are always the built files, since Node alone cannot load TypeScript. */
 export const DATABASE_THREAD = near('../../dist/server/databaseThread.js');
+export const CHILD_PROCESS = near('../../dist/server/childProcess.js');
 export const RELEASE = (JSON.parse(readFileSync(near('../../package.json'), 'utf8')) as { version: string }).version;

@@ -36,7 +36,11 @@ export const buildServer = () =>
         rmSync(join(ROOT, 'dist', folder), { recursive: true, force: true });
       await build({
         absWorkingDir: ROOT,
-        entryPoints: { cli: 'backend/src/cli.ts', databaseThread: 'backend/src/db/embedded/thread.ts' },
+        entryPoints: {
+          cli: 'backend/src/cli.ts',
+          databaseThread: 'backend/src/db/embedded/thread.ts',
+          childProcess: 'backend/src/child/main.ts',
+        },
         outdir: 'dist/server',
         bundle: true,
         splitting: true,

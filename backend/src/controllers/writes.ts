@@ -6,7 +6,7 @@ import type { Actor, Attempt, Work } from '../context';
 import { Json } from '../db/json';
 import { invalid, keyReused, Refusal } from '../errors';
 import { sha256 } from '../services/accounts/secrets';
-import { AFRESH, commitWrite, findAttempt, type Recall } from '../services/shared/attempts';
+import { AFRESH, commitWrite, findAttempt, RESUMED, type Recall } from '../services/shared/attempts';
 import { Repeat, type Service } from '../services/shared/service';
 import { toldOf, withNames, withoutNames } from '../services/shared/told';
 import { sendAnswer } from './answers';
@@ -17,7 +17,7 @@ const KEY = /^[\x20-\x7e]{1,255}$/;
 export interface Write {
   endpoint: Endpoint;
   service: Service<Endpoint, Work>;
-  recall: Recall<unknown, unknown, unknown, Work> | typeof AFRESH;
+  recall: Recall<unknown, unknown, unknown, Work> | typeof AFRESH | typeof RESUMED;
   ownTransactions?: true;
 }
 
@@ -72,10 +72,11 @@ export function writeController({
     if (key === undefined || recall === AFRESH) return carryOut();
 
     const userId = caller.actor?.id ?? null;
+    const identity = { userId, keyHash: sha256(`${userId}:${key}`), requestHash: digestOf(key, endpoint, input) };
+    if (recall === RESUMED) return carryOut({ ...identity, outcomeOf: () => ({}) });
+
     const attempt: Attempt = {
-      userId,
-      keyHash: sha256(`${userId}:${key}`),
-      requestHash: digestOf(key, endpoint, input),
+      ...identity,
       outcomeOf: (answer): Outcome => ({
         kept: recall.keep(recordIn(answer), input),
         repeated: answer instanceof Repeat,

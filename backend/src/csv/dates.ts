@@ -35,18 +35,20 @@ const SHAPES = [
 ];
 
 /** The order of a file's slashed dates, from any that can be read only one way. It never guesses. */
-export function settleDateOrder(dates: { line: number; text: string }[]): DateOrder {
-  const slashed = dates.flatMap(({ line, text }) => {
-    const [, first, second] = EITHER_ORDER.exec(text.replace(WEEKDAY, '')) ?? [];
-    return first ? { where: `“${text}” on line ${line}`, first: Number(first), second: Number(second) } : [];
-  });
-  const dayFirst = slashed.find(({ first, second }) => first > 12 && second <= 12);
-  const monthFirst = slashed.find(({ first, second }) => second > 12 && first <= 12);
-  const open = slashed.find(({ first, second }) => first !== second && Math.max(first, second) <= 12);
+export function settleDateOrder(dates: Iterable<{ line: number; text: string }>): DateOrder {
+  let dayFirst: string | undefined, monthFirst: string | undefined, open: string | undefined;
+  for (const { line, text } of dates) {
+    const [, first = 0, second = 0] = EITHER_ORDER.exec(text.replace(WEEKDAY, ''))?.map(Number) ?? [];
+    if (first === second || Math.min(first, second) > 12) continue;
+    const where = `“${text}” on line ${line}`;
+    if (first > 12) dayFirst ??= where;
+    else if (second > 12) monthFirst ??= where;
+    else open ??= where;
+  }
   const doubt =
     dayFirst && monthFirst
-      ? `${dayFirst.where} has the day first, but ${monthFirst.where} the month.`
-      : !dayFirst && !monthFirst && open && `${open.where} could have the day or the month first.`;
+      ? `${dayFirst} has the day first, but ${monthFirst} the month.`
+      : !dayFirst && !monthFirst && open && `${open} could have the day or the month first.`;
   if (doubt)
     throw new Refusal(400, 'date_order_needed', `${doubt} Choose the date order (dateOrder=dmy or mdy).`, {
       dateOrder: doubt,

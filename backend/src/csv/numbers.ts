@@ -12,16 +12,28 @@ function decimalMarkOf(digits: string): string | undefined {
   return GROUPED.test(digits) ? ',.'.replace(last, '') : last;
 }
 
-/** Reads a file's amounts. One that could go either way follows the others, and is refused if they do not agree. */
-export function amountReader(cells: string[], { currency, minorDigits }: Currency): (cell: string) => ParsedAmount {
+/** Takes the currency's signs and the spacing off an amount. */
+function signRemover({ currency }: Currency): (cell: string) => string {
   const signs = (['code', 'symbol', 'narrowSymbol'] as const).map((currencyDisplay) =>
     new Intl.NumberFormat('en', { style: 'currency', currency, currencyDisplay })
       .format(0)
       .replace(/[\d.\s]/g, '')
       .toUpperCase(),
   );
-  const bare = (cell: string): string =>
+  return (cell) =>
     signs.reduce((text, sign) => text.replace(sign, ''), cell.normalize('NFKC').toUpperCase().replace(SPACING, ''));
+}
+
+/** One amount for each decimal mark that a file gives away. They settle as much as all of its amounts do. */
+export function tellingAmounts(cells: string[], currency: Currency): string[] {
+  const bare = signRemover(currency);
+  return [...new Map(cells.map((cell) => [decimalMarkOf(bare(cell)), cell])).values()];
+}
+
+/** Reads a file's amounts. One that could go either way follows the others, and is refused if they do not agree. */
+export function amountReader(cells: string[], currency: Currency): (cell: string) => ParsedAmount {
+  const { minorDigits } = currency;
+  const bare = signRemover(currency);
   const [fileMark, otherMark] = new Set(cells.flatMap((cell) => decimalMarkOf(bare(cell)) ?? []));
 
   return (cell) => {

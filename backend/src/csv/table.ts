@@ -7,19 +7,24 @@ const MAX_ROWS = 100_000;
 const MAX_COLUMNS = 500;
 const ROWS_ABOVE_HEADER = 50;
 
-export interface Row<Name extends string> {
+export interface Row {
   line: number;
-  /** Trimmed, and empty for a column that the file lacks. */
-  cells: Record<Name, string>;
+  /** In the order of the import's columns. Trimmed, and empty for a column that the file lacks. */
+  cells: string[];
   /** It has more cells than the header, so they may have slipped into the wrong columns. */
   overflows: boolean;
 }
 
-export interface Table<Name extends string> extends Pick<ImportResult, 'headers' | 'missingColumns'> {
-  rows: Row<Name>[];
+export interface Table extends Pick<ImportResult, 'headers' | 'missingColumns'> {
+  rows: Row[];
 }
 
+export const cellOf = ({ cells }: Row, columns: readonly ImportColumn[], name: string): string =>
+  cells[columns.findIndex((column) => column.name === name)] ?? '';
+
 export const unreadable = (message: string): Refusal => new Refusal(400, 'unreadable_file', message);
+
+const empty = (): Refusal => unreadable('This file is empty.');
 
 /** Letters and digits only, so that "Due date", "due_date" and "dueDate" are one word. */
 export const bareWord = (text: string): string => text.toLowerCase().replace(/[^\p{L}\p{N}]/gu, '');
@@ -53,20 +58,20 @@ function findHeader(text: string, columns: readonly ImportColumn[]): { delimiter
   return best;
 }
 
-function splitRows(text: string, delimiter: string): { line: number; values: string[] }[] {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n' });
-  const broken = errors.find((error) => error.type === 'Quotes')?.row;
-  const rows = [];
+/** Visits each row that has anything in it. None is kept here, so millions of empty ones cost no memory. */
+function eachRow(text: string, delimiter: string, visit: (values: string[], line: number) => void): void {
   let line = 1;
-  for (const [index, values] of data.entries()) {
-    if (index === broken)
-      throw unreadable(`Line ${line} has a quotation mark that is not closed properly. Fix it, and import again.`);
-    if (values.some(isFilled)) rows.push({ line, values });
-    line += values.join('').split('\n').length;
-  }
-  if (rows.length > MAX_ROWS + ROWS_ABOVE_HEADER)
-    throw tooLarge('A file can have at most 100,000 rows. Split it, and import each part.');
-  return rows;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    fastMode: false,
+    step: ({ data: values, errors }) => {
+      if (errors.some((error) => error.type === 'Quotes'))
+        throw unreadable(`Line ${line} has a quotation mark that is not closed properly. Fix it, and import again.`);
+      if (values.some(isFilled)) visit(values, line);
+      line += values.join('').split('\n').length;
+    },
+  });
 }
 
 /** `mapping` is the user's word on what headers mean, by position: "1:plate,4:dueDate". */
@@ -94,31 +99,44 @@ function nameColumns(headers: string[], columns: readonly ImportColumn[], mappin
   });
 }
 
-export function readTable<Name extends string>(
-  csv: string,
-  columns: readonly (ImportColumn & { name: Name })[],
-  mapping?: string,
-): Table<Name> {
-  if (/[\0\uFFFD]/.test(csv))
-    throw unreadable('This file is not UTF-8 text. In your spreadsheet choose Save As, then “CSV UTF-8”.');
-  const text = csv.replace(/\r\n?/g, '\n').normalize('NFC');
-  const { delimiter, index } = findHeader(text, columns);
-  const [head, ...body] = splitRows(text, delimiter).slice(index);
-  if (!head) throw unreadable('This file is empty.');
-  const headers = head.values.slice(0, head.values.findLastIndex(isFilled) + 1).map((header) => header.trim());
-  if (headers.length > MAX_COLUMNS) throw tooLarge(`A file can have at most ${MAX_COLUMNS} columns.`);
+interface Head extends Omit<Table, 'rows'> {
+  /** Where each of the import's columns is in the file. */
+  places: number[];
+  width: number;
+}
 
+function readHead(values: string[], columns: readonly ImportColumn[], mapping?: string): Head {
+  const headers = values.slice(0, values.findLastIndex(isFilled) + 1).map((header) => header.trim());
+  if (headers.length > MAX_COLUMNS) throw tooLarge(`A file can have at most ${MAX_COLUMNS} columns.`);
   const names = nameColumns(headers, columns, mapping);
-  const places = columns.map(({ name }) => [name, names.indexOf(name)] as const);
   return {
     headers: headers.map((header, at) => ({ header, column: names[at] ?? null })),
     missingColumns: columns.filter(({ name, required }) => required && !names.includes(name)).map(({ name }) => name),
-    rows: body.map(({ line, values }) => ({
-      line,
-      cells: Object.fromEntries(
-        places.map(([name, at]) => [name, withoutFormulaGuard(values[at]?.trim() ?? '')]),
-      ) as Record<Name, string>,
-      overflows: values.slice(head.values.length).some(isFilled),
-    })),
+    places: columns.map(({ name }) => names.indexOf(name)),
+    width: values.length,
   };
+}
+
+export function readTable(csv: string, columns: readonly ImportColumn[], mapping?: string): Table {
+  if (/[\0\uFFFD]/.test(csv))
+    throw unreadable('This file is not UTF-8 text. In your spreadsheet choose Save As, then “CSV UTF-8”.');
+  const text = csv.replace(/\r\n?/g, '\n').normalize('NFC');
+  if (!/[^\s,;|]/.test(text)) throw empty();
+  const { delimiter, index } = findHeader(text, columns);
+  const rows: Row[] = [];
+  let head: Head | undefined;
+  let above = index;
+  eachRow(text, delimiter, (values, line) => {
+    if (above-- > 0) return;
+    if (!head) return void (head = readHead(values, columns, mapping));
+    if (rows.length === MAX_ROWS)
+      throw tooLarge('A file can have at most 100,000 rows. Split it, and import each part.');
+    rows.push({
+      line,
+      cells: head.places.map((at) => withoutFormulaGuard(values[at]?.trim() ?? '')),
+      overflows: values.slice(head.width).some(isFilled),
+    });
+  });
+  if (!head) throw empty();
+  return { headers: head.headers, missingColumns: head.missingColumns, rows };
 }

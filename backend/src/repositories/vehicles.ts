@@ -66,10 +66,15 @@ export function holdVehicles(context: Context, ids: string[]): Promise<(VehicleB
       WHERE v.id = wanted AND v.company_id = ${context.company.id} FOR KEY SHARE) held`);
 }
 
-export function everyVehicle({ db, company }: Scope): Promise<VehicleBrief[]> {
-  return db.rows(
-    sql`SELECT ${brief} FROM ${from} WHERE v.company_id = ${company.id} ORDER BY v.archived, v.created_at DESC`,
-  );
+/** By plates without their spaces, active ones first and then the newest. None can be deleted before the commit. */
+export function holdVehiclesWithPlates({ db, company }: Scope, plates: string[]): Promise<VehicleBrief[]> {
+  const those = (state: Sql): Sql => sql`
+    SELECT held.* FROM json_array_elements_text(${JSON.stringify(plates)}) wanted, LATERAL (
+      SELECT ${brief}, v.created_at FROM ${from}
+      WHERE v.company_id = ${company.id} AND ${state} AND replace(v.plate, ' ', '') = wanted FOR KEY SHARE) held`;
+  return db.rows(sql`
+    SELECT id, plate, archived, "odometerKm" FROM (${those(sql`NOT v.archived`)} UNION ALL ${those(sql`v.archived`)}) found
+    ORDER BY archived, created_at DESC`);
 }
 
 export const hasVehicles = (context: Context): Promise<boolean> =>

@@ -11,7 +11,7 @@ import { getOverview } from '../services/documents/standings';
 import { exportDocuments } from '../services/exports';
 import { documentImporter } from '../services/imports/documents';
 import { importWith } from '../services/imports/importer';
-import { importRecall } from '../services/imports/repeats';
+import { RESUMED } from '../services/shared/attempts';
 import { rawRoute, route } from './route';
 
 export const documentRoutes = [
@@ -19,10 +19,7 @@ export const documentRoutes = [
   route(overviewEndpoint, FLEET, getOverview),
   route(api.glovebox, FLEET, documents.getGlovebox),
   rawRoute(api.export, MANAGERS, csvDownload('documents', exportDocuments)),
-  route(importEndpoints.documents, MANAGERS, importWith(documentImporter), {
-    ownTransactions: true,
-    recall: importRecall,
-  }),
+  route(importEndpoints.documents, MANAGERS, importWith(documentImporter), { ownTransactions: true, recall: RESUMED }),
   route(
     companyEndpoints.requireDocuments,
     MANAGERS,

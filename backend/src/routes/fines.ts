@@ -5,12 +5,12 @@ import * as fines from '../services/fines/fines';
 import * as payments from '../services/fines/payments';
 import { fineImporter } from '../services/imports/fines';
 import { importWith } from '../services/imports/importer';
-import { importRecall } from '../services/imports/repeats';
+import { RESUMED } from '../services/shared/attempts';
 import { route } from './route';
 
 export const fineRoutes = [
   route(api.list, FLEET, fines.listFines),
-  route(importEndpoints.fines, MANAGERS, importWith(fineImporter), { ownTransactions: true, recall: importRecall }),
+  route(importEndpoints.fines, MANAGERS, importWith(fineImporter), { ownTransactions: true, recall: RESUMED }),
   route(api.get, FLEET, fines.getFine),
   route(api.create, MANAGERS, fines.createFine),
   route(api.update, MANAGERS, fines.updateFine),

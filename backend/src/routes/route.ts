@@ -2,7 +2,7 @@ import type { Endpoint, InputOf, RecordOf } from '@corporate-car/domain/endpoint
 import type { Role } from '@corporate-car/domain/members';
 import type { Context, Work } from '../context';
 import type { Controller } from '../controllers/controller';
-import type { AFRESH, Recall } from '../services/shared/attempts';
+import type { AFRESH, Recall, RESUMED } from '../services/shared/attempts';
 import type { Service } from '../services/shared/service';
 
 /** Needs no sign-in. */
@@ -17,7 +17,7 @@ interface Options<Answer, Input, C> {
   /** It checks a password or a code, so failures are throttled. */
   guessable?: true;
   /** How a repeat is answered, unless `recallOf` can tell from the endpoint. */
-  recall?: Recall<Answer, unknown, Input, C> | typeof AFRESH;
+  recall?: Recall<Answer, unknown, Input, C> | typeof AFRESH | typeof RESUMED;
 }
 
 export type ServiceRoute = Options<unknown, unknown, Work> & {

@@ -9,6 +9,8 @@ import { asFailure, OFFLINE, SIGNED_OUT, type Failure } from './failure';
 
 const client = axios.create({ timeout: 20_000, validateStatus: () => true });
 const SLOW = { timeout: 180_000 };
+/** An import answers when its last row is saved, and may wait for others first. */
+const IMPORT = { timeout: 3_600_000 };
 const TOKENS = 'tokens';
 
 interface Tokens extends Pick<SignIn, 'accessToken' | 'refreshToken'> {
@@ -53,7 +55,7 @@ function requestFor(endpoint: Endpoint, args: unknown, key?: string): AxiosReque
     ...request,
     data: body,
     headers: { ...headers, ...(key && { 'Idempotency-Key': key }) },
-    ...(endpoint.consumes && SLOW),
+    ...(endpoint.consumes && (endpoint.consumes === 'text/csv' ? IMPORT : SLOW)),
   };
 }
 

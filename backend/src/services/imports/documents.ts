@@ -13,11 +13,10 @@ import { unique } from '@corporate-car/domain/lists';
 import { bareWord } from '../../csv/table';
 import { invalid, validated } from '../../errors';
 import { documents, documentsOf, type DocumentRow } from '../../repositories/documents';
-import { everyVehicle } from '../../repositories/vehicles';
 import { draftRow } from '../documents/documents';
 import { documentsChanged } from '../documents/standings';
-import type { Importer } from './importer';
-import { driversAmong, Plates } from './lookups';
+import { driversAmong, platesAmong } from './lookups';
+import type { Importer } from './parts';
 
 const ALSO_CALLED: Record<DocumentType, string[]> = {
   insurance: ['insurance policy'],
@@ -54,12 +53,16 @@ export const documentImporter: Importer<'documents', Item> = {
   kind: 'documents',
   dateColumns: ['issuedOn', 'validFrom', 'expiresOn'],
   amountColumns: [],
-  prepare: async (context, column) => {
-    const plates = new Plates((await everyVehicle(context)).filter((vehicle) => !vehicle.archived));
+  ownerColumns: ['plate', 'driverEmail'],
+  prepare: async (context, column, claims) => {
+    const plates = await platesAmong(context, column('plate'));
     const drivers = await driversAmong(context, 'driverEmail', column('driverEmail'));
     const vehicleIds = unique(column('plate')).flatMap((plate) => plates.find(plate)?.id ?? []);
-    const filed = await documentsOf(context, [...vehicleIds, ...drivers.ids]);
-    const seenAt = new Map(filed.map((document) => [identityOf(document), 'a document on file']));
+    // What earlier steps saved counts as part of the file, so that where a step ends changes nothing.
+    const filed = (await documentsOf(context, [...vehicleIds, ...drivers.ids])).filter(
+      (each) => !claims.get(identityOf(each)),
+    );
+    const identities = new Set(filed.map(identityOf));
     const watched = new Map(filed.filter((each) => each.watched).map((each) => [termOf(each), each]));
 
     function ownerOf(
@@ -90,11 +93,14 @@ export const documentImporter: Importer<'documents', Item> = {
           renews: true,
         });
         const item = { ...draftRow(randomUUID(), draft), ownerId: owner.ownerId, ownerName };
-        const twin = seenAt.get(identityOf(item));
-        if (twin)
-          throw invalid({ number: `${documentName(item)} ${item.number} of ${ownerName} is a duplicate of ${twin}.` });
+        const identity = identityOf(item);
+        const twin = claims.get(identity);
+        if (twin || identities.has(identity))
+          throw invalid({
+            number: `${documentName(item)} ${item.number} of ${ownerName} is a duplicate of ${twin ? `line ${twin.line}` : 'a document on file'}.`,
+          });
         requireNoCorrection(item, watched.get(termOf(item)));
-        seenAt.set(identityOf(item), `line ${line}`);
+        claims.set(identity, { line });
         return item;
       },
       describe: (item) =>

@@ -4,24 +4,18 @@ import { fineInput } from '@corporate-car/domain/fines';
 import { moneyFormatter } from '@corporate-car/domain/money';
 import { invalid, validated } from '../../errors';
 import { knownReferences } from '../../repositories/fines';
-import { everyVehicle } from '../../repositories/vehicles';
 import { addFines, draftFine, type NewFine } from '../fines/fines';
-import type { Importer } from './importer';
-import { driversAmong, Plates } from './lookups';
+import { driversAmong, platesAmong } from './lookups';
+import type { Importer } from './parts';
 
 export const fineImporter: Importer<'fines', NewFine> = {
   kind: 'fines',
   dateColumns: ['issuedAt', 'dueDate', 'discountUntil'],
   amountColumns: ['amount', 'discountedAmount'],
-  prepare: async (context, column) => {
-    const plates = new Plates(await everyVehicle(context));
+  prepare: async (context, column, claims) => {
+    const plates = await platesAmong(context, column('plate'), 'even archived');
     const drivers = await driversAmong(context, 'driverEmail', column('driverEmail'));
-    const seenAt = new Map(
-      (await knownReferences(context, column('externalRef'))).map((reference) => [
-        reference.toLowerCase(),
-        'a fine on file',
-      ]),
-    );
+    const filed = new Set((await knownReferences(context, column('externalRef'))).map((each) => each.toLowerCase()));
     const money = moneyFormatter(context.company);
     return {
       read: (row) => {
@@ -42,9 +36,13 @@ export const fineImporter: Importer<'fines', NewFine> = {
           paymentUrl: row.text('paymentUrl'),
         });
         const fine = draftFine(context, randomUUID(), vehicle.plate, input);
-        const twin = seenAt.get(fine.externalRef.toLowerCase());
-        if (twin) throw invalid({ externalRef: `${fine.externalRef} is a duplicate of ${twin}.` });
-        seenAt.set(fine.externalRef.toLowerCase(), `line ${row.line}`);
+        const reference = fine.externalRef.toLowerCase();
+        const twin = claims.get(reference);
+        if (twin || filed.has(reference))
+          throw invalid({
+            externalRef: `${fine.externalRef} is a duplicate of ${twin ? `line ${twin.line}` : 'a fine on file'}.`,
+          });
+        claims.set(reference, { line: row.line });
         return fine;
       },
       describe: (fine) =>

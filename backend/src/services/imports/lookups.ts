@@ -5,9 +5,10 @@ import { shortened } from '@corporate-car/domain/words';
 import type { Context } from '../../context';
 import { invalid } from '../../errors';
 import { accountsByEmail } from '../../repositories/members';
+import { holdVehiclesWithPlates, type VehicleBrief } from '../../repositories/vehicles';
 
 /** Finds a vehicle by its exact plate or else, where that gives just one, ignoring spaces. The first added wins. */
-export class Plates<Vehicle extends { plate: string }> {
+class Plates<Vehicle extends { plate: string }> {
   private readonly alike = new Map<string, Map<string, Vehicle>>();
 
   constructor(vehicles: Vehicle[]) {
@@ -37,6 +38,15 @@ export class Plates<Vehicle extends { plate: string }> {
           : `Unknown plate “${shortened(typed, 40)}”. Add the vehicle first.`,
     });
   }
+}
+
+export async function platesAmong(
+  context: Context,
+  typed: string[],
+  which?: 'even archived',
+): Promise<Plates<VehicleBrief>> {
+  const vehicles = await holdVehiclesWithPlates(context, unique(typed.map(plateWithoutSpaces)));
+  return new Plates(vehicles.filter((vehicle) => which || !vehicle.archived));
 }
 
 /** The company's current drivers and managers among a file's e-mail addresses. */

@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import * as field from '@corporate-car/domain/fields';
 import { unique } from '@corporate-car/domain/lists';
-import { MAX_DRIVERS_PER_VEHICLE, plateAsTyped, vehicleInput } from '@corporate-car/domain/vehicles';
+import {
+  MAX_DRIVERS_PER_VEHICLE,
+  plateAsTyped,
+  plateWithoutSpaces,
+  vehicleInput,
+} from '@corporate-car/domain/vehicles';
 import { kilometres } from '@corporate-car/domain/words';
 import * as z from 'zod';
 import { readWholeNumber } from '../../csv/numbers';
@@ -9,8 +14,8 @@ import { requireValid, validated } from '../../errors';
 import { inviteNewcomers } from '../members/invites';
 import { identitiesAmong } from '../vehicleIdentities';
 import { addVehicles } from '../vehicles';
-import type { Importer } from './importer';
 import { driversAmong } from './lookups';
+import type { Importer } from './parts';
 
 const rowSchema = vehicleInput.extend({ driverEmails: z.array(field.email).max(MAX_DRIVERS_PER_VEHICLE) });
 
@@ -20,7 +25,7 @@ export const vehicleImporter: Importer<'vehicles', z.output<typeof rowSchema>> =
   kind: 'vehicles',
   dateColumns: [],
   amountColumns: [],
-  prepare: async (context, column) => {
+  prepare: async (context, column, claims) => {
     const identities = await identitiesAmong(context, column('plate'), column('vin'));
     const drivers = await driversAmong(context, 'driverEmails', column('driverEmails').flatMap(emailsIn));
     return {
@@ -34,9 +39,15 @@ export const vehicleImporter: Importer<'vehicles', z.output<typeof rowSchema>> =
           odometerKm: readWholeNumber(text('odometerKm') ?? ''),
           driverEmails: emailsIn(text('driverEmails')),
         });
+        const [plateKey, vinKey] = [plateWithoutSpaces(vehicle.plate), vehicle.vin && `VIN ${vehicle.vin}`];
+        const [twin, bearer] = [claims.get(plateKey), vinKey && claims.get(vinKey)];
+        if (twin) identities.add({ plate: '', vin: null, ...twin });
+        if (bearer) identities.add({ plate: '', vin: vehicle.vin ?? null, ...bearer });
         requireValid(identities.clashOf(vehicle));
         vehicle.driverEmails.forEach(drivers.find);
-        identities.add({ ...vehicle, line });
+        const claim = { line, plate: vehicle.plate };
+        claims.set(plateKey, claim);
+        if (vinKey) claims.set(vinKey, claim);
         return vehicle;
       },
       describe: (vehicle) =>

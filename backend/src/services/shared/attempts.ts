@@ -12,6 +12,9 @@ export interface Recall<Answer, Kept, Input = unknown, Caller = Context> {
 /** For a write that only issues a code or tokens: its repeat is carried out again, and issues fresh ones. */
 export const AFRESH = 'afresh';
 
+/** For long work that records each of its steps under the key. Its repeat reaches the service, which goes on from there. */
+export const RESUMED = 'resumed';
+
 /** For an answer that holds nothing but figures and ids. */
 export const asAnswered = <Answer>(): Recall<Answer, Answer, unknown, Work> => ({
   keep: (answer) => answer,

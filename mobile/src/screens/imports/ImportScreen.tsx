@@ -19,6 +19,7 @@ import { Field } from '../../components/form/Field';
 import { Row } from '../../components/Layout';
 import { Screen } from '../../components/Screen';
 import { Hint } from '../../components/Text';
+import { WorkProgress } from '../../components/WorkProgress';
 import { goBack, useParams } from '../../navigation/go';
 import { pickCsv } from '../../services/csvFiles';
 import { saveCsv } from '../../services/outside';
@@ -72,6 +73,7 @@ function ColumnMapping({
 export function ImportScreen(): ReactNode {
   const [{ kind }] = useParams('Import');
   const [attempt, setAttempt] = useState<Attempt>();
+  const [doing, setDoing] = useState<string>();
   const columns: readonly ImportColumn[] = IMPORT_COLUMNS[kind];
   const names = (required?: true): string =>
     columns
@@ -83,6 +85,7 @@ export function ImportScreen(): ReactNode {
     const mapped = Object.entries(mapping)
       .flatMap(([position, column]) => (column ? `${position}:${column}` : []))
       .join();
+    setDoing(dryRun ? 'Checking rows' : 'Importing rows');
     const outcome = await write(importEndpoints[kind], { csv, dateOrder, dryRun, columns: mapped }).then(
       (result): Partial<Attempt> => ({ result, stage: dryRun ? undefined : 'done' }),
       (error: unknown): Partial<Attempt> => {
@@ -90,6 +93,7 @@ export function ImportScreen(): ReactNode {
         return { failure, stage: dryRun || isFinal(failure) ? undefined : 'asked' };
       },
     );
+    setDoing(undefined);
     setAttempt({ name, csv, dateOrder, mapping, ...outcome });
   }
 
@@ -102,6 +106,7 @@ export function ImportScreen(): ReactNode {
 
   const { result, failure, stage } = attempt ?? {};
   const done = stage === 'done';
+  const progress = doing && <WorkProgress key={doing} name="import" doing={doing} />;
   if (attempt && failure && stage === 'asked') {
     return (
       <Screen title={`Import ${kind}`}>
@@ -109,8 +114,9 @@ export function ImportScreen(): ReactNode {
           tone="bad"
           icon="cloud-offline"
           title={failure.message}
-          text={`${attempt.name} may have been imported all the same. Retry imports it only once, and shows the result.`}
+          text={`${attempt.name} may have been imported in part, or in full. Retry goes on from there, and shows the whole result.`}
         />
+        {progress}
         <Button label="Retry" onPress={() => send(attempt, false)} />
       </Screen>
     );
@@ -139,6 +145,7 @@ export function ImportScreen(): ReactNode {
           />
         </Row>
       </Section>
+      {progress}
       {attempt && !done && (
         <>
           {failure && !orderInDoubt && (
