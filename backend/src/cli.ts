@@ -3,11 +3,12 @@ import { resolve } from 'node:path';
 import { program } from 'commander';
 import { loadConfig } from './config/config';
 import { workOf } from './context';
+import { codeOf } from './errors';
+import { serveUntilStopped } from './lifetime';
 import { runCommand } from './operator/channel';
 import type { Outcome } from './operator/commands';
 import { RELEASE } from './paths';
 import { withRuntime } from './runtime';
-import { startServer, stopOnSignals } from './server';
 import { issueFirstSetupCode, linkTo } from './services/accounts/codes';
 import { restoreBackup } from './services/backups/restore';
 
@@ -28,10 +29,9 @@ function print({ result, advice }: Outcome): void {
 }
 
 async function serve(): Promise<void> {
-  const server = await startServer(loadConfig());
-  stopOnSignals(server);
+  const server = await serveUntilStopped(loadConfig());
   const setupCode = await issueFirstSetupCode(workOf(server.runtime));
-  console.log(
+  server.runtime.config.log(
     setupCode
       ? `Corporate Car is running. Create your company at ${linkTo(server.url, setupCode)}`
       : `Corporate Car is running at ${server.url}`,
@@ -67,6 +67,8 @@ program
   .action(async (email: string) => print(await runCommand(loadConfig(), 'reset-code', email)));
 
 await program.parseAsync().catch((error: Error) => {
-  console.error(error.cause instanceof Error ? `${error.message} (${error.cause.message})` : error.message);
+  console.error(
+    error.cause instanceof Error ? `${error.message} (${error.cause.message || codeOf(error.cause)})` : error.message,
+  );
   process.exit(1);
 });

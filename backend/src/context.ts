@@ -17,6 +17,8 @@ export interface Runtime {
   database: Database;
   bus: Bus;
   signingKey: KeyObject;
+  /** Of the certificate in use, if the server speaks TLS itself. */
+  certificateExpiresAt?: Date;
   /** As the watch job last left it. */
   clockState?: ClockState;
   /** Long work takes turns here, through `services/shared/steps.ts`. */

@@ -1,3 +1,4 @@
+import { getSystemErrorMap } from 'node:util';
 import { check, describeFields, type FieldErrors } from '@corporate-car/domain/errors';
 import type * as z from 'zod';
 
@@ -58,10 +59,29 @@ export function found<T>(record: T | undefined, what: string): T {
 
 export const codeOf = (error: unknown): string => String((error as { code?: unknown } | undefined)?.code ?? '');
 
+/** SQLSTATEs about the connection, sign-in, rights, resources or files. Their messages quote no data. */
+const SERVER_STATE = /^(08|28|3D|53|57|58|XX|25006|42501|40P01)/;
+const DRIVER_MESSAGE =
+  /^(Connection terminated|timeout e|Query read timeout|Client (has|was)|SASL|The server does not)/;
+
+/** A failure of the disk, the network or the database, in words that hold no path and nothing that a user typed. */
+function describeOutage(error: Error): string | undefined {
+  const { errno, syscall } = error as NodeJS.ErrnoException;
+  const code = codeOf(error);
+  if (error instanceof AggregateError) return describeFault(error.errors[0]);
+  if (errno && syscall) return `${code} (${getSystemErrorMap().get(errno)?.[1] ?? 'system error'}) in ${syscall}`;
+  if ('severity' in error && SERVER_STATE.test(code)) return `${code} ${error.message.replace(/ ".*"/, '')}`;
+  return DRIVER_MESSAGE.test(error.message) || code.startsWith('ERR_OSSL') ? error.message : undefined;
+}
+
+export const causedBy = (cause: unknown, refusal: Refusal): Refusal => Object.assign(refusal, { cause });
+
 /** For the log. An unexpected error's message may quote what a user typed, so only its kind and place are kept. */
 export function describeFault(error: unknown): string {
-  if (error instanceof Refusal) return error.code;
+  if (error instanceof Refusal) return error.cause ? describeFault(error.cause) : error.code;
   if (!(error instanceof Error)) return 'unknown error';
+  const outage = describeOutage(error);
+  if (outage) return outage;
   const frames = (error.stack ?? '')
     .replace(error.message, '')
     .split('\n')

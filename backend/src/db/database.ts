@@ -1,8 +1,8 @@
 import pg from 'pg';
 import type { Config } from '../config/config';
 import { startEmbedded } from './embedded/engine';
-import { GatheringSocket } from './gatheringSocket';
 import { migrate } from './migrate';
+import { connectTo } from './postgresql';
 import { Db, withClient } from './queries';
 
 export type { Db };
@@ -11,7 +11,9 @@ export const SCHEMA = 'corporate_car';
 
 export interface Engine {
   poolConfig: pg.PoolConfig;
-  stop?: () => Promise<void>;
+  /** Is told of the pool, to watch for a database that has stopped answering. */
+  watch?: (pool: pg.Pool) => void;
+  stop: () => Promise<void>;
 }
 
 export interface Database {
@@ -41,28 +43,15 @@ const SESSION = [
   .map((setting) => `SET ${setting}`)
   .join(';');
 
-async function startEngine({ databaseUrl, dataDir }: Config): Promise<Engine> {
-  if (!databaseUrl) return startEmbedded(dataDir);
-  return {
-    poolConfig: {
-      connectionString: databaseUrl,
-      max: 10,
-      connectionTimeoutMillis: 10_000,
-      idleTimeoutMillis: 300_000,
-      keepAlive: true,
-      stream: () => new GatheringSocket(),
-    },
-  };
-}
-
 export async function openDatabase(config: Config): Promise<Database> {
-  const engine = await startEngine(config);
+  const engine = config.databaseUrl ? connectTo(config.databaseUrl) : await startEmbedded(config.dataDir);
   const pool = new pg.Pool({
     ...engine.poolConfig,
     types,
     pipeline: true,
     onConnect: async (client) => void (await client.query(SESSION)),
   });
+  engine.watch?.(pool);
   // A lost connection fails its own query, and the pool opens another.
   pool.on('error', () => {});
   pool.on('connect', (client) => client.on('error', () => {}));
@@ -74,7 +63,7 @@ export async function openDatabase(config: Config): Promise<Database> {
       withClient(pool, (client) => migrate(client, schema, count).finally(() => client.query(SESSION))),
     close: async () => {
       await pool.end();
-      await engine.stop?.();
+      await engine.stop();
     },
   };
   await database.migrate(SCHEMA).catch(async (error: unknown) => {

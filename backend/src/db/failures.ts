@@ -1,5 +1,6 @@
 import pg from 'pg';
-import { conflict, Refusal, unauthorized } from '../errors';
+import { diskFull } from '../disk/space';
+import { causedBy, conflict, Refusal, unauthorized } from '../errors';
 
 const TAKEN: Record<string, [field: string, message: string]> = {
   users_email_key: ['email', 'This e-mail address already has an account.'],
@@ -12,11 +13,12 @@ const TAKEN: Record<string, [field: string, message: string]> = {
 const SIGNED_OUT = 'CC401';
 /** Raised by `hold_currency`. */
 const OTHER_CURRENCY = 'CC409';
+const DISK_FULL = '53100';
 
 export function unreachable(cause: unknown): Refusal {
-  return Object.assign(
+  return causedBy(
+    cause,
     new Refusal(503, 'database_unavailable', 'The database cannot be reached just now. Try again in a moment.'),
-    { cause },
   );
 }
 
@@ -24,8 +26,10 @@ export const isDeadlock = (error: unknown): boolean => error instanceof pg.Datab
 
 /** Turns a failed query into what the caller should hear. What is left is a fault of ours. */
 export function explainFailure(error: unknown): unknown {
-  // Classes 08, 53 and 57: the connection, the server's resources, or a shutdown.
-  if (!(error instanceof pg.DatabaseError) || /^(08|53|57)/.test(error.code ?? '')) return unreachable(error);
+  if (!(error instanceof pg.DatabaseError)) return unreachable(error);
+  if (error.code === DISK_FULL) return causedBy(error, diskFull());
+  // The connection, the server's resources, a shutdown, its files, or a database that has become read-only.
+  if (/^(08|53|57|58|25006)/.test(error.code ?? '')) return unreachable(error);
   if (error.code === SIGNED_OUT) return unauthorized();
   if (error.code === OTHER_CURRENCY)
     return conflict('currency_changed', 'The company’s currency has just changed. Check the amounts, then try again.');

@@ -27,7 +27,7 @@ export async function startRelay(connectionString: string, bus: Bus): Promise<()
       const sender = client;
       return sender
         ?.query('SELECT pg_notify($1, payload) FROM unnest($2::text[]) payload', [RELAY_NAME, outbox.splice(0)])
-        .catch(() => sender.end());
+        .catch(() => sender.connection.stream.destroy());
     });
     return sending;
   }

@@ -1,7 +1,9 @@
 import type { Problem } from '@corporate-car/domain/errors';
 import type { ErrorRequestHandler, RequestHandler } from 'express';
 import type { Config } from '../config/config';
-import { describeFault, invalid, Refusal } from '../errors';
+import { diskFull } from '../disk/space';
+import { causedBy, codeOf, invalid, Refusal } from '../errors';
+import { logFailure } from '../log';
 
 const NO_SUCH_PATH = 'Nothing is served at this address. /docs lists the API.';
 
@@ -11,6 +13,7 @@ export const unknownPath: RequestHandler = () => {
 
 function asRefusal(error: unknown): Refusal | undefined {
   if (error instanceof Refusal) return error;
+  if (['ENOSPC', 'EDQUOT'].includes(codeOf(error))) return causedBy(error, diskFull());
   if (error instanceof URIError) return invalid({ path: 'This address is not written correctly.' });
   // From serving the web build's files.
   const { status = 500 } = error as { status?: number };
@@ -18,10 +21,11 @@ function asRefusal(error: unknown): Refusal | undefined {
 }
 
 export const errorHandler =
-  ({ log }: Config): ErrorRequestHandler =>
+  (config: Config): ErrorRequestHandler =>
   (error: unknown, _request, response, _next) => {
     const refusal = asRefusal(error);
-    if (!refusal) log(`Unexpected fault: ${describeFault(error)}`);
+    if (!refusal) logFailure(config, 'Unexpected fault', error);
+    else if (refusal.status >= 500) logFailure(config, `Requests get ${refusal.status}`, refusal);
     if (response.headersSent) return void response.destroy();
     const { status, code, message, fields } =
       refusal ??

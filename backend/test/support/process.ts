@@ -14,20 +14,31 @@ export const command = (settings, ...args): Promise<{ code: number; stdout: stri
     ),
   );
 
-/** Starts `corporate-car serve` as a process of its own, with the real clock and jobs. */
-export async function serve(settings) {
+/** Loads `hostFaults.cjs` into the server. */
+export const WITH_FAULTS = {
+  NODE_OPTIONS: `--require "${fileURLToPath(new URL('./hostFaults.cjs', import.meta.url))}"`,
+};
+
+/** Starts `corporate-car serve` as a process of its own, with the real clock and jobs, and does not wait for it. */
+export function launch(settings) {
   const child = spawn(process.execPath, [CLI, 'serve'], optionsFor(settings));
   const exited = once(child, 'exit');
   const kill = (signal) => (child.kill(signal), exited);
   onTestFinished(async () => void (await kill('SIGKILL')));
   let output = '';
+  for (const stream of [child.stdout, child.stderr]) stream.on('data', (text) => (output += text));
+  return { child, exited, kill, output: () => output };
+}
+
+/** The same, once it serves. */
+export async function serve(settings) {
+  const launched = launch(settings);
   const address = await new Promise<URL>((resolve, reject) => {
-    child.stderr.on('data', (text) => (output += text));
-    child.stdout.on('data', (text) => {
+    launched.child.stdout.on('data', (text) => {
       const printed = /running.* (http\S+)/.exec(String(text));
       if (printed) resolve(new URL(printed[1]));
     });
-    void exited.then(() => reject(new Error(output)));
+    void launched.exited.then(() => reject(new Error(launched.output())));
   });
-  return { url: address.origin, setupCode: async () => address.searchParams.get('setupCode'), kill };
+  return { ...launched, url: address.origin, setupCode: async () => address.searchParams.get('setupCode') };
 }

@@ -1,37 +1,26 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { readFileSync, writeFileSync } from 'node:fs';
+import { readFileSync, renameSync, writeFileSync } from 'node:fs';
 import { request } from 'node:https';
 import { join } from 'node:path';
 import { json } from 'node:stream/consumers';
+import { connect } from 'node:tls';
 import { expect, onTestFinished, test } from 'vitest';
 import { freePort } from '../../../scripts/lib/ports.js';
 import { programs } from '../../../scripts/lib/programs.js';
 import { Client } from '../support/client';
 import { newFleet } from '../support/fleet';
-import { ownServer, scratchFolder } from '../support/server';
+import { serve, WITH_FAULTS } from '../support/process';
+import { freshSettings, ownServer, scratchFolder } from '../support/server';
 
 const folder = scratchFolder();
 const [TLS_CERT, TLS_KEY] = [join(folder, 'fullchain.pem'), join(folder, 'privkey.pem')];
-execFileSync(
-  programs.openssl,
-  [
-    'req',
-    '-x509',
-    '-newkey',
-    'rsa:2048',
-    '-nodes',
-    '-subj',
-    '/CN=localhost',
-    '-addext',
-    'subjectAltName=IP:127.0.0.1',
-    '-keyout',
-    TLS_KEY,
-    '-out',
-    TLS_CERT,
-  ],
-  { stdio: 'ignore' },
-);
+const SELF_SIGNED = 'req -x509 -newkey rsa:2048 -nodes -addext subjectAltName=IP:127.0.0.1'.split(' ');
+const issue = (cert, key, name) =>
+  execFileSync(programs.openssl, [...SELF_SIGNED, '-subj', `/CN=${name}`, '-keyout', key, '-out', cert], {
+    stdio: 'ignore',
+  });
+issue(TLS_CERT, TLS_KEY, 'localhost');
 
 async function overTls(url, options = {}, body?) {
   const [response] = await once(
@@ -108,4 +97,35 @@ test('through nginx with TLS, events arrive as they happen, a large PDF goes up,
   expect((await json(await overTls(`${url}/calendar-feed`, { method: 'POST', headers }))).url).toContain(
     `${url}/calendar/`,
   );
+});
+
+test('a renewed certificate is taken up on SIGHUP and by itself, and a bad one keeps the old', async () => {
+  const settings = await freshSettings();
+  const [cert, key, otherCert, otherKey] = ['cert', 'key', 'otherCert', 'otherKey'].map((name) =>
+    join(settings.DATA_DIR, name),
+  );
+  issue(cert, key, 'first');
+  const server = await serve({ ...settings, ...WITH_FAULTS, TLS_CERT: cert, TLS_KEY: key });
+  async function served() {
+    const socket = connect({ host: '127.0.0.1', port: Number(new URL(server.url).port), rejectUnauthorized: false });
+    await once(socket, 'secureConnect');
+    const { subject } = socket.getPeerCertificate();
+    socket.destroy();
+    return subject.CN;
+  }
+
+  issue(cert, key, 'second');
+  server.child.kill('SIGHUP');
+  await expect.poll(served).toBe('second');
+
+  issue(otherCert, otherKey, 'third');
+  renameSync(otherCert, cert);
+  writeFileSync(join(settings.DATA_DIR, 'hurry'), '');
+  await expect.poll(server.output).toContain('so the old certificate stays');
+  server.child.kill('SIGHUP');
+  expect(await served()).toBe('second');
+
+  renameSync(otherKey, key);
+  await expect.poll(served).toBe('third');
+  expect(server.output().match(/the old certificate stays/g)).toHaveLength(1);
 });

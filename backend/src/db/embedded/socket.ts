@@ -1,6 +1,5 @@
 import { Duplex } from 'node:stream';
-import type { Worker } from 'node:worker_threads';
-import type { Order } from './thread';
+import type { DatabaseThread } from './supervisor';
 
 // The start-up message has no type byte, so it begins with the zero of its length.
 const START_UP = 0;
@@ -15,13 +14,13 @@ export class EmbeddedSocket extends Duplex {
   private messages: Buffer[] = [];
   private connected = false;
 
-  constructor(private readonly thread: Worker) {
+  constructor(private readonly thread: DatabaseThread) {
     super();
   }
 
   // The engine has one session. What an earlier connection left in it goes first, and its late answers are dropped.
   connect(): this {
-    this.thread.on('message', this.receive).postMessage('reset' satisfies Order);
+    this.thread.on('answer', this.receive).send('reset');
     return this;
   }
 
@@ -41,12 +40,12 @@ export class EmbeddedSocket extends Duplex {
     const [type = START_UP] = message;
     if (type === TERMINATE) return void this.destroy();
     this.messages.push(message);
-    if (AWAITS_ANSWER.has(type)) this.thread.postMessage(new Uint8Array(Buffer.concat(this.messages.splice(0))));
+    if (AWAITS_ANSWER.has(type)) this.thread.send(new Uint8Array(Buffer.concat(this.messages.splice(0))));
     done();
   }
 
   override _destroy(error: Error | null, done: Done): void {
-    this.thread.off('message', this.receive);
+    this.thread.off('answer', this.receive);
     done(error);
   }
 }
