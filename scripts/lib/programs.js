@@ -8,7 +8,8 @@ import { delimiter, join } from 'node:path';
  */
 function findProgram(names, alsoIn = []) {
   const folders = [...(process.env.PATH ?? '').split(delimiter), ...alsoIn];
-  return folders.flatMap((folder) => names.map((name) => join(folder, name))).find((file) => existsSync(file));
+  const ending = process.platform === 'win32' ? '.exe' : '';
+  return folders.flatMap((folder) => names.map((name) => join(folder, name + ending))).find((file) => existsSync(file));
 }
 
 // Debian keeps PostgreSQL's server programs off the PATH.
