@@ -1,7 +1,7 @@
-# Build with the file that `npm pack` makes beside this one.
-FROM node:20-bookworm-slim
-COPY corporate-car-*.tgz /tmp/
-RUN npm install --global --ignore-scripts /tmp/corporate-car-*.tgz \
+# Build with the file that `npm pack` makes beside this one, renamed to corporate-car.tgz.
+FROM node:24-bookworm-slim
+COPY corporate-car.tgz /tmp/
+RUN npm install --global --ignore-scripts /tmp/corporate-car.tgz \
   && npm cache clean --force \
   && install -d -o node -g node /data
 USER node

@@ -3,6 +3,8 @@ name: corporate-car
 services:
   server:
     build: .
+    # Every `up` builds again, so that a new package is never passed over.
+    pull_policy: build
     restart: unless-stopped
     stop_grace_period: 30s
     environment:
