@@ -6,6 +6,7 @@ services:
     # Every `up` builds again, so that a new package is never passed over.
     pull_policy: build
     restart: unless-stopped
+    init: true
     stop_grace_period: 30s
     environment:
       DATABASE_URL: postgres://corporate_car@database/corporate_car

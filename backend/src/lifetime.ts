@@ -14,12 +14,13 @@ export async function serveUntilStopped(config: Config): Promise<Server> {
   let stopping: Promise<void> | undefined;
 
   async function stop(): Promise<void> {
+    // A start can be cut off anywhere: the next one takes it up.
+    if (!server) exitWith('Stopped while starting.', { stuck: true });
     setTimeout(
       () => exitWith('Stopped without waiting any longer for the database or a job.', { stuck: true }),
       STOP_LIMIT_MS,
     );
-    // A start can be cut off anywhere: the next one takes it up.
-    await server?.stop();
+    await server.stop();
     process.exit();
   }
 
