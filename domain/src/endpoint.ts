@@ -21,6 +21,8 @@ export interface Endpoint {
   creates?: true;
   /** Its answer also has `told`: whom the write notified, and whom it could not. */
   tells?: true;
+  /** For a large fleet it works in steps, so the app waits longer for its answer. */
+  slow?: true;
 }
 
 export function endpoint<const E extends Endpoint>(declaration: E): E {

@@ -23,7 +23,7 @@ export const TOPICS = [
 export type Topic = (typeof TOPICS)[number];
 
 /** The work that reports its progress to the member who asked for it. */
-export type LongWork = 'import' | 'plans' | 'renewals' | 'settings';
+export type LongWork = 'import' | 'plans' | 'renewals';
 
 export interface Progress {
   name: LongWork;

@@ -87,6 +87,7 @@ export const maintenancePlanEndpoints = {
     summary: 'Add one plan to many vehicles, skipping those that have a plan of that name',
     body: planInput.omit({ lastDoneKm: true }).extend({ vehicleIds: field.manyIds }),
     response: z.object({ created: z.number(), skipped: z.number() }),
+    slow: true,
   }),
   update: endpoint({
     method: 'PATCH',

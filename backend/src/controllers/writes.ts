@@ -8,6 +8,7 @@ import { invalid, keyReused, Refusal } from '../errors';
 import { sha256 } from '../services/accounts/secrets';
 import { AFRESH, commitWrite, findAttempt, RESUMED, type Recall } from '../services/shared/attempts';
 import { Repeat, type Service } from '../services/shared/service';
+import { inLane } from '../services/shared/steps';
 import { toldOf, withNames, withoutNames } from '../services/shared/told';
 import { sendAnswer } from './answers';
 import type { Controller } from './controller';
@@ -19,6 +20,7 @@ export interface Write {
   service: Service<Endpoint, Work>;
   recall: Recall<unknown, unknown, unknown, Work> | typeof AFRESH | typeof RESUMED;
   ownTransactions?: true;
+  long?: true;
 }
 
 /** What is stored of an answer. `repeated` is for a create whose clientId was known. */
@@ -56,15 +58,15 @@ export function writeController({
   service,
   recall,
   ownTransactions,
+  long,
 }: Write): Controller<Endpoint, Work & { actor?: Actor }> {
   return async (caller, input, { request, response }) => {
     const addressees = endpoint.tells && new Map();
     const told = (): Told | undefined => addressees && toldOf(addressees.values());
     const carryOut = async (attempt?: Attempt): Promise<void> => {
       const work = { ...caller, addressees, attempt };
-      const answer = await (ownTransactions
-        ? service(work, input)
-        : commitWrite(work, (inside) => service(inside, input)));
+      const commit = (): Promise<unknown> => commitWrite(work, (inside) => service(inside, input));
+      const answer = await (ownTransactions ? service(work, input) : long ? inLane(work, commit) : commit());
       sendAnswer(response, endpoint, answer, told());
     };
 

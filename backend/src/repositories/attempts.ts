@@ -26,3 +26,14 @@ export const findAttempt = <Outcome>(
 
 export const deleteOldAttempts = ({ db, now }: Work): Promise<void> =>
   db.run(sql`DELETE FROM attempts WHERE created_at < ${new Date(now.getTime() - KEPT_MS)}`);
+
+/** Adds to the count of records that a write in steps has changed so far, in all its runs. It has a row of its own. */
+export const addToTally = (
+  { db, now }: Work,
+  { keyHash, userId, requestHash }: AttemptRow,
+  count: number,
+): Promise<{ requestHash: string; tally: number }> =>
+  db.one(sql`
+    INSERT INTO attempts ${values({ keyHash: `tally:${keyHash}`, userId, requestHash, outcome: String(count), createdAt: now })}
+    ON CONFLICT (key_hash) DO UPDATE SET outcome = to_jsonb(attempts.outcome::int + excluded.outcome::int)
+    RETURNING request_hash AS "requestHash", outcome AS tally`);

@@ -12,6 +12,9 @@ export const companyColumns = sql`
 export const allCompanies = ({ db }: Work): Promise<Company[]> =>
   db.rows(sql`SELECT ${companyColumns} FROM companies c`);
 
+export const currentCompany = ({ db, company }: Scope): Promise<Company> =>
+  db.one(sql`SELECT ${companyColumns} FROM companies c WHERE id = ${company.id}`);
+
 export const anyCompanyExists = ({ db }: Work): Promise<boolean> =>
   db.value(sql`SELECT EXISTS (SELECT FROM companies)`);
 

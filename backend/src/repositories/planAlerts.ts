@@ -17,11 +17,11 @@ export const watchedColumns = (scope: Scope): Sql => sql`
   ${state(scope)} AS state, p.due_km AS "dueKm", p.due_on AS "dueOn", ${needsRequest(scope)} AS "needsRequest", p.alerts`;
 
 /** The fleet's plans that the calendar has brought into a state that nobody has heard of. */
-export function lockUnannouncedPlans(scope: Scope): Promise<WatchedPlan[]> {
+export function lockUnannouncedPlans(scope: Scope, atMost: number): Promise<WatchedPlan[]> {
   return scope.db.rows(sql`
     SELECT ${watchedColumns(scope)} FROM maintenance_plans p
     WHERE p.company_id = ${scope.company.id} AND ${needsRequest(scope)} AND p.alerts ->> ${state(scope)} IS NULL
-    FOR NO KEY UPDATE`);
+    LIMIT ${atMost} FOR NO KEY UPDATE`);
 }
 
 export async function saveAlerts({ db }: Scope, plans: Pick<WatchedPlan, 'id' | 'alerts'>[]): Promise<void> {

@@ -70,11 +70,15 @@ export async function saveTermOutcomes({ db }: Scope, outcomes: TermOutcome[]): 
     WHERE id ${among(outcomes.map(({ id }) => id))}`);
 }
 
-export function staleOwners({ db, company, today }: Scope): Promise<string[]> {
-  return db.column(
-    sql`SELECT owner_id FROM standings WHERE company_id = ${company.id} AND stale_on <= ${today} ORDER BY stale_on`,
+export function staleOwners(scope: Scope | Context): Promise<string[]> {
+  const whose = 'actor' in scope ? visible(scope, 'standings', 's') : sql`s.company_id = ${scope.company.id}`;
+  return scope.db.column(
+    sql`SELECT owner_id FROM standings s WHERE ${whose} AND stale_on <= ${scope.today} ORDER BY stale_on`,
   );
 }
+
+export const staleAmong = ({ db, today }: Scope, ids: string[]): Promise<string[]> =>
+  db.column(sql`SELECT owner_id FROM standings WHERE owner_id ${among(ids)} AND stale_on <= ${today}`);
 
 export const markAllStale = ({ db, company }: Scope): Promise<void> =>
   db.run(sql`UPDATE standings SET stale_on = '-infinity' WHERE company_id = ${company.id}`);

@@ -28,5 +28,5 @@ export const accountRoutes = [
   route(api.updateMe, EVERYONE, updateProfile),
   route(api.changePassword, EVERYONE, changePassword, { ...withPassword, recall: changedAlready }),
   route(company.get, EVERYONE, getCompany),
-  route(company.update, ADMINS, changeSettings),
+  route(company.update, ADMINS, changeSettings, { long: true }),
 ];

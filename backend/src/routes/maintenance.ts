@@ -10,7 +10,7 @@ export const maintenanceRoutes = [
   route(plan.list, FLEET, plans.listPlans),
   route(plan.get, FLEET, plans.getPlan),
   route(plan.create, MANAGERS, plans.createPlan),
-  route(plan.apply, MANAGERS, plans.applyPlan),
+  route(plan.apply, MANAGERS, plans.applyPlan, { ownTransactions: true }),
   route(plan.update, MANAGERS, plans.updatePlan),
   route(plan.remove, MANAGERS, plans.removePlan),
 

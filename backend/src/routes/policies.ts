@@ -9,8 +9,8 @@ export const policyRoutes = [
   route(api.ack, FLEET, policies.acknowledgePolicy),
   route(api.acks, MANAGERS, policies.listAcks),
   route(api.create, MANAGERS, policies.createPolicy),
-  route(api.update, MANAGERS, policies.updatePolicy),
+  route(api.update, MANAGERS, policies.updatePolicy, { long: true }),
   route(api.remove, MANAGERS, policies.removePolicy),
-  route(api.publish, MANAGERS, policies.publishPolicy),
-  route(api.archive, MANAGERS, policies.archivePolicy),
+  route(api.publish, MANAGERS, policies.publishPolicy, { long: true }),
+  route(api.archive, MANAGERS, policies.archivePolicy, { long: true }),
 ];

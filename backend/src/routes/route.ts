@@ -14,6 +14,8 @@ type Caller<W extends Who> = W extends Role[] ? Context : Work & { origin: strin
 interface Options<Answer, Input, C> {
   /** Part of its work is slow or must be committed by itself, so the service calls `commitWrite` when it is ready. */
   ownTransactions?: true;
+  /** Its one transaction goes through the whole company, so it takes its turn among the long work. */
+  long?: true;
   /** It checks a password or a code, so failures are throttled. */
   guessable?: true;
   /** How a repeat is answered, unless `recallOf` can tell from the endpoint. */

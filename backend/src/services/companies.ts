@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { accountEndpoints } from '@corporate-car/domain/accounts';
 import type { companyEndpoints as api } from '@corporate-car/domain/companies';
 import { unique } from '@corporate-car/domain/lists';
-import { EVERYONE } from '@corporate-car/domain/members';
+import { EVERYONE, FLEET } from '@corporate-car/domain/members';
 import { scopeOf, type Scope, type Work } from '../context';
 import { conflict, invalid, Refusal } from '../errors';
 import { deleteFirstSetupCodes, takeCode } from '../repositories/accessCodes';
@@ -12,7 +12,6 @@ import { markAllStale } from '../repositories/standings';
 import { workshopNames } from '../repositories/workshops';
 import { hashCode, hashPassword } from './accounts/secrets';
 import { openSession } from './accounts/sessions';
-import { freshenStandings } from './documents/standings';
 import { workshopsChanged } from './serviceRequests/consequences';
 import { commitWrite } from './shared/attempts';
 import { differences } from './shared/input';
@@ -71,8 +70,9 @@ export const changeSettings: Service<typeof api.update> = async (context, input)
 
   const company = await updateCompany(context, { ...changes, minorDigits });
   if (changes.timeZone || changes.requiredVehicleDocuments || changes.requiredDriverDocuments) {
+    // As at the turn of the day, the next reader or reminder run works them out, in steps.
     await markAllStale(context);
-    await freshenStandings(scopeOf(context, company));
+    changed(context, 'documents', { roles: FLEET });
   }
   if (changes.timeZone) {
     // Opening hours are wall times, so each slot now falls elsewhere in them.

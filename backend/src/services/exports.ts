@@ -1,12 +1,17 @@
 import { csvHeader, csvRows, type Cell } from '@corporate-car/domain/csv';
+import type { PageQuery } from '@corporate-car/domain/endpoint';
 import type { ExpenseFilter } from '@corporate-car/domain/expenses';
 import { importHeaders } from '@corporate-car/domain/imports';
 import { plainAmount } from '@corporate-car/domain/money';
 import type { Context } from '../context';
-import { everyPage } from '../db/pages';
+import { everyPage, type JsonPage } from '../db/pages';
 import { pageOfDocumentsToExport } from '../repositories/documents';
 import { pageOfExpenses } from '../repositories/expenses';
 import { pageOfVehiclesToExport } from '../repositories/vehicles';
+import { inLane } from './shared/steps';
+
+const pagesInLane = <T>(context: Context, read: (page: PageQuery) => Promise<JsonPage<T>>): AsyncGenerator<T[]> =>
+  everyPage((page) => inLane(context, () => read(page)));
 
 async function* writeCsv<T>(
   headers: string[],
@@ -23,7 +28,7 @@ async function* writeCsv<T>(
 export function exportVehicles(context: Context): AsyncGenerator<string> {
   return writeCsv(
     importHeaders('vehicles'),
-    everyPage((page) => pageOfVehiclesToExport(context, page)),
+    pagesInLane(context, (page) => pageOfVehiclesToExport(context, page)),
     ({ plate, make, model, year, vin, odometerKm, emails }) => [
       plate,
       make,
@@ -39,7 +44,7 @@ export function exportVehicles(context: Context): AsyncGenerator<string> {
 export function exportDocuments(context: Context): AsyncGenerator<string> {
   return writeCsv(
     [...importHeaders('documents'), 'status'],
-    everyPage((page) => pageOfDocumentsToExport(context, page)),
+    pagesInLane(context, (page) => pageOfDocumentsToExport(context, page)),
     (document) => {
       const { ownerType, ownerName, email, type, title, number, issuedOn, validFrom, expiresOn, status } = document;
       return [
@@ -61,7 +66,7 @@ export function exportExpenses(context: Context, filter: ExpenseFilter): AsyncGe
   const { currency, minorDigits } = context.company;
   return writeCsv(
     ['date', 'plate', 'category', 'amount', 'currency', 'note'],
-    everyPage((page) => pageOfExpenses(context, { ...filter, ...page })),
+    pagesInLane(context, (page) => pageOfExpenses(context, { ...filter, ...page })),
     ({ date, plate, category, amountMinor, note }) => [
       date,
       plate,

@@ -55,6 +55,7 @@ function requestFor(endpoint: Endpoint, args: unknown, key?: string): AxiosReque
     ...request,
     data: body,
     headers: { ...headers, ...(key && { 'Idempotency-Key': key }) },
+    ...(endpoint.slow && SLOW),
     ...(endpoint.consumes && (endpoint.consumes === 'text/csv' ? IMPORT : SLOW)),
   };
 }

@@ -1,4 +1,5 @@
 import { createHash, randomBytes, randomInt } from 'node:crypto';
+import { Semaphore } from 'async-mutex';
 import bcrypt from 'bcrypt';
 import type { Work } from '../../context';
 
@@ -16,12 +17,15 @@ export const hashCode = (code: string): string => sha256(code.toUpperCase().repl
 // bcrypt reads only 72 bytes, so it is given a digest of the whole password.
 const digest = (password: string): string => sha256(password.normalize('NFC'));
 
+/** Node has four threads for hashes, photos and files together. A rush of sign-ins leaves two of them free. */
+const hashing = new Semaphore(2);
+
 export const hashPassword = ({ runtime }: Work, password: string): Promise<string> =>
-  bcrypt.hash(digest(password), runtime.config.passwordCost);
+  hashing.runExclusive(() => bcrypt.hash(digest(password), runtime.config.passwordCost));
 
 /** Takes as long when there is no such account. */
 export async function passwordMatches(work: Work, password: string, hash: string | undefined): Promise<boolean> {
-  if (hash) return bcrypt.compare(digest(password), hash);
+  if (hash) return hashing.runExclusive(() => bcrypt.compare(digest(password), hash));
   await hashPassword(work, password);
   return false;
 }

@@ -4,7 +4,8 @@ import { linkTerms } from '@corporate-car/domain/renewals';
 import { assess, COVER_STATES, type FiledTerm, type overviewEndpoint } from '@corporate-car/domain/standings';
 import { isWatched } from '@corporate-car/domain/validity';
 import { difference, isEqual } from 'es-toolkit';
-import { atomically, type Scope } from '../../context';
+import { scopeOf, type Context, type Scope } from '../../context';
+import { currentCompany } from '../../repositories/companies';
 import { countExpiriesByMonth } from '../../repositories/documents';
 import {
   countConcerns,
@@ -12,6 +13,7 @@ import {
   pageOfStandings,
   saveStandings,
   saveTermOutcomes,
+  staleAmong,
   staleOwners,
   type Owner,
   type StandingRow,
@@ -19,9 +21,12 @@ import {
 import { consequence } from '../shared/consequences';
 import { changed } from '../shared/live';
 import type { Service } from '../shared/service';
+import { inSteps } from '../shared/steps';
 import { reviewReminders } from './notices';
 
 const OWNERS_AT_ONCE = 1000;
+/** Readers share the work, and a step that finds it done says nothing about how long the next will take. */
+const OWNERS_IN_A_STEP = 400;
 
 function standingOf({ company, today }: Scope, owner: Owner, lines: FiledTerm[][]): StandingRow | undefined {
   const { ownerId, ownerType, name, active, onTheRoad } = owner;
@@ -43,8 +48,11 @@ function standingOf({ company, today }: Scope, owner: Owner, lines: FiledTerm[][
   };
 }
 
-async function workOutOwners(scope: Scope, ids: string[]): Promise<void> {
-  const owners = (await lockOwners(scope, ids)).map((owner) => ({ ...owner, lines: linkTerms(owner.terms) }));
+async function workOutOwners(outer: Scope, ids: string[]): Promise<void> {
+  // The settings are read under the lock: a change to them either shows here, or marks these standings stale afterwards.
+  const locked = await lockOwners(outer, ids);
+  const scope = scopeOf(outer, await currentCompany(outer));
+  const owners = locked.map((owner) => ({ ...owner, lines: linkTerms(owner.terms) }));
   const standings = owners.flatMap((owner) => standingOf(scope, owner, owner.lines) ?? []);
   const terms = owners.flatMap(({ ownerType, ownerId, name, active, lines }) =>
     lines.flat().map((term) => ({
@@ -79,10 +87,20 @@ export const documentsChanged = consequence(async (scope, ownerIds) => {
   for (const ids of chunks(ownerIds.toSorted(), OWNERS_AT_ONCE)) await workOutOwners(scope, ids);
 });
 
-/** Call before reading standings: it works out again those that the passing of days has changed. */
-export async function freshenStandings(scope: Scope): Promise<void> {
-  for (const ids of chunks((await staleOwners(scope)).sort(), OWNERS_AT_ONCE))
-    await atomically(scope, (work) => workOutOwners(work, ids));
+/**
+ * Call before reading standings. It works out again those that the passing of days or new settings have changed: for a
+ * member the ones that they may see, so that a driver does not wait for the fleet.
+ */
+export async function freshenStandings(outer: Scope | Context): Promise<void> {
+  await inSteps(
+    outer,
+    (await staleOwners(outer)).sort(),
+    async (scope, ids) => {
+      const stillStale = await staleAmong(scope, ids);
+      if (stillStale.length > 0) await workOutOwners(scope, stillStale);
+    },
+    { most: OWNERS_IN_A_STEP },
+  );
 }
 
 export const getOverview: Service<typeof overviewEndpoint> = async (context, query) => {

@@ -59,9 +59,10 @@ export async function updateAlerts(scope: Scope, watched: WatchedPlan[]): Promis
   );
 }
 
-/** For the plans that fall due by the calendar, with no change to their facts. */
-export async function announceDuePlans(scope: Scope): Promise<number> {
-  const plans = await lockUnannouncedPlans(scope);
-  if (plans.length > 0) changed(scope, 'maintenancePlans', { vehicleIds: plans.map((plan) => plan.vehicleId) });
+/** For the plans that fall due by the calendar, with no change to their facts. Null when none is left. */
+export async function announceSomeDuePlans(scope: Scope, atMost: number): Promise<number | null> {
+  const plans = await lockUnannouncedPlans(scope, atMost);
+  if (plans.length === 0) return null;
+  changed(scope, 'maintenancePlans', { vehicleIds: plans.map((plan) => plan.vehicleId) });
   return updateAlerts(scope, plans);
 }

@@ -3,18 +3,20 @@ import { formatDay } from '@corporate-car/domain/dates';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import type { MaintenancePlan, maintenancePlanEndpoints as api } from '@corporate-car/domain/maintenancePlans';
 import { kilometres } from '@corporate-car/domain/words';
-import { isEqual } from 'es-toolkit';
+import { difference, isEqual } from 'es-toolkit';
 import type { Context } from '../../context';
 import { conflict, invalid, requireVersion } from '../../errors';
 import { findPlan, plans, plansNamed, type PlanRow } from '../../repositories/maintenancePlans';
 import { lockOdometers, nextReadingSeq } from '../../repositories/mileage';
 import { deleteCompletionsSince, platesUnreadBy } from '../../repositories/planCycles';
 import { forgetPlan } from '../../repositories/serviceRequests';
-import type { VehicleBrief } from '../../repositories/vehicles';
+import { holdVehicles, type VehicleBrief } from '../../repositories/vehicles';
 import { accessTo, requireVehicles } from '../shared/access';
+import { writeInBulk } from '../shared/bulk';
 import { differences, requireNotFuture } from '../shared/input';
 import { changed, reviewNotices } from '../shared/live';
 import { once, type Service } from '../shared/service';
+import { inSteps } from '../shared/steps';
 import { workOutPlans } from './mileage';
 import { pathOfPlan } from './planAlerts';
 
@@ -45,14 +47,15 @@ async function requireNewName(context: Context, vehicle: VehicleBrief, name: str
 }
 
 /** A plan by distance must know where the odometer stood when the work was last done. */
-async function requireKnownKm(context: Context, vehicles: VehicleBrief[], input: PlanInput): Promise<void> {
+async function platesOfUnknownKm(context: Context, vehicleIds: string[], input: PlanInput): Promise<string[]> {
   const { everyKm, lastDoneOn, lastDoneKm } = input;
-  if (!everyKm || !lastDoneOn || lastDoneKm != null) return;
-  const ids = vehicles.map(({ id }) => id);
-  const [plate, ...others] = await platesUnreadBy(context, ids, lastDoneOn);
-  if (!plate) return;
+  return everyKm && lastDoneOn && lastDoneKm == null ? platesUnreadBy(context, vehicleIds, lastDoneOn) : [];
+}
+
+function refuseUnknownKm([plate, ...others]: string[], input: PlanInput): void {
+  if (!plate || !input.lastDoneOn) return;
   const which = others.length > 0 ? `${plate} and ${others.length} more have` : `${plate} has`;
-  const lack = `${which} no reading as old as ${formatDay(lastDoneOn)}.`;
+  const lack = `${which} no reading as old as ${formatDay(input.lastDoneOn)}.`;
   throw invalid(
     'vehicleIds' in input
       ? { lastDoneOn: `${lack} Leave this blank, or add the plan to each car with its own kilometres.` }
@@ -60,23 +63,22 @@ async function requireKnownKm(context: Context, vehicles: VehicleBrief[], input:
   );
 }
 
-async function startOf(context: Context, vehicles: VehicleBrief[], input: PlanInput): Promise<Start> {
-  const { lastDoneOn, lastDoneKm = null } = input;
-  requireNotFuture(context, 'lastDoneOn', lastDoneOn);
-  const below = vehicles.find(({ odometerKm }) => odometerKm < (lastDoneKm ?? 0));
-  if (below)
-    throw invalid({ lastDoneKm: `The odometer shows only ${kilometres(below.odometerKm)}. Enter that or less.` });
-  await requireKnownKm(context, vehicles, input);
+async function requireKnownStart(context: Context, vehicle: VehicleBrief, input: PlanInput): Promise<void> {
+  requireNotFuture(context, 'lastDoneOn', input.lastDoneOn);
+  if (vehicle.odometerKm < (input.lastDoneKm ?? 0))
+    throw invalid({ lastDoneKm: `The odometer shows only ${kilometres(vehicle.odometerKm)}. Enter that or less.` });
+  refuseUnknownKm(await platesOfUnknownKm(context, [vehicle.id], input), input);
+}
+
+async function startOf(context: Context, { lastDoneOn, lastDoneKm = null }: PlanInput): Promise<Start> {
   const startOn = lastDoneOn ?? context.today;
   const startSeq = startOn === context.today ? await nextReadingSeq(context) : null;
   return { startOn, startKm: lastDoneKm, startSeq, startAssumed: !lastDoneOn };
 }
 
-async function addPlans(context: Context, input: PlanInput, vehicles: VehicleBrief[], id?: string): Promise<void> {
-  requireInterval(input);
+async function addPlans(context: Context, input: PlanInput, vehicleIds: string[], id?: string): Promise<void> {
   const { name, everyKm = null, everyMonths = null } = input;
-  const plan = { name, everyKm, everyMonths, ...(await startOf(context, vehicles, input)) };
-  const vehicleIds = vehicles.map((vehicle) => vehicle.id);
+  const plan = { name, everyKm, everyMonths, ...(await startOf(context, input)) };
   await plans.insertMany(
     context,
     vehicleIds.map((vehicleId) => ({ ...plan, vehicleId, id: id ?? randomUUID() })),
@@ -89,20 +91,42 @@ export const createPlan: Service<typeof api.create> = (context, input) =>
     const [vehicle] = await lockVehicles(context, [input.vehicleId]);
     requireInterval(input);
     await requireNewName(context, vehicle, input.name);
-    await addPlans(context, input, [vehicle], id);
+    await requireKnownStart(context, vehicle, input);
+    await addPlans(context, input, [vehicle.id], id);
   });
 
-export const applyPlan: Service<typeof api.apply> = async (context, input) => {
-  const vehicles = await lockVehicles(context, input.vehicleIds);
-  const covered = new Set((await plansNamed(context, input.vehicleIds, input.name)).map((plan) => plan.vehicleId));
-  const targets = vehicles.filter(({ id }) => !covered.has(id));
-  await addPlans(context, input, targets);
-  return { created: targets.length, skipped: covered.size };
-};
+async function withoutPlan(context: Context, vehicleIds: string[], name: string): Promise<string[]> {
+  const covered = (await plansNamed(context, vehicleIds, name)).map((plan) => plan.vehicleId);
+  return difference(vehicleIds, covered);
+}
+
+export const applyPlan: Service<typeof api.apply> = (outer, input) =>
+  writeInBulk(outer, {
+    name: 'plans',
+    ids: input.vehicleIds,
+    check: async (ids) => {
+      requireInterval(input);
+      requireNotFuture(outer, 'lastDoneOn', input.lastDoneOn);
+      const plates = await inSteps(outer, ids, async (context, some) => {
+        await requireVehicles(context, some);
+        return platesOfUnknownKm(context, await withoutPlan(context, some, input.name), input);
+      });
+      refuseUnknownKm(plates.flat().sort(), input);
+    },
+    change: async (context, ids) => {
+      await lockOdometers(context, ids);
+      const inUse = (await holdVehicles(context, ids)).flatMap(({ id, archived }) => (archived ? [] : id));
+      const targets = await withoutPlan(context, inUse, input.name);
+      if (targets.length > 0) await addPlans(context, input, targets);
+      return targets.length;
+    },
+    answer: (created, skipped) => ({ created, skipped }),
+  });
 
 /** A "last done" that is typed in takes the place of the completions that would outdo it. */
 async function restart(context: Context, vehicle: VehicleBrief, plan: PlanInput & { id: string }): Promise<Start> {
-  const start = await startOf(context, [vehicle], plan);
+  await requireKnownStart(context, vehicle, plan);
+  const start = await startOf(context, plan);
   await deleteCompletionsSince(context, plan.id, start.startOn);
   changed(context, 'serviceRequests', { vehicleIds: [vehicle.id] });
   return start;
@@ -125,7 +149,7 @@ export const updatePlan: Service<typeof api.update> = async (context, { id, vers
   const edited = { ...plan, ...changes, ...lastDone };
   requireInterval(edited);
   if (changes.name) await requireNewName(context, vehicle, changes.name, id);
-  if (!plan.everyKm) await requireKnownKm(context, [vehicle], edited);
+  if (!plan.everyKm) refuseUnknownKm(await platesOfUnknownKm(context, [vehicle.id], edited), edited);
 
   const restarts = !isEqual(lastDone, lastDoneAfter(plan, {}));
   await plans.update(context, id, { ...changes, ...(restarts && (await restart(context, vehicle, edited))) });

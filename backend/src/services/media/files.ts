@@ -3,6 +3,7 @@ import type { InputOf } from '@corporate-car/domain/endpoint';
 import type { mediaEndpoints } from '@corporate-car/domain/media';
 import type { Context } from '../../context';
 import { fileName, mediaFile, writeMediaFile } from '../../disk/mediaFiles';
+import { requireRoom } from '../../disk/space';
 import { codeOf, forbidden, found, invalid, Refusal } from '../../errors';
 import { insertMedia, maySeeMedia } from '../../repositories/media';
 import { commitWrite } from '../shared/attempts';
@@ -31,6 +32,7 @@ export async function storeUpload(
 ): Promise<{ path: string }> {
   const bytes = file && Buffer.from(file.buffer, file.byteOffset, file.byteLength);
   if (!bytes?.length) throw invalid({ file: 'Send a photo or a PDF as the multipart field “file”.' });
+  await requireRoom(context, bytes.length);
   const pdf = looksLikePdf(bytes);
   if (pdf) requireWholePdf(bytes);
   const [full, thumb] = pdf ? [bytes] : await preparePhoto(bytes);

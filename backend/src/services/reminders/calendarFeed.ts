@@ -1,7 +1,7 @@
 import { addDays, DAY_MS } from '@corporate-car/domain/dates';
 import { documentName } from '@corporate-car/domain/documents';
 import { REMINDER_TIME, STAGES, VISIT_NOTICE_MS, type reminderEndpoints as api } from '@corporate-car/domain/reminders';
-import { scopeOf, type Work } from '../../context';
+import { scopeOf, type Context, type Work } from '../../context';
 import { found } from '../../errors';
 import { documentsExpiringFrom } from '../../repositories/documentReminders';
 import { hasCalendarFeed, users } from '../../repositories/members';
@@ -9,6 +9,7 @@ import { identityByCalendar } from '../../repositories/sessions';
 import { visitsAfter } from '../../repositories/visits';
 import { newToken, sha256 } from '../accounts/secrets';
 import type { Service } from '../shared/service';
+import { inLane } from '../shared/steps';
 import { iCalendar } from './iCalendar';
 
 const MOST_OF_EACH = 2000;
@@ -30,11 +31,15 @@ const REMINDER_MS_INTO_DAY = Date.parse(`1970-01-01T${REMINDER_TIME}Z`);
 
 export async function writeFeed(work: Work, token: string, origin: string): Promise<string> {
   const { actor, company } = found(await identityByCalendar(work, sha256(token)), 'calendar');
-  const context = { ...scopeOf(work, company), actor, origin };
-  const visits = await visitsAfter(context, new Date(work.now.getTime() - DAY_MS), MOST_OF_EACH);
+  return inLane(work, () => feedOf({ ...scopeOf(work, company), actor, origin }));
+}
+
+async function feedOf(context: Context): Promise<string> {
+  const { now, origin } = context;
+  const visits = await visitsAfter(context, new Date(now.getTime() - DAY_MS), MOST_OF_EACH);
   const documents = await documentsExpiringFrom(context, addDays(context.today, -30), MOST_OF_EACH);
 
-  return iCalendar(work.now, [
+  return iCalendar(now, [
     ...visits.map((visit) => ({
       uid: `visit-${visit.id}`,
       sequence: visit.version,

@@ -1,10 +1,11 @@
-import type { ReactNode } from 'react';
+import { useState, type ComponentProps, type ReactNode } from 'react';
 import { isFinal } from '../../api/failure';
 import { goBack } from '../../navigation/go';
 import { Banner } from '../Banner';
 import { Button } from '../Button';
 import { Screen } from '../Screen';
 import { showDone } from '../Toasts';
+import { WorkProgress } from '../WorkProgress';
 import { ALREADY_SAVED } from './attempts';
 import type { FormStatus } from './useForm';
 
@@ -12,6 +13,8 @@ interface SubmitProps {
   form: FormStatus;
   action?: string;
   danger?: boolean;
+  /** For a save that the server carries out in steps. */
+  progress?: ComponentProps<typeof WorkProgress>;
 }
 
 /** What became of the last attempt, and what has changed under the form. */
@@ -41,11 +44,17 @@ export function FormBanners({ form: { failure, inDoubt, noted, keepSaved } }: { 
   );
 }
 
-export function Submit({ form, action = 'Save', danger }: SubmitProps): ReactNode {
-  const { submit, failure } = form;
+export function Submit({ form, action = 'Save', danger, progress }: SubmitProps): ReactNode {
+  const { failure } = form;
+  const [sending, setSending] = useState(false);
+  function submit(): Promise<void> {
+    setSending(true);
+    return form.submit().finally(() => setSending(false));
+  }
   return (
     <>
       <FormBanners form={form} />
+      {sending && progress && <WorkProgress {...progress} />}
       <Button
         label={failure && !isFinal(failure) && failure.status !== 401 ? 'Retry' : action}
         danger={danger}

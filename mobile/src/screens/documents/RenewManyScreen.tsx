@@ -89,7 +89,12 @@ function RenewMany({
     if (type !== first.type && (await form.mayDiscard())) onType(type);
   }
   return (
-    <FormScreen title="Renew many" form={form} action={`Renew ${counted(chosen.size, 'document')}`}>
+    <FormScreen
+      title="Renew many"
+      form={form}
+      action={`Renew ${counted(chosen.size, 'document')}`}
+      progress={{ name: 'renewals', doing: 'Renewing' }}
+    >
       <TypeFilter value={first.type} onChange={changeType} />
       <Section icon="copy" title="What to renew">
         <DocumentsField

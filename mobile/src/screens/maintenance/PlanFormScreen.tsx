@@ -48,7 +48,11 @@ function PlanForm({ plan }: { plan?: MaintenancePlan }): ReactNode {
   });
   const many = form.values.vehicleIds.length > 1;
   return (
-    <FormScreen title={plan ? 'Edit plan' : 'Add plan'} form={form}>
+    <FormScreen
+      title={plan ? 'Edit plan' : 'Add plan'}
+      form={form}
+      progress={{ name: 'plans', doing: 'Adding to vehicles' }}
+    >
       <Section icon="repeat" title="Interval" subtitle="By distance, by time, or whichever comes first.">
         {!plan && <VehicleField {...form.field('vehicleIds', 'Vehicles')} />}
         <TextField {...form.field('name', 'Name')} />
