@@ -2,7 +2,8 @@ import { unique } from '@corporate-car/domain/lists';
 import { workOf, type Context, type Runtime, type Work } from '../../context';
 import { takeLock } from '../../disk/lock';
 import { removeMediaFiles } from '../../disk/mediaFiles';
-import { describeFault, invalid, Refusal } from '../../errors';
+import { invalid, Refusal } from '../../errors';
+import { logFailure } from '../../log';
 import {
   attachableAmong,
   deleteLinks,
@@ -35,8 +36,7 @@ export async function emptyTrash(runtime: Runtime): Promise<void> {
 
 export async function discardUnused(work: Work, which: Parameters<typeof trashUnlinked>[1]): Promise<void> {
   await trashUnlinked(work, which);
-  const report = (error: unknown): void =>
-    work.runtime.config.log(`Files wait for the next upkeep: ${describeFault(error)}`);
+  const report = (error: unknown): void => logFailure(work.runtime.config, 'Files wait for the next upkeep', error);
   work.db.afterCommit(() => void emptyTrash(work.runtime).catch(report));
 }
 

@@ -4,7 +4,7 @@ import type { mediaEndpoints } from '@corporate-car/domain/media';
 import type { Context } from '../../context';
 import { fileName, mediaFile, writeMediaFile } from '../../disk/mediaFiles';
 import { requireRoom } from '../../disk/space';
-import { codeOf, forbidden, found, invalid, Refusal } from '../../errors';
+import { causedBy, forbidden, found, invalid, Refusal } from '../../errors';
 import { insertMedia, maySeeMedia } from '../../repositories/media';
 import { commitWrite } from '../shared/attempts';
 import { discardUnused } from './attachments';
@@ -12,17 +12,14 @@ import { looksLikePdf, requireWholePdf } from './pdf';
 import { preparePhoto } from './photos';
 
 async function writeFiles({ runtime }: Context, path: string, full: Buffer, thumb: Buffer | undefined): Promise<void> {
-  const { dataDir, log } = runtime.config;
+  const { dataDir } = runtime.config;
   try {
     await writeMediaFile(dataDir, fileName(path, 'full'), full);
     if (thumb) await writeMediaFile(dataDir, fileName(path, 'thumb'), thumb);
   } catch (error) {
-    log(`The media folder cannot be written: ${codeOf(error)}`);
-    throw new Refusal(
-      507,
-      'storage_unavailable',
-      'The server cannot store files just now: its disk is full or read-only. Tell its operator, then try again.',
-    );
+    const message =
+      'The server cannot store files just now: its disk is full or read-only. Tell its operator, then try again.';
+    throw causedBy(error, new Refusal(507, 'storage_unavailable', message));
   }
 }
 
