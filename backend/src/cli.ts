@@ -7,16 +7,16 @@ import { codeOf } from './errors';
 import { serveUntilStopped } from './lifetime';
 import { runCommand } from './operator/channel';
 import type { Outcome } from './operator/commands';
+import { restore } from './operator/restoring';
 import { RELEASE } from './paths';
-import { withRuntime } from './runtime';
 import { issueFirstSetupCode, linkTo } from './services/accounts/codes';
-import { restoreBackup } from './services/backups/restore';
 
 const SETTINGS = `
 Settings, from the environment or a .env file:
   PORT               3000
   HOST               127.0.0.1; any other needs TLS or TRUST_PROXY
-  DATA_DIR           ./data: embedded database, files, backups, signing secret
+  DATA_DIR           ./data: embedded database, files, signing secret
+  BACKUP_DIR         DATA_DIR/backups: the nightly backups, best on another disk
   DATABASE_URL       PostgreSQL 15 or later, instead of the embedded database
   PUBLIC_URL         the address that links carry
   TLS_CERT, TLS_KEY  paths of the certificate and its key
@@ -38,13 +38,6 @@ async function serve(): Promise<void> {
   );
 }
 
-async function restore(file: string): Promise<void> {
-  const { createdAt, safetyCopy } = await withRuntime(loadConfig(), (runtime) =>
-    restoreBackup(workOf(runtime), resolve(file)),
-  );
-  console.log(`Restored the backup of ${createdAt}.${safetyCopy ? ` What it replaced is in ${safetyCopy}` : ''}`);
-}
-
 program
   .name('corporate-car')
   .description('The Corporate Car server')
@@ -56,7 +49,11 @@ program
   .command('backup <file>')
   .description('write the database and all files to one archive')
   .action(async (file: string) => print(await runCommand(loadConfig(), 'backup', resolve(file))));
-program.command('restore <file>').description('replace all data with a backup; stop the server first').action(restore);
+program
+  .command('restore <file>')
+  .description('replace all data with a backup; stop the server first')
+  .option('--move', 'keep sign-ins and codes: nothing has happened since the backup', false)
+  .action(async (file: string, { move }: { move: boolean }) => print(await restore(loadConfig(), resolve(file), move)));
 program
   .command('setup-code')
   .description('print a one-time code for creating a company')
@@ -65,6 +62,10 @@ program
   .command('reset-code <email>')
   .description('print a one-time code for setting a new password')
   .action(async (email: string) => print(await runCommand(loadConfig(), 'reset-code', email)));
+program
+  .command('admin-code <email>')
+  .description('print a one-time code for the admin of a company that has none')
+  .action(async (email: string) => print(await runCommand(loadConfig(), 'admin-code', email)));
 
 await program.parseAsync().catch((error: Error) => {
   console.error(

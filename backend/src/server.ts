@@ -12,6 +12,7 @@ import { cannotRun, codeOf } from './errors';
 import { startJobs } from './jobs/scheduler';
 import { openOperatorChannel } from './operator/channel';
 import { openRuntime } from './runtime';
+import { settleLedger } from './services/backups/ledgerFile';
 import { catchUp } from './services/catchUp';
 
 const SHUTDOWN_GRACE_MS = 20_000;
@@ -107,7 +108,7 @@ export async function startServer(settings: Config): Promise<Server> {
 
   async function prepare(): Promise<Runtime> {
     const runtime = await openRuntime(config);
-    closers.push(runtime.database.close);
+    closers.push(runtime.database.close, () => settleLedger(runtime));
     if (certificate) closers.push(certificate.watch((expiry) => (runtime.certificateExpiresAt = expiry)));
     await catchUp(workOf(runtime));
     if (config.databaseUrl) closers.push(await startRelay(config.databaseUrl, runtime.bus));

@@ -5,7 +5,7 @@ import { allCompanies } from '../repositories/companies';
 import { trashUnlinked } from '../repositories/media';
 import { deleteExpiredSessions } from '../repositories/sessions';
 import { analyzeGrownTables, vacuumAndCheckpoint } from '../repositories/upkeep';
-import { keepNightlyBackups } from '../services/backups/backup';
+import { keepNightlyBackups } from '../services/backups/nightly';
 import { completeDueDeletions } from '../services/deletion/requests';
 import { emptyTrash } from '../services/media/attachments';
 import { sendReminders } from '../services/reminders/sending';

@@ -2,6 +2,7 @@ import { addressOf } from '../config/config';
 import type { Work } from '../context';
 import { issueCode, issueResetCodeByEmail, linkTo, type Code } from '../services/accounts/codes';
 import { writeBackup } from '../services/backups/backup';
+import { issueAdminCode } from '../services/members/firstAdmin';
 
 /** `result` is for scripts, and goes to standard output. `advice` is for people. */
 export interface Outcome {
@@ -18,6 +19,7 @@ const handOver = ({ runtime }: Work, code: Code): Outcome => ({
 export const COMMANDS = {
   'setup-code': async (work) => handOver(work, await issueCode(work, 'setup')),
   'reset-code': async (work, email) => handOver(work, await issueResetCodeByEmail(work, email)),
+  'admin-code': async (work, email) => handOver(work, await issueAdminCode(work, email)),
   backup: async (work, file) => {
     await writeBackup(work, file);
     return { result: `Backup written to ${file}` };

@@ -61,7 +61,8 @@ export async function followThread(
   seen: number | undefined,
 ): Promise<Unfollow> {
   await getThread(first, { id });
-  let last = seen ?? (await lastMessageSeq(first, id));
+  // After a restore, an app may have seen further than the chat now goes.
+  let last = Math.min(seen ?? Infinity, await lastMessageSeq(first, id));
   let sending = Promise.resolve();
 
   async function sendNew(context: Context): Promise<void> {

@@ -20,6 +20,7 @@ import {
   useOfVehicle,
   vehicles,
 } from '../repositories/vehicles';
+import { ledgerChanged } from './backups/ledgerFile';
 import { documentsChanged } from './documents/standings';
 import { mileageChanged } from './maintenance/mileage';
 import { pathOfPlan } from './maintenance/planAlerts';
@@ -74,6 +75,7 @@ async function assign(context: Context, { id, driverIds: before }: Vehicle, afte
     joining.map((userId) => ({ vehicleId: id, userId })),
   );
   await deleteAssignments(context, leaving, id);
+  if (leaving.length > 0) ledgerChanged(context);
   documentsChanged(context, [id, ...joining, ...leaving]);
   mileageChanged(context, [id]);
   visitsChanged(context, [id]);

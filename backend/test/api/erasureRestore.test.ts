@@ -1,7 +1,8 @@
+import { writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { writeBackup } from '../../src/services/backups/backup';
-import { readLedger } from '../../src/services/deletion/ledger';
+import { readLedger } from '../../src/services/backups/ledgerFile';
 import { askToErase, asSuggested, shown } from '../support/erasing';
 import { join as joinAs, newFleet } from '../support/fleet';
 import { restoreInto } from '../support/records';
@@ -74,4 +75,33 @@ test('a name that a member had before the upgrade is known from their messages',
   });
   const { mentions } = await askToErase(await signIn('admin'), await signIn('driver'));
   expect((await mentions()).map(shown)).toEqual(['For [Driver One] (certain)']);
+});
+
+test('an erasure that release 1.0.0 made is repeated by today’s rules, and not with that release’s damage', async () => {
+  const folder = scratchFolder();
+  const { signIn } = await upgradedServer(
+    ({ users, workshops, policies, incidents, erasures }) => {
+      const driver = users.find(({ display_name }) => display_name === 'Driver One');
+      driver.display_name = 'Max';
+      [policies[0].title, workshops[0].name, incidents[0].description] = ['Max speed', 'Max Motors', 'Max hit a post'];
+      writeFileSync(
+        join(folder, 'ledger.json'),
+        JSON.stringify({
+          writtenAt: '',
+          erasures: [{ userId: driver.id, requestedAt: erasures[0].requested_at }],
+          places: [],
+          members: [],
+          sequences: {},
+        }),
+      );
+    },
+    { BACKUP_DIR: folder },
+  );
+  const admin = await signIn('admin');
+  const first = async (path) => (await admin.list(path))[0];
+  expect([(await first('/policies')).title, (await first('/incidents')).description]).toEqual([
+    'Max speed',
+    'Deleted user hit a post',
+  ]);
+  expect((await first('/workshops')).name).toBe('Max Motors');
 });

@@ -1,8 +1,10 @@
 import { once } from 'node:events';
+import { existsSync } from 'node:fs';
 import { request as httpRequest } from 'node:http';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { startPostgres } from '../../../scripts/lib/postgres.js';
+import { mediaFile } from '../../src/disk/mediaFiles';
 import { writeBackup } from '../../src/services/backups/backup';
 import { Client } from '../support/client';
 import { addCar, newCompany, newFleet } from '../support/fleet';
@@ -105,19 +107,30 @@ test('SIGTERM ends the streams and finishes the request under way', async () => 
   expect([response.statusCode, await exit]).toEqual([201, [0, null]]);
 });
 
-test('a backup moves a company from the embedded database to PostgreSQL, and back', async () => {
-  const [embedded, postgres] = [await ownServer({ DATA_DIR: scratchFolder(), PORT: '0' }), await ownServer()];
-  const { admin } = await newBusyFleet(embedded);
+test('a backup moves a company to PostgreSQL and back, and leaves no embedded database behind', async () => {
+  const { DATA_DIR, DATABASE_URL } = await freshSettings();
+  const server = await ownServer({ DATA_DIR, PORT: '0' });
+  const { admin } = await newBusyFleet(server);
   const file = join(scratchFolder(), 'move.tar.gz');
-  // Sign-ins move too: each server has its own signing secret, so the app refreshes once.
-  const adminOn = async (server) => new Client(server, await new Client(server).post('/auth/refresh', admin.session));
-  for (const [index, [from, to]] of [
-    [embedded, postgres],
-    [postgres, embedded],
-  ].entries()) {
-    await addCar(await adminOn(from), `MOVE ${index}`);
-    await writeBackup(from.work, file);
-    await restoreInto(to, file);
-    expect(await readAll(await adminOn(to))).toEqual(await readAll(await adminOn(from)));
+  const [embedded, unused] = [join(DATA_DIR, 'database'), await admin.upload()];
+  async function moveTo(url) {
+    await addCar(admin, `MOVE ${url.length}`);
+    const before = await readAll(admin);
+    await writeBackup(server.work, file);
+    server.settings.DATABASE_URL = url;
+    const restored = await restoreInto(server, file, { move: true });
+    expect(await readAll(admin)).toEqual(before);
+    return restored;
   }
+
+  const { embeddedCopy } = await moveTo(DATABASE_URL);
+  expect([embedded, mediaFile(DATA_DIR, basename(unused)), embeddedCopy].map(existsSync)).toEqual([false, false, true]);
+  await moveTo('');
+
+  // As after a move by release 1.0.0, which left the folder.
+  await server.stop();
+  await server.start({ DATABASE_URL });
+  expect(existsSync(embedded)).toBe(true);
+  await server.runJob('backup');
+  expect(existsSync(embedded)).toBe(false);
 });

@@ -62,9 +62,9 @@ export async function readAll(admin) {
   return all;
 }
 
-export async function restoreInto(server, file) {
+export async function restoreInto(server, file, options = {}) {
   await server.stop();
-  return withRuntime(server.configWith(), (runtime) => restoreBackup(workOf(runtime), file)).finally(() =>
+  return withRuntime(server.configWith(), (runtime) => restoreBackup(workOf(runtime), file, options)).finally(() =>
     server.start(),
   );
 }

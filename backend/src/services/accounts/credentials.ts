@@ -3,6 +3,7 @@ import { atomically, scopeOf, type Work } from '../../context';
 import { invalid, keyReused, Refusal } from '../../errors';
 import { deleteCodeOf, takeCode } from '../../repositories/accessCodes';
 import { findCredentials, revokeSessions, setCredentials, type Account } from '../../repositories/sessions';
+import { ledgerChanged } from '../backups/ledgerFile';
 import { memberChanged } from '../members/members';
 import { commitWrite, type Recall } from '../shared/attempts';
 import { changed, recheckStreams } from '../shared/live';
@@ -59,6 +60,7 @@ async function replacePassword(
   await setCredentials(work, userId, hash, displayName);
   await revokeSessions(work, { userId, except: keepSession }, 'new_password');
   await deleteCodeOf(work, userId);
+  ledgerChanged(work);
   recheckStreams(work, [userId]);
 }
 

@@ -1,100 +1,126 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { appendFile, mkdir, mkdtemp, readdir, readFile, rm, stat } from 'node:fs/promises';
-import { join } from 'node:path';
-import { createInterface } from 'node:readline';
-import { DAY_MS } from '@corporate-car/domain/dates';
+import { appendFile, mkdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
 import * as z from 'zod';
-import { atomically, type Work } from '../../context';
+import type { Work } from '../../context';
 import { MIGRATIONS } from '../../db/migrate';
 import { writeArchive, type EntryHandler } from '../../disk/archive';
-import { holdingMedia } from '../../disk/lock';
+import { listOf, putInStore, replaceFile, storedFile } from '../../disk/backupFiles';
+import { holdingLock } from '../../disk/lock';
 import { fileNames, mediaFile } from '../../disk/mediaFiles';
+import { requireRoom } from '../../disk/space';
 import { RELEASE } from '../../paths';
 import { anyCompanyExists } from '../../repositories/companies';
-import { BACKED_UP_TABLES, dumpTable, freezeView } from '../../repositories/snapshots';
+import { dumpInOneTransaction, dumpInTurns, type Dump } from '../../repositories/dumps';
+import { BACKED_UP_TABLES, sequencePositions } from '../../repositories/snapshots';
+import { inLane } from '../shared/steps';
+import { trySavingLedger } from './ledgerFile';
+import { linesOf } from './pruning';
+import { withScratch } from './shelf';
 
-export const BACKUP_FORMAT = 1;
-const KEPT_MS = 30 * DAY_MS;
+/** An archive holds its files, or leaves them to the store beside it. */
+export const FORMATS = { whole: 1, shared: 2 };
 
 export const manifestSchema = z.object({
   format: z.number(),
   release: z.string(),
   createdAt: z.string(),
   migrations: z.array(z.string()),
+  sequences: z.record(z.string(), z.number()).default({}),
 });
 export type Manifest = z.infer<typeof manifestSchema>;
 
-export async function backupsDir({ runtime }: Work): Promise<string> {
-  const folder = join(runtime.config.dataDir, 'backups');
-  await mkdir(folder, { recursive: true, mode: 0o700 });
-  return folder;
-}
+export const pathsOf = (mediaRows: string): string[] =>
+  (JSON.parse(mediaRows) as { path: string }[]).map(({ path }) => path);
 
-export async function withScratch<T>(work: Work, use: (folder: string) => Promise<T>): Promise<T> {
-  const folder = await mkdtemp(join(await backupsDir(work), 'scratch-'));
-  return use(folder).finally(() => rm(folder, { recursive: true, force: true }));
-}
-
-/** Lists the files that the rows refer to in `mediaList`, so that the database is free while those are copied. */
-function addTables(outer: Work, add: EntryHandler, mediaList: string): Promise<void> {
-  return atomically(outer, async (work) => {
-    await freezeView(work);
+/** Lists the files that the rows refer to in `list`, so that the database is free while those are copied. */
+async function addTables(work: Work, add: EntryHandler, list: string): Promise<void> {
+  async function addEach(dump: Dump): Promise<void> {
     let batch = 0;
     for (const table of BACKED_UP_TABLES) {
-      for await (const rows of dumpTable(work, table)) {
-        await add(
-          `tables/${String((batch += 1)).padStart(7, '0')}-${table}.json`,
-          Buffer.from(`[${rows.join(',\n')}]`),
-        );
-        if (table === 'media') await appendFile(mediaList, `${rows.join('\n')}\n`);
+      for await (const rows of dump(table)) {
+        const json = `[${rows.join(',\n')}]`;
+        await add(`tables/${String((batch += 1)).padStart(7, '0')}-${table}.json`, Buffer.from(json));
+        if (table === 'media') await appendFile(list, `${pathsOf(json).join('\n')}\n`);
       }
     }
-  });
+  }
+  await writeFile(list, '');
+  await (work.runtime.database.kind === 'embedded'
+    ? dumpInTurns(work, (read) => inLane(work, read), addEach)
+    : dumpInOneTransaction(work, addEach));
 }
 
-async function addMedia({ runtime: { config } }: Work, add: EntryHandler, mediaList: string): Promise<void> {
-  if (!existsSync(mediaList)) return;
-  for await (const row of createInterface(createReadStream(mediaList))) {
-    for (const name of fileNames((JSON.parse(row) as { path: string }).path)) {
-      const file = mediaFile(config.dataDir, name);
-      if (existsSync(file)) await add(`media/${name}`, await readFile(file));
-      else config.log(`The backup goes on without ${file}, which is missing.`);
+async function copyFiles(
+  work: Work,
+  list: string,
+  put: EntryHandler,
+  has?: (name: string) => Promise<boolean>,
+): Promise<void> {
+  const { dataDir, log } = work.runtime.config;
+  for await (const path of linesOf(list)) {
+    for (const name of fileNames(path)) {
+      if (await has?.(name)) continue;
+      const file = mediaFile(dataDir, name);
+      if (existsSync(file)) await put(name, await readFile(file));
+      else log(`The backup goes on without ${file}, which is missing.`);
     }
   }
 }
 
-function archiveEverything(work: Work, file: string): Promise<void> {
+async function archive(work: Work, file: string, format: number): Promise<void> {
+  const { config } = work.runtime;
+  const folder = dirname(file);
+  const sharesDisk = (await stat(folder)).dev === (await stat(config.dataDir)).dev;
+  const sparingReserve =
+    (put: EntryHandler): EntryHandler =>
+    async (name, bytes) => {
+      if (sharesDisk) await requireRoom(work, bytes.length);
+      await put(name, bytes);
+    };
   const manifest: Manifest = {
-    format: BACKUP_FORMAT,
+    format,
     release: RELEASE,
     createdAt: work.now.toISOString(),
     migrations: MIGRATIONS,
+    sequences: await sequencePositions(work),
   };
-  return withScratch(work, (scratch) =>
-    writeArchive(file, async (add) => {
+  await withScratch(config, (scratch) =>
+    writeArchive(file, async (addAnyway) => {
+      const [add, list] = [sparingReserve(addAnyway), join(scratch, 'files')];
       await add('manifest.json', Buffer.from(JSON.stringify(manifest, null, 2)));
-      await addTables(work, add, join(scratch, 'media'));
-      await addMedia(work, add, join(scratch, 'media'));
+      await addTables(work, add, list);
+      if (format === FORMATS.whole) return copyFiles(work, list, (name, bytes) => add(`media/${name}`, bytes));
+      await copyFiles(
+        work,
+        list,
+        sparingReserve((name, bytes) => putInStore(folder, name, bytes)),
+        (name) => stat(storedFile(folder, name)).then(Boolean, () => false),
+      );
+      await replaceFile(listOf(file), createReadStream(list));
     }),
   );
 }
 
-/** The database as of one moment, and every file that it refers to. */
-export const writeBackup = (work: Work, file: string): Promise<void> =>
-  holdingMedia(work.runtime.config.dataDir, () => archiveEverything(work, file));
+/** One archive with the database as of one moment, and every file that it refers to. */
+export async function writeBackup(work: Work, file: string): Promise<void> {
+  await holdingLock(work.runtime.config.dataDir, 'media', () => archive(work, file, FORMATS.whole));
+  await trySavingLedger(work.runtime);
+}
 
-/** Makes today's backup unless a server already has, and deletes what the server wrote more than 30 days ago. */
-export async function keepNightlyBackups(work: Work): Promise<void> {
-  const folder = await backupsDir(work);
-  const file = join(folder, `nightly-${work.now.toISOString().slice(0, 10)}.tar.gz`);
-  if (existsSync(file) || !(await anyCompanyExists(work))) return;
-  await holdingMedia(work.runtime.config.dataDir, async () => {
-    if (existsSync(file)) return;
-    await archiveEverything(work, file);
-    for (const name of (await readdir(folder)).filter((each) => /^(nightly|before-restore|scratch)-/.test(each))) {
-      const day = /\d{4}-\d\d-\d\d/.exec(name)?.[0];
-      const madeAt = day ? Date.parse(day) : (await stat(join(folder, name))).mtimeMs;
-      if (madeAt < work.now.getTime() - KEPT_MS) await rm(join(folder, name), { recursive: true, force: true });
-    }
-  });
+/** A backup that shares its files with the others in its folder. Hold the media lock. */
+export async function shelve(work: Work, file: string): Promise<void> {
+  await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+  await archive(work, file, FORMATS.shared);
+}
+
+/** Keeps data that is about to be replaced, if there is any, and returns where. Hold the media lock. */
+export async function writeSafetyCopy(work: Work): Promise<string | undefined> {
+  if (!(await anyCompanyExists(work))) return undefined;
+  const nameAt = (ms: number): string =>
+    join(work.runtime.config.backupDir, `before-restore-${new Date(ms).toISOString().replace(/[:.]/g, '')}.tar.gz`);
+  let stamp = work.now.getTime();
+  while (existsSync(nameAt(stamp))) stamp += 1;
+  await shelve(work, nameAt(stamp));
+  return nameAt(stamp);
 }

@@ -1,46 +1,45 @@
-import { mkdir, opendir, readdir, readFile, writeFile } from 'node:fs/promises';
-import { join } from 'node:path';
-import { atomically, type Work } from '../../context';
-import { requireKnownMigrations } from '../../db/migrate';
-import { readArchive } from '../../disk/archive';
-import { holdingMedia } from '../../disk/lock';
+import { opendir, readdir, readFile } from 'node:fs/promises';
+import { dirname, join } from 'node:path';
+import { atomically, scopeOf, type Work } from '../../context';
+import { holdingLock } from '../../disk/lock';
 import { moveToMedia } from '../../disk/mediaFiles';
-import { cannotRun, Refusal } from '../../errors';
-import { anyCompanyExists } from '../../repositories/companies';
+import { cannotRun } from '../../errors';
+import { allCompanies } from '../../repositories/companies';
+import { carryOverUnowned, companiesWithoutAdmin, endSignInsAndCodes } from '../../repositories/restoredAccess';
 import {
+  advanceSequences,
   continueSequences,
   dropStaging,
   loadRows,
-  promoteStaging,
   serversAreRunning,
   STAGING_SCHEMA,
+  swappingInStaging,
   useStaging,
   withoutIndexes,
 } from '../../repositories/snapshots';
-import { analyzeGrownTables } from '../../repositories/upkeep';
 import { catchUp } from '../catchUp';
-import { readLedger, repeatErasures } from '../deletion/ledger';
+import { repeatErasures } from '../deletion/ledger';
 import { emptyTrash } from '../media/attachments';
-import { BACKUP_FORMAT, backupsDir, manifestSchema, withScratch, writeBackup, type Manifest } from './backup';
+import { analyzeGrownTables } from '../vacuum';
+import { keepPresentAccess, repeatLosses } from './access';
+import { writeSafetyCopy, type Manifest } from './backup';
+import { loadLedger, mergeLedgers, readLedger, trySavingLedger, type Ledger } from './ledgerFile';
+import { requireEmbeddedIdle, retireEmbedded } from './move';
+import { backupFolders, withScratch } from './shelf';
+import { unpack } from './unpacking';
 
-const ENTRY = /^(tables\/\d+-[a-z_]+\.json|media\/[0-9a-f-]{36}(\.thumb)?\.(jpg|pdf))$/;
+/** Where a company's access came from: the replaced data, a ledger, one older than the backup, or the backup alone. */
+export type AccessSource = 'present' | 'ledger' | 'olderLedger' | 'backup';
 
-async function unpack(file: string, scratch: string): Promise<Manifest> {
-  let manifest: Manifest | undefined;
-  for (const folder of ['tables', 'media']) await mkdir(join(scratch, folder));
-  try {
-    await readArchive(file, async (name, bytes) => {
-      if (manifest && ENTRY.test(name))
-        return writeFile(join(scratch, name), bytes, { mode: 0o600, flush: name.startsWith('media/') });
-      if (name !== 'manifest.json') throw new Error('it holds something else');
-      manifest = manifestSchema.parse(JSON.parse(bytes.toString()));
-      requireKnownMigrations(manifest.format > BACKUP_FORMAT ? ['a later format'] : manifest.migrations, 'backup');
-    });
-    return manifestSchema.parse(manifest);
-  } catch (error) {
-    if (error instanceof Refusal || (error instanceof Error && 'syscall' in error)) throw error;
-    throw cannotRun(`${file} is damaged, or is not a backup (${(error as Error).message}). Nothing was changed.`);
-  }
+export interface Restored {
+  createdAt: string;
+  safetyCopy?: string;
+  /** The backup of an embedded database that PostgreSQL has taken over from, or why it could not be retired. */
+  embeddedCopy?: string | Error;
+  lostFiles: number;
+  sources: AccessSource[];
+  ledgerAt?: string;
+  lacksAdmin: boolean;
 }
 
 /** Loads the rows into the schema that they were written under, beside the current data, and migrates them from there. */
@@ -62,27 +61,65 @@ async function stage(outer: Work, scratch: string, manifest: Manifest): Promise<
     await moveToMedia(config.dataDir, join(scratch, 'media', entry.name));
 }
 
-async function promote(work: Work): Promise<void> {
-  const ledger = await readLedger(work);
-  await promoteStaging(work);
-  await repeatErasures(work, ledger);
+async function promote(
+  work: Work,
+  manifest: Manifest,
+  saved: Ledger | undefined,
+  move: boolean,
+): Promise<AccessSource[]> {
+  const present = await readLedger(work);
+  const ledger = mergeLedgers(saved, present);
+  function sourceFor(id: string): AccessSource {
+    const knows = ({ members }: Ledger): boolean => members.some(({ companyId }) => companyId === id);
+    if (knows(present)) return 'present';
+    if (!saved || !knows(saved)) return 'backup';
+    return saved.writtenAt >= manifest.createdAt ? 'ledger' : 'olderLedger';
+  }
+
+  return swappingInStaging(work, async () => {
+    for (const positions of [manifest.sequences, ledger.sequences]) await advanceSequences(work, positions);
+    // First, since an erasure needs the name that the backup has, and frees an address that a later member may hold.
+    await repeatErasures(work, ledger);
+    const sources: AccessSource[] = [];
+    for (const company of await allCompanies(work)) {
+      const [scope, source] = [scopeOf(work, company), sourceFor(company.id)];
+      sources.push(source);
+      if (source === 'present') await keepPresentAccess(scope, present.members);
+      else {
+        await repeatLosses(scope, ledger.members, source === 'ledger');
+        if (!move) await endSignInsAndCodes(scope);
+      }
+    }
+    if (sources.includes('present')) await carryOverUnowned(work);
+    return sources;
+  });
 }
 
-/** Replaces all data in one transaction. Returns when the backup was made, and where the safety copy is. */
-export async function restoreBackup(work: Work, file: string): Promise<{ createdAt: string; safetyCopy?: string }> {
+/** Replaces all data in one transaction. In a `move`, the backup is the last word on sign-ins and codes. */
+export async function restoreBackup(work: Work, file: string, { move = false } = {}): Promise<Restored> {
+  const { config } = work.runtime;
   if (await serversAreRunning(work))
     throw cannotRun('A server is using this database. Stop every server, then restore.');
-  return withScratch(work, async (scratch) => {
-    const manifest = await unpack(file, scratch);
-    const copyName = `before-restore-${work.now.toISOString().replace(/[:.]/g, '')}.tar.gz`;
-    const safetyCopy = (await anyCompanyExists(work)) ? join(await backupsDir(work), copyName) : undefined;
-    if (safetyCopy) await writeBackup(work, safetyCopy);
-    await holdingMedia(work.runtime.config.dataDir, async () => {
-      await stage(work, scratch, manifest);
-      await atomically(work, promote);
-    });
-    await catchUp(work);
-    await emptyTrash(work.runtime);
-    return { createdAt: manifest.createdAt, safetyCopy };
-  });
+  requireEmbeddedIdle(config);
+  const restored = await holdingLock(config.dataDir, 'media', () =>
+    withScratch(config, async (scratch) => {
+      const backup = await unpack(work, file, scratch);
+      const saved = await loadLedger([dirname(file), ...backupFolders(config)]);
+      const safetyCopy = await writeSafetyCopy(work);
+      await stage(work, scratch, backup);
+      const sources = await atomically(work, (inner) => promote(inner, backup, saved, move));
+      return {
+        createdAt: backup.createdAt,
+        lostFiles: backup.lostFiles,
+        safetyCopy,
+        sources,
+        ledgerAt: saved?.writtenAt,
+      };
+    }),
+  );
+  await trySavingLedger(work.runtime);
+  await catchUp(work);
+  const embeddedCopy = await retireEmbedded(work).catch((error: Error) => error);
+  await emptyTrash(work.runtime);
+  return { ...restored, embeddedCopy, lacksAdmin: (await companiesWithoutAdmin(work)).length > 0 };
 }

@@ -1,4 +1,4 @@
-import { readdir } from 'node:fs/promises';
+import { mkdir, mkdtemp, readdir, rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { uniq } from 'es-toolkit';
 import { latestNow } from '../../clock';
@@ -39,4 +39,14 @@ export async function newestBackupAt(work: Work): Promise<Date | undefined> {
   const backups = await backupsIn(work.runtime.config.backupDir).catch(() => []);
   const newest = backups.findLast(({ nightly, day }) => nightly && day <= latestNow(work).getTime());
   return newest && new Date(newest.day);
+}
+
+/** On the disk of the media files, so that unpacked ones move there by a rename. */
+export const scratchFolder = ({ dataDir }: Config): string => join(dataDir, 'backup-scratch');
+
+/** Hold the media lock. */
+export async function withScratch<T>(config: Config, use: (folder: string) => Promise<T>): Promise<T> {
+  await mkdir(scratchFolder(config), { recursive: true, mode: 0o700 });
+  const folder = await mkdtemp(join(scratchFolder(config), 'run-'));
+  return use(folder).finally(() => rm(folder, { recursive: true, force: true }));
 }

@@ -9,6 +9,7 @@ import { deletePersonalRecords } from '../../repositories/erasure';
 import { users } from '../../repositories/members';
 import { forgetWaitingPlaces, savePlaces, type NamePlace } from '../../repositories/namePlaces';
 import type { StoredText } from '../../repositories/narratives';
+import { ledgerChanged } from '../backups/ledgerFile';
 import { detach, discardUnused } from '../media/attachments';
 import { endAccess } from '../members/members';
 import { changed } from '../shared/live';
@@ -81,6 +82,7 @@ export async function eraseMember(
   const search = await searchFor(scope, erasure.userId);
   await (search ? erase(scope, search, decisions, new Set()) : review(scope, erasure.userId, decisions));
   await recordErasure(scope, erasure);
+  ledgerChanged(scope);
   for (const topic of TOPICS) changed(scope, topic, { roles: ROLES.filter((role) => role !== 'driver') });
 }
 

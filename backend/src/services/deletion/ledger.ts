@@ -1,24 +1,14 @@
 import { difference, groupBy, partition } from 'es-toolkit';
 import { scopeOf, type Scope, type Work } from '../../context';
 import { allCompanies } from '../../repositories/companies';
-import { allErasures, insertErasures, type Erasure } from '../../repositories/deletionRequests';
+import { insertErasures } from '../../repositories/deletionRequests';
 import { allPlaces, savePlaces, type NamePlace } from '../../repositories/namePlaces';
 import { textsAt, type StoredText } from '../../repositories/narratives';
+import type { Ledger } from '../backups/ledgerFile';
 import { saveStruck } from './copies';
 import { eraseAgain } from './erasure';
 import type { Found } from './mentions';
 import { fits, keyOf, strike } from './places';
-
-/** Every erasure that was made, as ids and places. It is plain JSON and names nobody, so it can be kept anywhere. */
-export interface Ledger {
-  erasures: Erasure[];
-  places: NamePlace[];
-}
-
-export const readLedger = async (work: Work): Promise<Ledger> => ({
-  erasures: await allErasures(work),
-  places: await allPlaces(work),
-});
 
 /** In the order of the first time. Returns the places that the restored texts do not have. */
 async function strikeAgain(scope: Scope, places: NamePlace[]): Promise<Set<NamePlace>> {

@@ -8,6 +8,7 @@ import { revokeSessions } from '../../repositories/sessions';
 import { deleteAssignments } from '../../repositories/vehicles';
 import { carsToBringIn } from '../../repositories/visits';
 import { issueCode, linkTo } from '../accounts/codes';
+import { ledgerChanged } from '../backups/ledgerFile';
 import { documentsChanged } from '../documents/standings';
 import { visitsChanged } from '../serviceRequests/consequences';
 import { accessTo } from '../shared/access';
@@ -45,6 +46,7 @@ function requireActive({ status }: Member): void {
 export async function memberChanged(scope: Scope, userId: string): Promise<void> {
   documentsChanged(scope, [userId]);
   visitsChanged(scope, await carsToBringIn(scope, userId));
+  ledgerChanged(scope);
   changed(scope, 'members', { id: userId });
   changed(scope, 'vehicles');
 }
