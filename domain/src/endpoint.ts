@@ -11,7 +11,7 @@ export interface Endpoint {
   params?: z.ZodObject;
   query?: z.ZodObject;
   body?: z.ZodObject;
-  /** A body that is not JSON. CSV text reaches the service as `csv`, and an upload as `file`. */
+  /** A body that is not JSON. A caller gives CSV text as `csv`. It reaches the service as `file`, like an upload. */
   consumes?: 'text/csv' | 'multipart/form-data';
   /** Without `response` or `produces`, the answer is 204. */
   response?: z.ZodType;
@@ -77,7 +77,11 @@ type PathParams<P> = P extends `${string}:${infer Name}/${infer Rest}`
 type Flat<E extends Endpoint, Side extends 'input' | 'output'> = PathParams<E['path']> &
   (E extends { query: z.ZodType } ? E['query']['_zod'][Side] : unknown) &
   (E extends { body: z.ZodType } ? E['body']['_zod'][Side] : unknown) &
-  (E extends { consumes: 'text/csv' } ? { csv: string } : unknown);
+  (E extends { consumes: 'text/csv' }
+    ? Side extends 'input'
+      ? { csv: string }
+      : { file: Uint8Array; charset: string }
+    : unknown);
 
 /** Path, query and body in one object: as a caller writes it, and as a service receives it. */
 export type ArgsOf<E extends Endpoint> = unknown extends Flat<E, 'input'> ? void : Flat<E, 'input'>;

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { endpoint } from './endpoint';
+import { endpoint, type InputOf } from './endpoint';
 import * as field from './fields';
 
 export const MAX_CSV_BYTES = 5 * 1024 * 1024;
@@ -78,7 +78,7 @@ const query = z.object({
     .optional()
     .describe('What unknown headers mean, by position: `1:plate,4:dueDate`'),
 });
-export type ImportInput = z.output<typeof query> & { csv: string };
+export type ImportInput = InputOf<typeof importEndpoints.vehicles>;
 
 const common = { method: 'POST', consumes: 'text/csv', query, response: resultSchema } as const;
 

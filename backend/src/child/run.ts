@@ -4,7 +4,7 @@ import { Refusal, tooLarge } from '../errors';
 import { CHILD_PROCESS } from '../paths';
 import type { Order, Reply, Tasks } from './tasks';
 
-const HEAP_MB = 128;
+const HEAP_MB = 96;
 const WASM_PAGES = 4096;
 const TIMEOUT_MS = 30_000;
 /** A child is kept for the next file, such as the import after its preview, unless it has grown large. */
@@ -16,7 +16,7 @@ let idle: { child: ChildProcess; timer: NodeJS.Timeout } | undefined;
 
 function start(): ChildProcess {
   const child = fork(CHILD_PROCESS, {
-    execArgv: [`--max-old-space-size=${HEAP_MB}`, '--max-semi-space-size=4', `--wasm-max-mem-pages=${WASM_PAGES}`],
+    execArgv: [`--max-old-space-size=${HEAP_MB}`, '--max-semi-space-size=2', `--wasm-max-mem-pages=${WASM_PAGES}`],
     // It gets none of the server's secrets. Node adds the variables that Windows needs.
     env: {},
     serialization: 'advanced',

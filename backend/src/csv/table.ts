@@ -15,9 +15,7 @@ export interface Row {
   overflows: boolean;
 }
 
-export interface Table extends Pick<ImportResult, 'headers' | 'missingColumns'> {
-  rows: Row[];
-}
+export type Table = Pick<ImportResult, 'headers' | 'missingColumns'>;
 
 export const cellOf = ({ cells }: Row, columns: readonly ImportColumn[], name: string): string =>
   cells[columns.findIndex((column) => column.name === name)] ?? '';
@@ -99,7 +97,7 @@ function nameColumns(headers: string[], columns: readonly ImportColumn[], mappin
   });
 }
 
-interface Head extends Omit<Table, 'rows'> {
+interface Head extends Table {
   /** Where each of the import's columns is in the file. */
   places: number[];
   width: number;
@@ -117,26 +115,31 @@ function readHead(values: string[], columns: readonly ImportColumn[], mapping?: 
   };
 }
 
-export function readTable(csv: string, columns: readonly ImportColumn[], mapping?: string): Table {
+/** Finds the header, and visits each row below it. */
+export function readTable(
+  csv: string,
+  columns: readonly ImportColumn[],
+  mapping: string | undefined,
+  visit: (row: Row) => void,
+): Table {
   if (/[\0\uFFFD]/.test(csv))
     throw unreadable('This file is not UTF-8 text. In your spreadsheet choose Save As, then “CSV UTF-8”.');
-  const text = csv.replace(/\r\n?/g, '\n').normalize('NFC');
+  const text = csv.replace(/\r\n?/g, '\n').normalize('NFC').trimEnd();
   if (!/[^\s,;|]/.test(text)) throw empty();
   const { delimiter, index } = findHeader(text, columns);
-  const rows: Row[] = [];
+  let count = 0;
   let head: Head | undefined;
   let above = index;
   eachRow(text, delimiter, (values, line) => {
     if (above-- > 0) return;
     if (!head) return void (head = readHead(values, columns, mapping));
-    if (rows.length === MAX_ROWS)
-      throw tooLarge('A file can have at most 100,000 rows. Split it, and import each part.');
-    rows.push({
+    if (++count > MAX_ROWS) throw tooLarge('A file can have at most 100,000 rows. Split it, and import each part.');
+    visit({
       line,
       cells: head.places.map((at) => withoutFormulaGuard(values[at]?.trim() ?? '')),
       overflows: values.slice(head.width).some(isFilled),
     });
   });
   if (!head) throw empty();
-  return { headers: head.headers, missingColumns: head.missingColumns, rows };
+  return { headers: head.headers, missingColumns: head.missingColumns };
 }

@@ -1,3 +1,4 @@
+import { MIMEType } from 'node:util';
 import { paramsOf, type Endpoint } from '@corporate-car/domain/endpoint';
 import { MAX_CSV_BYTES } from '@corporate-car/domain/imports';
 import { MAX_PDF_BYTES } from '@corporate-car/domain/media';
@@ -13,7 +14,7 @@ const BODIES = {
     malformed: { body: 'This is not valid JSON.' },
   },
   'text/csv': {
-    parse: express.text({ type: () => true, limit: MAX_CSV_BYTES }),
+    parse: express.raw({ type: () => true, limit: MAX_CSV_BYTES }),
     limit: 'A CSV file can be at most 5 MB. Split it, and import each part.',
     malformed: { body: 'This file did not arrive whole.' },
   },
@@ -35,6 +36,15 @@ async function readBody({ consumes }: Endpoint, request: Request, response: Resp
   });
 }
 
+function charsetOf(request: Request): string {
+  try {
+    const declared = new MIMEType(request.get('Content-Type') ?? 'text/csv').params.get('charset');
+    return new TextDecoder(declared ?? 'utf-8').encoding;
+  } catch {
+    throw unsupported('Send the body as UTF-8.');
+  }
+}
+
 /** Makes the reader of an endpoint's path, query and body, which gives them checked and in one object. */
 export function inputReader(endpoint: Endpoint): (request: Request, response: Response) => Promise<object> {
   const { method, query, body, consumes } = endpoint;
@@ -47,7 +57,7 @@ export function inputReader(endpoint: Endpoint): (request: Request, response: Re
     const fromBody = body
       ? validated(body, request.body ?? {})
       : consumes === 'text/csv'
-        ? { csv: request.body ?? '' }
+        ? { file: request.body ?? Buffer.alloc(0), charset: charsetOf(request) }
         : request.file
           ? { file: request.file.buffer }
           : {};

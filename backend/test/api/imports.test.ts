@@ -119,6 +119,16 @@ describe('vehicles', () => {
   });
 });
 
+test('a file is read in the character set that its request names', async () => {
+  const admin = await newCompany(server);
+  const csv = Buffer.from('plate,make,model,year,km\nTÜ X 42,VW,Golf,2020,1', 'latin1');
+  const send = (charset) =>
+    admin.send('POST', '/vehicles/import', csv, { 'Content-Type': `text/csv; charset=${charset}` });
+  expect((await send('runes')).status).toBe(415);
+  await send('windows-1252');
+  expect(await admin.list('/vehicles')).toMatchObject([{ plate: 'TÜ X 42' }]);
+});
+
 describe('documents', () => {
   test('of several years become one history, with no false red', async () => {
     const { manager, d1 } = await newFleet(server);

@@ -10,7 +10,7 @@ const read = (csv, timeoutMs?) =>
   inChild(
     'readSheet',
     {
-      input: { csv, dryRun: true },
+      input: { file: Buffer.from(csv), charset: 'utf-8', dryRun: true },
       columns: IMPORT_COLUMNS.vehicles,
       currency: { currency: 'EUR', minorDigits: 2 },
       dateColumns: [],

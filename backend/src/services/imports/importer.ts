@@ -2,7 +2,8 @@ import { IMPORT_COLUMNS, type ImportInput, type ImportKind, type ImportResult } 
 import { retry } from 'es-toolkit';
 import { inChild } from '../../child/run';
 import type { Context } from '../../context';
-import { ownerOf, unpackRow, type Sheet } from '../../csv/sheet';
+import { unpackRows } from '../../csv/packedRows';
+import { ownerOf, type Sheet } from '../../csv/sheet';
 import { unreadable, type Row } from '../../csv/table';
 import { requireRoom } from '../../disk/space';
 import { codeOf } from '../../errors';
@@ -24,7 +25,7 @@ const isClash = (error: unknown): boolean => ['duplicate', 'stale'].includes(cod
 
 /** The next rows, and the rest of the last one's owner: nobody should see half of a car's history. */
 function nextRows<Item>({ rows }: Sheet, { tally, columns, importer }: Job<Item>, size: number): Row[] {
-  const next = rows.slice(tally.done, tally.done + size + MOST_ROWS_TO_FINISH_AN_OWNER).map(unpackRow);
+  const next = [...unpackRows(rows, tally.done, tally.done + size + MOST_ROWS_TO_FINISH_AN_OWNER)];
   const owners = next.slice(size - 1).map((row) => ownerOf(row, columns, importer));
   const change = owners.findIndex((owner) => !owner || owner !== owners[0]);
   return change < 0 ? next : next.slice(0, size + Math.max(change - 1, 0));
@@ -39,7 +40,8 @@ async function runImport<Item>(
   const { dryRun } = input;
   const columns = IMPORT_COLUMNS[kind];
   const sheet = await inChild('readSheet', { ...layout, input, columns, currency: outer.company });
-  const { rows, headers, missingColumns } = sheet;
+  const { headers, missingColumns } = sheet;
+  const total = sheet.rows.starts.length;
   if (missingColumns.length > 0 && !dryRun)
     throw unreadable(
       `The file has no column for ${missingColumns.join(', ')}. Name its columns as the template does, or map them in the preview.`,
@@ -47,7 +49,7 @@ async function runImport<Item>(
 
   const tally = new Tally();
   const job = { importer, columns, readerFor: rowReaders(outer, sheet, columns), dryRun, tally };
-  const journal = outer.attempt && !dryRun ? new Journal(outer.attempt, input.csv) : undefined;
+  const journal = outer.attempt && !dryRun ? new Journal(outer.attempt, input.file) : undefined;
 
   async function takeStep(context: Context, size: number): Promise<Part> {
     if (dryRun) return importRows(context, job, nextRows(sheet, job, size));
@@ -55,22 +57,22 @@ async function runImport<Item>(
     // A repeat may be running beside its first attempt.
     const taken = await journal?.recall(context, tally.done);
     if (taken) return taken;
-    await requireRoom(context, (rows.length - tally.done) * DISK_BYTES_PER_ROW);
+    await requireRoom(context, (total - tally.done) * DISK_BYTES_PER_ROW);
     const part = await importRows(context, job, nextRows(sheet, job, size));
     await journal?.keep(context, tally.done, part);
     return part;
   }
 
   // What was done before a cut is recalled first, since those quick steps would mislead the pace.
-  while (journal && tally.done < rows.length) {
+  while (journal && tally.done < total) {
     const taken = await step(outer, (context) => journal.recall(context, tally.done));
     if (!taken) break;
     tally.add(taken);
   }
   const paced = pacedSteps(outer, { most: MOST_ROWS_A_STEP });
-  while (tally.done < rows.length) {
+  while (tally.done < total) {
     tally.add(await retry(() => paced(takeStep), { retries: 3, shouldRetry: isClash }));
-    reportProgress(outer, 'import', tally.done, rows.length);
+    reportProgress(outer, 'import', tally.done, total);
   }
   if (!dryRun) await analyzeGrownTables(outer);
   return { ...tally.report(), headers, missingColumns };
@@ -79,4 +81,4 @@ async function runImport<Item>(
 export const importWith =
   <Kind extends ImportKind, Item>(importer: Importer<Kind, Item>) =>
   (context: Context, input: ImportInput): Promise<ImportResult> =>
-    inTurn(input.csv, () => runImport(context, input, importer as Importer<ImportKind, Item, string>));
+    inTurn(input.file, () => runImport(context, input, importer as Importer<ImportKind, Item, string>));

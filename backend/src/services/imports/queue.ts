@@ -1,7 +1,7 @@
 import { Semaphore } from 'async-mutex';
 import { Refusal } from '../../errors';
 
-const SMALL_FILE_CHARACTERS = 50_000;
+const SMALL_FILE_BYTES = 50_000;
 
 function queue(atOnce: number, most: number): <T>(run: () => Promise<T>) => Promise<T> {
   const turns = new Semaphore(atOnce);
@@ -17,5 +17,5 @@ function queue(atOnce: number, most: number): <T>(run: () => Promise<T>) => Prom
 const [small, large] = [queue(2, 50), queue(1, 12)];
 
 /** An import that waits holds only its file. A small one never waits for a large one. */
-export const inTurn = <T>(file: string, run: () => Promise<T>): Promise<T> =>
-  (file.length <= SMALL_FILE_CHARACTERS ? small : large)(run);
+export const inTurn = <T>(file: Uint8Array, run: () => Promise<T>): Promise<T> =>
+  (file.length <= SMALL_FILE_BYTES ? small : large)(run);

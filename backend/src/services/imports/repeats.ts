@@ -26,7 +26,7 @@ export class Journal {
 
   constructor(
     private readonly attempt: Attempt,
-    file: string,
+    file: Uint8Array,
   ) {
     this.secret = createHash('sha256').update(file).digest();
   }
