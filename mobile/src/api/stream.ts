@@ -3,7 +3,7 @@ import EventSource from 'react-native-sse';
 import { watchPresence } from '../services/presence';
 import { streamTarget } from './http';
 
-const EVENTS = ['ping', 'change', 'notification', 'resync', 'message', 'end'] as const;
+const EVENTS = ['ping', 'change', 'notification', 'progress', 'resync', 'message', 'end'] as const;
 /** The library keeps a stream's whole text in memory. */
 const RECYCLE_MS = 10 * 60_000;
 const LONGEST_WAIT_MS = 15_000;
@@ -14,7 +14,7 @@ const LONGEST_WAIT_MS = 15_000;
  */
 export function openStream(
   path: string,
-  onEvent: (name: 'change' | 'notification' | 'resync' | 'message', data?: unknown) => void,
+  onEvent: (name: Exclude<(typeof EVENTS)[number], 'ping' | 'end'>, data?: unknown) => void,
 ): () => void {
   let source: EventSource<(typeof EVENTS)[number]> | undefined;
   let timer: ReturnType<typeof setTimeout> | undefined;
