@@ -4,7 +4,9 @@ import type { Work } from './context';
 /** A server cannot tell a long downtime from a wrong clock, so it doubts both. A long weekend is neither. */
 export const GREAT_JUMP_MS = 7 * DAY_MS;
 /** How long the clock must run on after a great jump to be believed. */
-export const DOUBT_MS = 7 * DAY_MS;
+const DOUBT_MS = 7 * DAY_MS;
+/** A clock that has lost its battery shows a time from before this program was written. That is never believed. */
+const EARLIEST = Date.parse('2026-01-01');
 
 /** What is remembered of the clock, in milliseconds. */
 export interface ClockState {
@@ -18,7 +20,7 @@ export interface ClockState {
 export function afterReading({ seenAt, jumpedBy, doubtedSince }: ClockState, now: number): ClockState {
   const step = now - seenAt;
   if (Math.abs(step) <= GREAT_JUMP_MS) {
-    const believed = doubtedSince === null || now - doubtedSince >= DOUBT_MS;
+    const believed = doubtedSince === null || (now - doubtedSince >= DOUBT_MS && now >= EARLIEST);
     return { seenAt: now, jumpedBy, doubtedSince: believed ? null : doubtedSince };
   }
   if (Math.abs(jumpedBy + step) <= GREAT_JUMP_MS) return { seenAt: now, jumpedBy: 0, doubtedSince: null };
@@ -28,6 +30,8 @@ export function afterReading({ seenAt, jumpedBy, doubtedSince }: ClockState, now
 /** The clock's time, less a jump that is still doubted. */
 export const steadyTime = ({ seenAt, jumpedBy, doubtedSince }: ClockState): number =>
   doubtedSince === null ? seenAt : seenAt - jumpedBy;
+
+export const latestTime = (clock: ClockState): number => Math.max(clock.seenAt, steadyTime(clock));
 
 /** A process that runs no jobs does not follow its clock, and takes it at its word. */
 export function clockOf({ runtime, now }: Work): ClockState {
@@ -39,4 +43,4 @@ export function clockOf({ runtime, now }: Work): ClockState {
 export const trustedNow = (work: Work): Date => new Date(Math.min(work.now.getTime(), steadyTime(clockOf(work))));
 
 /** The latest that it can be. Whatever will be deleted for its age is stamped with this. */
-export const latestNow = (work: Work): Date => new Date(Math.max(work.now.getTime(), steadyTime(clockOf(work))));
+export const latestNow = (work: Work): Date => new Date(latestTime(clockOf(work)));

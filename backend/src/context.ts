@@ -3,6 +3,7 @@ import type { User } from '@corporate-car/domain/accounts';
 import type { Company } from '@corporate-car/domain/companies';
 import { dayIn } from '@corporate-car/domain/dates';
 import type { Semaphore } from 'async-mutex';
+import type { Trouble } from '@corporate-car/domain/health';
 import type { ClockState } from './clock';
 import type { Config } from './config/config';
 import type { Bus } from './db/bus';
@@ -21,6 +22,9 @@ export interface Runtime {
   certificateExpiresAt?: Date;
   /** As the watch job last left it. */
   clockState?: ClockState;
+  troubles: Trouble[];
+  /** When each began. */
+  jobsUnderWay: Map<string, Date>;
   /** Long work takes turns here, through `services/shared/steps.ts`. */
   lane: Semaphore;
 }

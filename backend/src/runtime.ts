@@ -10,7 +10,15 @@ export async function openRuntime(config: Config): Promise<Runtime> {
   await mkdir(config.dataDir, { recursive: true, mode: 0o700 });
   const signingKey = await loadSigningKey(config.dataDir);
   const lane = new Semaphore(config.databaseUrl ? 2 : 1);
-  return { config, signingKey, lane, bus: new Bus(), database: await openDatabase(config) };
+  return {
+    config,
+    signingKey,
+    lane,
+    bus: new Bus(),
+    troubles: [],
+    jobsUnderWay: new Map(),
+    database: await openDatabase(config),
+  };
 }
 
 export async function withRuntime<T>(config: Config, work: (runtime: Runtime) => Promise<T>): Promise<T> {

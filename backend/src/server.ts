@@ -14,6 +14,7 @@ import { openOperatorChannel } from './operator/channel';
 import { openRuntime } from './runtime';
 import { settleLedger } from './services/backups/ledgerFile';
 import { catchUp } from './services/catchUp';
+import { recallClock } from './services/watch/clock';
 
 const SHUTDOWN_GRACE_MS = 20_000;
 
@@ -111,6 +112,7 @@ export async function startServer(settings: Config): Promise<Server> {
     closers.push(runtime.database.close, () => settleLedger(runtime));
     if (certificate) closers.push(certificate.watch((expiry) => (runtime.certificateExpiresAt = expiry)));
     await catchUp(workOf(runtime));
+    if (config.runJobs) await recallClock(workOf(runtime));
     if (config.databaseUrl) closers.push(await startRelay(config.databaseUrl, runtime.bus));
     else closers.push(await openOperatorChannel(runtime));
     return runtime;

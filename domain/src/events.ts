@@ -19,6 +19,7 @@ export const TOPICS = [
   'supportTickets',
   'deletionRequests',
   'notifications',
+  'health',
 ] as const;
 export type Topic = (typeof TOPICS)[number];
 

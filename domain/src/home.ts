@@ -4,6 +4,7 @@ import { COUNTERS, type Counter } from './counters';
 import { endpoint } from './endpoint';
 import * as field from './fields';
 import { fineSummarySchema } from './fines';
+import { troubleSchema } from './health';
 import { incidentSummarySchema } from './incidents';
 import { maintenanceSummarySchema } from './maintenancePlans';
 import { policySummarySchema } from './policies';
@@ -34,6 +35,7 @@ const homeSchema = z.object({
   incidents: incidentSummarySchema,
   threads: threadSummarySchema,
   policies: policySummarySchema,
+  serverTroubles: z.array(troubleSchema).optional().describe('For an admin: what is wrong with the server'),
 });
 export type Home = z.infer<typeof homeSchema>;
 

@@ -19,7 +19,7 @@ export const MODULE_PATHS = {
   admin: [
     ...FLEET,
     ...['/agenda', '/vehicles', '/workshops', '/odometer-readings', '/members', '/members/invite'],
-    ...['/deletion-requests', '/company', '/documents/renew', '/documents/settings', '/import/documents'],
+    ...['/deletion-requests', '/company', '/server', '/documents/renew', '/documents/settings', '/import/documents'],
     ...['vehicles', 'workshops', 'maintenance-plans', 'expenses', 'fines', 'policies'].map((name) => `/${name}/edit`),
   ],
 };

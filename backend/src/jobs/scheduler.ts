@@ -1,13 +1,16 @@
 import cron from 'node-cron';
 import { workOf, type Runtime } from '../context';
-import { describeFault } from '../errors';
-import { recordJobRun } from '../repositories/upkeep';
+import { codeOf } from '../errors';
+import { logFailure } from '../log';
+import { recordJobRun } from '../repositories/jobRuns';
 import { JOBS, type JobName } from './jobs';
 
 export async function runJob(runtime: Runtime, name: JobName): Promise<void> {
   const work = workOf(runtime);
+  runtime.jobsUnderWay.set(name, work.now);
   const [outcome] = await Promise.allSettled([JOBS[name].run(work)]);
-  await recordJobRun(work, name, outcome.status === 'fulfilled');
+  runtime.jobsUnderWay.delete(name);
+  await recordJobRun(work, name, outcome.status === 'fulfilled' ? null : codeOf(outcome.reason) || 'unexpected');
   if (outcome.status === 'rejected') throw outcome.reason;
 }
 
@@ -18,7 +21,7 @@ export function startJobs(runtime: Runtime): () => Promise<void> {
   function trigger(name: JobName): void {
     if (running.has(name)) return;
     const report = (error: unknown): void =>
-      runtime.config.log(`The ${name} job failed, and will run again: ${describeFault(error)}`);
+      logFailure(runtime.config, `The ${name} job failed, and will run again`, error);
     running.set(
       name,
       runJob(runtime, name)

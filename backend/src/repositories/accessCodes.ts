@@ -1,6 +1,7 @@
 import sql from 'sql-template-tag';
 import type { Work } from '../context';
 import { among, manyValues } from '../db/fragments';
+import { unexpired } from './clock';
 
 export type CodePurpose = 'first_setup' | 'setup' | 'invite' | 'reset';
 
@@ -14,12 +15,12 @@ export function insertCodes(
 }
 
 export function takeCode(
-  { db, now }: Work,
+  work: Work,
   hash: string,
   purposes: CodePurpose[],
 ): Promise<{ userId: string | null } | undefined> {
-  return db.maybe(sql`
-    DELETE FROM access_codes WHERE hash = ${hash} AND purpose ${among(purposes)} AND expires_at > ${now}
+  return work.db.maybe(sql`
+    DELETE FROM access_codes WHERE hash = ${hash} AND purpose ${among(purposes)} AND ${unexpired(work, 'expires_at')}
     RETURNING user_id AS "userId"`);
 }
 

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@corporate-car/domain/dates';
 import sql from 'sql-template-tag';
+import { latestNow, trustedNow } from '../clock';
 import type { Work } from '../context';
 import { values } from '../db/fragments';
 
@@ -12,8 +13,8 @@ export interface AttemptRow {
 }
 
 /** Fails the transaction if the key is taken, after waiting for a write that is still under way with it. */
-export const insertAttempt = ({ db, now }: Work, { keyHash, userId, requestHash }: AttemptRow): Promise<void> =>
-  db.run(sql`INSERT INTO attempts ${values({ keyHash, userId, requestHash, createdAt: now })}`);
+export const insertAttempt = (work: Work, { keyHash, userId, requestHash }: AttemptRow): Promise<void> =>
+  work.db.run(sql`INSERT INTO attempts ${values({ keyHash, userId, requestHash, createdAt: latestNow(work) })}`);
 
 export const saveOutcome = ({ db }: Work, keyHash: string, outcome: object): Promise<void> =>
   db.run(sql`UPDATE attempts SET outcome = ${JSON.stringify(outcome)} WHERE key_hash = ${keyHash}`);
@@ -24,16 +25,16 @@ export const findAttempt = <Outcome>(
 ): Promise<{ requestHash: string; outcome: Outcome } | undefined> =>
   db.maybe(sql`SELECT request_hash AS "requestHash", outcome FROM attempts WHERE key_hash = ${keyHash}`);
 
-export const deleteOldAttempts = ({ db, now }: Work): Promise<void> =>
-  db.run(sql`DELETE FROM attempts WHERE created_at < ${new Date(now.getTime() - KEPT_MS)}`);
+export const deleteOldAttempts = (work: Work): Promise<void> =>
+  work.db.run(sql`DELETE FROM attempts WHERE created_at < ${new Date(trustedNow(work).getTime() - KEPT_MS)}`);
 
 /** Adds to the count of records that a write in steps has changed so far, in all its runs. It has a row of its own. */
 export const addToTally = (
-  { db, now }: Work,
+  work: Work,
   { keyHash, userId, requestHash }: AttemptRow,
   count: number,
 ): Promise<{ requestHash: string; tally: number }> =>
-  db.one(sql`
-    INSERT INTO attempts ${values({ keyHash: `tally:${keyHash}`, userId, requestHash, outcome: String(count), createdAt: now })}
+  work.db.one(sql`
+    INSERT INTO attempts ${values({ keyHash: `tally:${keyHash}`, userId, requestHash, outcome: String(count), createdAt: latestNow(work) })}
     ON CONFLICT (key_hash) DO UPDATE SET outcome = to_jsonb(attempts.outcome::int + excluded.outcome::int)
     RETURNING request_hash AS "requestHash", outcome AS tally`);

@@ -5,6 +5,7 @@ import {
 } from '@corporate-car/domain/deletionRequests';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import sql from 'sql-template-tag';
+import { latestNow } from '../clock';
 import type { Context, Scope, Work } from '../context';
 import { manyValues, matching, whether } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
@@ -40,14 +41,11 @@ export function findDeletionRequest({ db, company }: Scope, id: string): Promise
 }
 
 /** Returns `id`, or that of the member's earlier request. */
-export function insertDeletionRequest(
-  { db, company, actor, now }: Context,
-  id: string,
-  userId: string,
-): Promise<string> {
+export function insertDeletionRequest(context: Context, id: string, userId: string): Promise<string> {
+  const { db, company, actor } = context;
   return db.value(sql`
     INSERT INTO deletion_requests AS d (id, company_id, user_id, requested_at, opened_by_admin)
-    VALUES (${id}, ${company.id}, ${userId}, ${now}, ${userId !== actor.id})
+    VALUES (${id}, ${company.id}, ${userId}, ${latestNow(context)}, ${userId !== actor.id})
     ON CONFLICT (user_id) DO UPDATE SET status = d.status RETURNING id`);
 }
 

@@ -1,4 +1,5 @@
 import sql, { join, raw } from 'sql-template-tag';
+import { latestNow } from '../clock';
 import type { Context, Work } from '../context';
 import { among, values } from '../db/fragments';
 import { visible } from './visibility';
@@ -8,9 +9,10 @@ export type MediaHolder = (typeof HOLDERS)[number];
 
 const unlinked = sql`NOT EXISTS (SELECT FROM media_links WHERE path = m.path)`;
 
-export function insertMedia({ db, company, actor, now }: Context, path: string, bytes: number): Promise<void> {
+export function insertMedia(context: Context, path: string, bytes: number): Promise<void> {
+  const { db, company, actor } = context;
   return db.run(
-    sql`INSERT INTO media ${values({ path, bytes, companyId: company.id, uploaderId: actor.id, createdAt: now })}`,
+    sql`INSERT INTO media ${values({ path, bytes, companyId: company.id, uploaderId: actor.id, createdAt: latestNow(context) })}`,
   );
 }
 

@@ -6,6 +6,7 @@ import sql, { type Sql } from 'sql-template-tag';
 import type { Context, Scope, Work } from '../context';
 import { among, anyOf, assignments, matching, spelledOut, whether } from '../db/fragments';
 import { selectPage, type JsonPage } from '../db/pages';
+import { unexpired } from './clock';
 import { writesTo } from './records';
 import { membersMatching } from './search';
 import { visible } from './visibility';
@@ -22,9 +23,9 @@ type Profile = Pick<User, 'displayName' | 'phone' | 'notifPrefs'>;
 
 export const users = writesTo<UserRow>('users', { createdAt: true });
 
-const columnsAt = (now: Date): Sql => sql`
+const columnsAt = (work: Work): Sql => sql`
   u.id AS "userId", u.company_id AS "companyId", u.role, u.status, u.email, u.display_name AS "displayName", u.phone,
-  (SELECT iso(expires_at) FROM access_codes WHERE user_id = u.id AND expires_at > ${now}) AS "codeExpiresAt"`;
+  (SELECT iso(expires_at) FROM access_codes WHERE user_id = u.id AND ${unexpired(work, 'expires_at')}) AS "codeExpiresAt"`;
 const assignable = sql`u.status <> 'removed' AND u.role <> 'support'`;
 
 export async function pageOfMembers(
@@ -43,7 +44,7 @@ export async function pageOfMembers(
   return selectPage(
     context.db,
     {
-      columns: columnsAt(context.now),
+      columns: columnsAt(context),
       from: sql`users u`,
       where,
       order: { 'lower(u.display_name)': 'text', 'u.id': 'uuid' },
@@ -52,8 +53,9 @@ export async function pageOfMembers(
   );
 }
 
-export function findMember({ db, company, now }: Scope, id: string): Promise<Member | undefined> {
-  return db.maybe(sql`SELECT ${columnsAt(now)} FROM users u WHERE u.id = ${id} AND u.company_id = ${company.id}`);
+export function findMember(scope: Scope, id: string): Promise<Member | undefined> {
+  const { db, company } = scope;
+  return db.maybe(sql`SELECT ${columnsAt(scope)} FROM users u WHERE u.id = ${id} AND u.company_id = ${company.id}`);
 }
 
 /** Changes only the given switches, so that two changes at once both hold. Returns the profile as it then is. */
@@ -67,8 +69,8 @@ export function changeProfile(
 }
 
 /** Looks across companies, since an address has one account on the whole server. */
-export function accountsByEmail({ db, now }: Work, emails: string[]): Promise<Member[]> {
-  return db.rows(sql`SELECT ${columnsAt(now)} FROM users u WHERE u.email ${among(emails)} FOR SHARE`);
+export function accountsByEmail(work: Work, emails: string[]): Promise<Member[]> {
+  return work.db.rows(sql`SELECT ${columnsAt(work)} FROM users u WHERE u.email ${among(emails)} FOR SHARE`);
 }
 
 /** Those who can hold a vehicle, a licence or a fine. None of them can be removed before the commit. */

@@ -2,9 +2,11 @@ import type { DocumentDetail } from '@corporate-car/domain/documents';
 import type { InputOf } from '@corporate-car/domain/endpoint';
 import type { Notification, notificationEndpoints } from '@corporate-car/domain/notifications';
 import sql, { raw, type Sql } from 'sql-template-tag';
+import { latestNow } from '../clock';
 import type { Context, Scope } from '../context';
 import { allOf, matching, whether, type Condition } from '../db/fragments';
 import { after, selectPage, type JsonPage } from '../db/pages';
+import { MISTIMED } from './futureStamps';
 import { visible } from './visibility';
 
 const standing = sql`n.withdrawn_at IS NULL`;
@@ -67,21 +69,19 @@ export function findNotification({ db, actor }: Context, id: string): Promise<No
   );
 }
 
-export function setRead({ db, actor, now }: Context, id: string, read: boolean): Promise<Notification> {
+export function setRead(context: Context, id: string, read: boolean): Promise<Notification> {
+  const { db, actor } = context;
   return db.one(sql`
-    UPDATE notifications n SET read_at = CASE WHEN ${read} THEN coalesce(read_at, ${now}) END
+    UPDATE notifications n SET read_at = CASE WHEN ${read} THEN coalesce(read_at, ${latestNow(context)}) END
     WHERE id = ${id} AND user_id = ${actor.id} RETURNING ${columns}`);
 }
 
 /** Returns the paths of the records whose notices were unread. */
-export function setAllRead(
-  { db, actor, now }: Context,
-  only: { refPath?: string; groupKey?: string },
-): Promise<string[]> {
-  const { refPath, groupKey } = only;
+export function setAllRead(context: Context, only: { refPath?: string; groupKey?: string }): Promise<string[]> {
+  const [{ db, actor }, { refPath, groupKey }] = [context, only];
   return db.column(sql`
     WITH seen AS (
-      UPDATE notifications n SET read_at = ${now}
+      UPDATE notifications n SET read_at = ${latestNow(context)}
       WHERE ${allOf(sql`n.read_at IS NULL`, standing, ...matching('n', { userId: actor.id, refPath, groupKey }))} RETURNING ref_path)
     SELECT DISTINCT ref_path FROM seen`);
 }
@@ -110,5 +110,6 @@ export function whoWasTold({ db, company }: Scope, refPath: string): Promise<Doc
   return db.rows(sql`
     SELECT u.id AS "userId", u.display_name AS name, iso(n.created_at) AS "sentAt", iso(n.read_at) AS "seenAt"
     FROM notifications n JOIN users u ON u.id = n.user_id
-    WHERE n.ref_path = ${refPath} AND n.company_id = ${company.id} ORDER BY n.created_at DESC, u.display_name`);
+    WHERE n.ref_path = ${refPath} AND n.company_id = ${company.id} AND n.premise IS DISTINCT FROM ${MISTIMED}
+    ORDER BY n.created_at DESC, u.display_name`);
 }

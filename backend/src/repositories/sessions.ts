@@ -1,9 +1,11 @@
 import type { Company } from '@corporate-car/domain/companies';
 import DataLoader from 'dataloader';
 import sql, { type Sql } from 'sql-template-tag';
+import { trustedNow } from '../clock';
 import type { Actor, Work } from '../context';
 import type { Db } from '../db/database';
 import { allOf, idArray, matching, values } from '../db/fragments';
+import { unexpired } from './clock';
 import { companyColumns } from './companies';
 
 export interface Identity {
@@ -115,20 +117,21 @@ export function insertRefreshToken(
 }
 
 export function lockSessionByToken(
-  { db, now }: Work,
+  work: Work,
   hash: string,
 ): Promise<{ id: string; userId: string; replayed: boolean } | undefined> {
-  return db.maybe(sql`
+  return work.db.maybe(sql`
     SELECT s.id, s.user_id AS "userId", ${replayed} AS replayed
     FROM refresh_tokens t JOIN sessions s ON s.id = t.session_id
-    WHERE t.hash = ${hash} AND t.expires_at > ${now} FOR NO KEY UPDATE OF s`);
+    WHERE t.hash = ${hash} AND ${unexpired(work, 't.expires_at')} FOR NO KEY UPDATE OF s`);
 }
 
 export function markTokenUsed({ db }: Work, sessionId: string, hash: string): Promise<void> {
   return db.run(sql`UPDATE sessions SET last_used_hash = ${hash} WHERE id = ${sessionId}`);
 }
 
-export async function deleteExpiredSessions({ db, now }: Work): Promise<void> {
+export async function deleteExpiredSessions(work: Work): Promise<void> {
+  const [{ db }, now] = [work, trustedNow(work)];
   await db.run(sql`DELETE FROM ended_tokens WHERE expires_at <= ${now}`);
   await db.run(sql`DELETE FROM refresh_tokens WHERE expires_at <= ${now}`);
   await db.run(sql`DELETE FROM sessions s WHERE NOT EXISTS (SELECT FROM refresh_tokens WHERE session_id = s.id)`);

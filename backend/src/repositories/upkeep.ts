@@ -1,15 +1,5 @@
-import type { Health } from '@corporate-car/domain/health';
 import sql, { raw } from 'sql-template-tag';
 import type { Work } from '../context';
-
-export const jobRuns = ({ db }: Work): Promise<Health['jobs']> =>
-  db.rows(sql`SELECT name, iso(last_run_at) AS "lastRunAt", ok FROM job_runs ORDER BY name`);
-
-export function recordJobRun({ db, now }: Work, name: string, ok: boolean): Promise<void> {
-  return db.run(sql`
-    INSERT INTO job_runs VALUES (${name}, ${now}, ${ok})
-    ON CONFLICT (name) DO UPDATE SET last_run_at = excluded.last_run_at, ok = excluded.ok`);
-}
 
 /** Gives the planner fresh figures for the tables that have grown by half since it last looked. */
 export async function analyzeGrownTables({ db }: Work): Promise<void> {

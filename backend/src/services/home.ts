@@ -80,6 +80,7 @@ export const getHome: Service<typeof homeEndpoint> = async (context) => {
   return {
     today,
     ...home,
+    ...(actor.role === 'admin' && { serverTroubles: context.runtime.troubles }),
     maintenance: { ...home.maintenance, duePlans: counters.duePlans, heldReadings: counters.heldReadings },
     fines: { unpaid: counters.unpaidFines, toConfirm: counters.finesToConfirm },
     incidents: { ...home.incidents, open: counters.openIncidents },

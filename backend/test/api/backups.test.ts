@@ -48,7 +48,9 @@ test('a restore brings back every record, file, index and constraint, keeps a sa
   const tables = await server.work.db.column(
     raw('SELECT tablename FROM pg_tables WHERE schemaname = current_schema()'),
   );
-  expect([...BACKED_UP_TABLES, 'expense_days', 'job_runs', 'media_trash', 'migrations'].sort()).toEqual(tables.sort());
+  expect([...BACKED_UP_TABLES, 'clock', 'expense_days', 'job_runs', 'media_trash', 'migrations'].sort()).toEqual(
+    tables.sort(),
+  );
 });
 
 test('a backup made under writes and deletions is consistent', async () => {

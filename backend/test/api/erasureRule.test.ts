@@ -24,7 +24,7 @@ const UNSEARCHED = {
     access_codes.hash access_codes.purpose attempts.key_hash attempts.outcome attempts.request_hash client_writes.kind
     companies.currency companies.time_zone companies.required_driver_documents companies.required_vehicle_documents
     deletion_requests.status documents.scan_path documents.type ended_tokens.cause ended_tokens.hash expense_days.category
-    expenses.category fines.status incidents.kind incidents.photo_paths incidents.status job_runs.name
+    expenses.category fines.status incidents.kind incidents.photo_paths incidents.status job_runs.cause job_runs.name
     maintenance_plans.alerts media.path media_links.path media_links.record_type media_trash.path messages.client_id
     messages.photo_path migrations.name name_places.narrative name_places.outcome notifications.category
     notifications.group_key notifications.key notifications.premise notifications.ref_path odometer_readings.decision

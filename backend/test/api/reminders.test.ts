@@ -1,6 +1,7 @@
 import fc from 'fast-check';
+import cron from 'node-cron';
 import ical from 'node-ical';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test, vi } from 'vitest';
 import { insertNotifications } from '../../src/repositories/notices';
 import { newFleet } from '../support/fleet';
 import { ownServer, useServer } from '../support/server';
@@ -51,13 +52,17 @@ test('the job waits for 08:00 company time, and a manual run does not', async ()
 });
 
 test('with default settings the notice comes without anybody running anything', async () => {
+  // Each job runs in every second of its minutes, and not only in the first.
+  const { schedule } = cron;
+  const spy = vi.spyOn(cron, 'schedule').mockImplementation((minutes, ...rest) => schedule(`* ${minutes}`, ...rest));
+  onTestFinished(() => spy.mockRestore());
   const running = await ownServer({}, { runJobs: true });
   running.setTime('2027-06-01T04:00Z');
   const { d1, document } = await newFleet(running);
   await document({ expiresOn: '2027-06-08' });
   running.setTime('2027-06-02T08:00Z');
-  await expect.poll(() => d1.titles(), { timeout: 90_000, interval: 500 }).toEqual(['Insurance expiring: AB 123 C']);
-  await expect.poll(() => d1.get('/health')).toMatchObject({ status: 'ok', jobs: { length: 4 } });
+  await expect.poll(() => d1.titles(), { timeout: 20_000 }).toEqual(['Insurance expiring: AB 123 C']);
+  await expect.poll(() => d1.get('/health')).toMatchObject({ status: 'ok', jobs: { length: 5 } });
 });
 
 test('a licence reminds its holder and the managers, who see who has seen it', async () => {

@@ -93,6 +93,7 @@ export const STACK_ROUTES = {
   DeletionRequests: at<{ show?: 'review' }>('deletion-requests', ADMINS),
   Erasure: at<Id>('deletion-requests/:id', ADMINS),
   Company: at('company', ADMINS),
+  Server: at('server', ADMINS),
   NotificationSettings: at('notifications/settings', EVERYONE),
   Profile: at('profile', EVERYONE),
   Password: at('profile/password', EVERYONE),

@@ -2,6 +2,7 @@ import type { ComponentType } from 'react';
 import { AgendaScreen } from '../screens/agenda/AgendaScreen';
 import { ChatScreen, ThreadScreen } from '../screens/chat/ChatScreen';
 import { CompanyScreen } from '../screens/company/CompanyScreen';
+import { ServerScreen } from '../screens/company/ServerScreen';
 import { DocumentScreen } from '../screens/documents/DocumentScreen';
 import { DocumentSettingsScreen } from '../screens/documents/DocumentSettingsScreen';
 import { DocumentsScreen, OwnerDocumentsScreen } from '../screens/documents/DocumentsScreen';
@@ -109,6 +110,7 @@ export const STACK_SCREENS: Record<keyof typeof STACK_ROUTES, ComponentType> = {
   DeletionRequests: DeletionRequestsScreen,
   Erasure: ErasureScreen,
   Company: CompanyScreen,
+  Server: ServerScreen,
   NotificationSettings: NotificationSettingsScreen,
   Profile: ProfileScreen,
   Password: PasswordScreen,

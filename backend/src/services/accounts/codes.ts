@@ -1,4 +1,5 @@
 import { DAY_MS } from '@corporate-car/domain/dates';
+import { latestNow } from '../../clock';
 import type { Work } from '../../context';
 import { cannotRun } from '../../errors';
 import { insertCodes, type CodePurpose } from '../../repositories/accessCodes';
@@ -6,7 +7,7 @@ import { anyCompanyExists } from '../../repositories/companies';
 import { accountsByEmail } from '../../repositories/members';
 import { hashCode, newCode } from './secrets';
 
-const DAYS_VALID: Record<CodePurpose, number> = { first_setup: 365, setup: 14, invite: 14, reset: 1 };
+export const DAYS_VALID: Record<CodePurpose, number> = { first_setup: 365, setup: 14, invite: 14, reset: 1 };
 const LINK_PARAMETER: Record<CodePurpose, string> = {
   first_setup: 'setupCode',
   setup: 'setupCode',
@@ -21,12 +22,12 @@ export interface Code {
   expiresAt: string;
 }
 
-export function draftCode({ now }: Work, purpose: CodePurpose, userId: string | null): Code {
+export function draftCode(work: Work, purpose: CodePurpose, userId: string | null): Code {
   return {
     purpose,
     userId,
     code: newCode(),
-    expiresAt: new Date(now.getTime() + DAYS_VALID[purpose] * DAY_MS).toISOString(),
+    expiresAt: new Date(latestNow(work).getTime() + DAYS_VALID[purpose] * DAY_MS).toISOString(),
   };
 }
 

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import type { accountEndpoints as api, SignIn, User } from '@corporate-car/domain/accounts';
 import { DAY_MS } from '@corporate-car/domain/dates';
 import jwt from 'jsonwebtoken';
+import { GREAT_JUMP_MS, latestNow } from '../../clock';
 import { atomically, scopeOf, type Actor, type Context, type Work } from '../../context';
 import { unauthorized } from '../../errors';
 import {
@@ -20,7 +21,7 @@ import type { Service } from '../shared/service';
 import { newToken, sha256 } from './secrets';
 
 const ACCESS_SECONDS = 15 * 60;
-const REFRESH_MS = 180 * DAY_MS;
+export const REFRESH_MS = 180 * DAY_MS;
 
 export interface Claims {
   /** The member. */
@@ -35,10 +36,12 @@ export const profileOf = ({ sessionId, vehicleIds, ...user }: Actor): User => us
 
 export function readAccessToken(work: Work, token: string): Claims | undefined {
   try {
-    return jwt.verify(token, work.runtime.signingKey, {
+    const claims = jwt.verify(token, work.runtime.signingKey, {
       algorithms: ['HS256'],
       clockTimestamp: seconds(work),
-    }) as Claims;
+    }) as Claims & { iat: number };
+    // One that was issued by a clock that ran ahead would be good until that time came.
+    return claims.iat - seconds(work) > GREAT_JUMP_MS / 1000 ? undefined : claims;
   } catch {
     return undefined;
   }
@@ -58,7 +61,7 @@ async function issueTokens(work: Work, sessionId: string, parentHash: string | n
     hash: sha256(refreshToken),
     sessionId,
     parentHash,
-    expiresAt: new Date(work.now.getTime() + REFRESH_MS),
+    expiresAt: new Date(latestNow(work).getTime() + REFRESH_MS),
   });
   const accessToken = jwt.sign({ sub: actor.id, sid: sessionId, iat: seconds(work) }, work.runtime.signingKey, {
     expiresIn: ACCESS_SECONDS,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, dayIn, formatDay } from '@corporate-car/domain/dates';
 import { DELETION_DEADLINE_DAYS, type deletionRequestEndpoints as api } from '@corporate-car/domain/deletionRequests';
+import { trustedNow } from '../../clock';
 import { atomically, type Context, type Scope } from '../../context';
 import { conflict, forbidden, found } from '../../errors';
 import { takeTurn } from '../../repositories/companies';
@@ -62,7 +63,7 @@ export const completeDeletion: Service<typeof api.complete> = async (context, { 
 export async function completeDueDeletions(outer: Scope): Promise<void> {
   for (const request of await openRequestsBefore(
     outer,
-    new Date(outer.now.getTime() - (DELETION_DEADLINE_DAYS - 1) * DAY_MS),
+    new Date(trustedNow(outer).getTime() - (DELETION_DEADLINE_DAYS - 1) * DAY_MS),
   )) {
     await atomically(outer, async (scope) => {
       await takeTurn(scope, 'members');

@@ -1,4 +1,5 @@
 import type { Home } from '@corporate-car/domain/home';
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { SmallButton } from '../../components/Button';
 import { Card, Section } from '../../components/Card';
@@ -9,13 +10,39 @@ import { Hint, Text } from '../../components/Text';
 import { Touchable } from '../../components/Touchable';
 import { go } from '../../navigation/go';
 import { useTextScale, useWide } from '../../theme';
-import { ATTENTION, openCounter, TILES } from './counters';
+import { TROUBLES } from '../company/troubles';
+import { ATTENTION, openCounter, TILES, type CounterLook } from './counters';
 import { TodaysVisits } from './TodaysVisits';
+
+interface RowProps extends Omit<CounterLook, 'name'> {
+  count?: number;
+  testID?: string;
+  onPress: () => void;
+}
+
+function AttentionRow({ label, icon, tone, count, testID, onPress }: RowProps): ReactNode {
+  return (
+    <Touchable
+      testID={testID}
+      onPress={onPress}
+      style={{ flexDirection: 'row', alignItems: 'center', gap: 12, marginVertical: -4 }}
+    >
+      <IconSquare name={icon} tone={tone} />
+      <Text type="label" style={{ flex: 1 }}>
+        {label}
+      </Text>
+      {count !== undefined && <Tag label={count.toLocaleString()} tone={tone} />}
+      <Icon name="chevron-forward" size={18} />
+    </Touchable>
+  );
+}
 
 export function ManagerHome({ home }: { home: Home }): ReactNode {
   // Five to a row on a wide window, and two on a phone.
   const tileWidth = (useWide() ? 116 : 150) * useTextScale();
   const attention = ATTENTION.filter(({ name }) => home.counters[name] > 0);
+  const troubles = uniq((home.serverTroubles ?? []).map(({ kind }) => kind));
+  const allClear = attention.length + troubles.length === 0;
   return (
     <>
       {!home.hasVehicles && (
@@ -47,27 +74,20 @@ export function ManagerHome({ home }: { home: Home }): ReactNode {
           </Card>
         ))}
       </Row>
-      {(home.hasVehicles || attention.length > 0) && (
+      {(home.hasVehicles || !allClear) && (
         <Split side={<TodaysVisits home={home} />}>
-          <Section
-            icon="flag"
-            title="Needs attention"
-            subtitle={attention.length === 0 ? 'Nothing right now.' : undefined}
-          >
-            {attention.map(({ name, label, icon, tone }) => (
-              <Touchable
+          <Section icon="flag" title="Needs attention" subtitle={allClear ? 'Nothing right now.' : undefined}>
+            {troubles.map((kind) => (
+              <AttentionRow key={kind} {...TROUBLES[kind]} onPress={() => go('Server')} />
+            ))}
+            {attention.map(({ name, ...look }) => (
+              <AttentionRow
+                key={name}
+                {...look}
                 testID={`counter-${name}`}
-                key={label}
+                count={home.counters[name]}
                 onPress={() => openCounter(name)}
-                style={{ flexDirection: 'row', alignItems: 'center', gap: 12, marginVertical: -4 }}
-              >
-                <IconSquare name={icon} tone={tone} />
-                <Text type="label" style={{ flex: 1 }}>
-                  {label}
-                </Text>
-                <Tag label={home.counters[name].toLocaleString()} tone={tone} />
-                <Icon name="chevron-forward" size={18} />
-              </Touchable>
+              />
             ))}
           </Section>
         </Split>
