@@ -73,7 +73,7 @@ function ColumnMapping({
 export function ImportScreen(): ReactNode {
   const [{ kind }] = useParams('Import');
   const [attempt, setAttempt] = useState<Attempt>();
-  const [doing, setDoing] = useState<string>();
+  const [doing, setDoing] = useState<'preview' | 'import'>();
   const columns: readonly ImportColumn[] = IMPORT_COLUMNS[kind];
   const names = (required?: true): string =>
     columns
@@ -85,7 +85,7 @@ export function ImportScreen(): ReactNode {
     const mapped = Object.entries(mapping)
       .flatMap(([position, column]) => (column ? `${position}:${column}` : []))
       .join();
-    setDoing(dryRun ? 'Checking rows' : 'Importing rows');
+    setDoing(dryRun ? 'preview' : 'import');
     const outcome = await write(importEndpoints[kind], { csv, dateOrder, dryRun, columns: mapped }).then(
       (result): Partial<Attempt> => ({ result, stage: dryRun ? undefined : 'done' }),
       (error: unknown): Partial<Attempt> => {
@@ -106,7 +106,15 @@ export function ImportScreen(): ReactNode {
 
   const { result, failure, stage } = attempt ?? {};
   const done = stage === 'done';
-  const progress = doing && <WorkProgress key={doing} name="import" doing={doing} />;
+  if (attempt && doing === 'import') {
+    return (
+      <Screen title={`Import ${kind}`}>
+        <Section icon="cloud-upload" title={`Importing ${attempt.name}…`} subtitle="Stay here to see the result.">
+          <WorkProgress name="import" doing="Rows done" />
+        </Section>
+      </Screen>
+    );
+  }
   if (attempt && failure && stage === 'asked') {
     return (
       <Screen title={`Import ${kind}`}>
@@ -116,7 +124,6 @@ export function ImportScreen(): ReactNode {
           title={failure.message}
           text={`${attempt.name} may have been imported in part, or in full. Retry goes on from there, and shows the whole result.`}
         />
-        {progress}
         <Button label="Retry" onPress={() => send(attempt, false)} />
       </Screen>
     );
@@ -127,7 +134,7 @@ export function ImportScreen(): ReactNode {
       <Section
         icon="cloud-upload"
         title={attempt?.name ?? 'CSV file'}
-        subtitle="You see a preview before anything is saved."
+        subtitle={done ? undefined : 'You see a preview before anything is saved.'}
       >
         {!attempt && (
           <Hint>{`Columns needed: ${names(true)}.\nAlso read: ${names()}.${kind === 'documents' ? '\nEach row needs a plate or, for a licence, a driverEmail.' : ''}`}</Hint>
@@ -144,8 +151,8 @@ export function ImportScreen(): ReactNode {
             onPress={() => saveCsv(`${kind}-template.csv`, csvHeader(importHeaders(kind)))}
           />
         </Row>
+        {doing && <WorkProgress name="import" doing="Rows checked" />}
       </Section>
-      {progress}
       {attempt && !done && (
         <>
           {failure && !orderInDoubt && (
