@@ -6,7 +6,7 @@ import { BACKED_UP_TABLES, storedColumns } from './snapshots';
 export type Dump = (table: string) => AsyncGenerator<string[]>;
 
 const ROWS_AT_ONCE = 2000;
-const PAGES_AT_ONCE = 32;
+const PAGES_AT_ONCE = 16;
 
 /** For PostgreSQL, where one long transaction keeps nobody waiting. */
 export function dumpInOneTransaction<T>(outer: Work, use: (dump: Dump) => Promise<T>): Promise<T> {

@@ -7,8 +7,9 @@ export const grownTables = ({ db }: Work): Promise<string[]> =>
     SELECT quote_ident(relname) FROM pg_class
     WHERE relnamespace = current_schema()::regnamespace AND relkind = 'r' AND pg_relation_size(oid) / 8192 > relpages * 1.5 + 8`);
 
+/** Without a backup's temporary table, which may be gone before its turn. */
 export const everyTable = ({ db }: Work): Promise<string[]> =>
-  db.column(sql`SELECT oid::regclass::text FROM pg_class WHERE relkind = 'r'`);
+  db.column(sql`SELECT oid::regclass::text FROM pg_class WHERE relkind = 'r' AND relpersistence <> 't'`);
 
 /** Until the commit, ANALYZE reads 3,000 rows of a table instead of 30,000. */
 export const takeSmallSamples = ({ db }: Work): Promise<void> =>

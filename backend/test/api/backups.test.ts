@@ -7,7 +7,7 @@ import { expect, test } from 'vitest';
 import { writeArchive } from '../../src/disk/archive';
 import { BACKED_UP_TABLES } from '../../src/repositories/snapshots';
 import { writeBackup } from '../../src/services/backups/backup';
-import { Client, PASSWORD, refused } from '../support/client';
+import { Client, PASSWORD } from '../support/client';
 import { addCar, newCompany } from '../support/fleet';
 import { command, serve } from '../support/process';
 import { newBusyFleet, readAll, restoreInto } from '../support/records';
