@@ -17,7 +17,8 @@ import { rowReaders } from './rows';
 
 /** A row with its indexes and all that follows from it, generously. */
 const DISK_BYTES_PER_ROW = 3000;
-const MOST_ROWS_A_STEP = 1000;
+/** Rejected rows are quick, so the pace alone would give the first good ones after them too long a step. */
+const MOST_ROWS_A_STEP = 400;
 const MOST_ROWS_TO_FINISH_AN_OWNER = 100;
 
 /** Somebody saved or deleted a record while a step was reading. Taken again, the step rejects that row by its line. */
