@@ -36,13 +36,13 @@ test.each(['', '?dryRun=true'])('an accident is reported while /vehicles/import%
   await expect.poll(() => stream.of('progress').at(-1)).toMatchObject({ done: imported, total: imported });
 });
 
-test('twelve large imports take turns, a thirteenth is refused at once, and a small one does not wait', async () => {
+test('ten large imports take turns, an eleventh is refused at once, and a small one does not wait', async () => {
   const { manager } = await newFleet(server);
   const large = (n) => manager.send('POST', '/vehicles/import', carSheet(60, `L${n}`) + '\n'.repeat(60_000));
   let imports;
   const arrived = new Promise((resolve) =>
     betweenSteps(async () => {
-      imports = linesOf(12, (n) => large(n + 10));
+      imports = linesOf(10, (n) => large(n + 10));
       const refusal = await Promise.race(imports);
       resolve([refusal, await manager.post('/vehicles/import', carSheet(1))]);
     }),
@@ -50,7 +50,7 @@ test('twelve large imports take turns, a thirteenth is refused at once, and a sm
   const first = large(99);
   expect(await arrived).toMatchObject([{ status: 429, body: { code: 'too_many_imports' } }, { imported: 1 }]);
   const answers = await Promise.all([first, ...imports]);
-  expect(answers.filter(({ body }) => body.imported === 60)).toHaveLength(12);
+  expect(answers.filter(({ body }) => body.imported === 60)).toHaveLength(10);
 });
 
 test('what another manager adds between two steps is rejected by its line', async () => {

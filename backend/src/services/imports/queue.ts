@@ -14,7 +14,7 @@ function queue(atOnce: number, most: number): <T>(run: () => Promise<T>) => Prom
   };
 }
 
-const [small, large] = [queue(2, 50), queue(1, 12)];
+const [small, large] = [queue(2, 50), queue(1, 10)];
 
 /** An import that waits holds only its file. A small one never waits for a large one. */
 export const inTurn = <T>(file: Uint8Array, run: () => Promise<T>): Promise<T> =>
