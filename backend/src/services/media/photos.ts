@@ -2,17 +2,16 @@ import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE } from '@corporate-car/domain/media';
 import { Semaphore } from 'async-mutex';
 import sharp from 'sharp';
 import { Refusal, tooLarge, unsupported } from '../../errors';
-import { shrinkByChannel } from './progressive';
+import { shrinkProgressive } from './jpeg/progressive';
 
 const MAX_PIXELS = 50_000_000;
 const THUMB_SIDE = 320;
 /** More than any photo that the app sends. */
 const LARGE_PIXELS = 4_000_000;
-const HUGE_PIXELS = 20_000_000;
 /** Each holds its upload in memory while it waits. */
 const MOST_LARGE_WAITING = 40;
 
-// Decoding a large photo can take 200 MB, so they take turns. Small ones, an accident's among them, never wait for them.
+// Large photos take turns, which bounds the memory. Small ones, an accident's among them, never wait for them.
 const [small, large] = [new Semaphore(2), new Semaphore(1)];
 let largeWaiting = 0;
 
@@ -54,8 +53,8 @@ export async function preparePhoto(bytes: Buffer): Promise<[full: Buffer, thumb:
   const pixels = width * height;
   if (pixels > MAX_PIXELS) throw tooLarge('A photo can have at most 50 megapixels. Make it smaller and try again.');
   return inTurn(pixels, async () => {
-    const costly = format === 'jpeg' && isProgressive && pixels > HUGE_PIXELS;
-    const source = costly ? await shrinkByChannel(bytes, MAX_PHOTO_SIDE).catch(refuse) : bytes;
+    const costly = format === 'jpeg' && isProgressive && pixels > LARGE_PIXELS;
+    const source = costly ? await shrinkProgressive(bytes, MAX_PHOTO_SIDE).catch(refuse) : bytes;
     const full = await jpeg(source, MAX_PHOTO_SIDE).catch(refuse);
     return [full, await jpeg(full, THUMB_SIDE)];
   });

@@ -1,4 +1,12 @@
-export const MARKER = { baseline: 0xc0, progressive: 0xc2, huffman: 0xc4, end: 0xd9, scan: 0xda, restarts: 0xdd };
+export const MARKER = {
+  baseline: 0xc0,
+  progressive: 0xc2,
+  huffman: 0xc4,
+  end: 0xd9,
+  scan: 0xda,
+  quantisation: 0xdb,
+  restarts: 0xdd,
+};
 
 export interface Segment {
   marker: number;
