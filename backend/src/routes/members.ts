@@ -18,5 +18,5 @@ export const memberRoutes = [
   route(deletion.get, EVERYONE, deletions.getDeletionRequest),
   route(deletion.create, EVERYONE, deletions.requestDeletion),
   route(deletion.mentions, ADMINS, deletions.listMentions),
-  route(deletion.complete, ADMINS, deletions.completeDeletion),
+  route(deletion.complete, ADMINS, deletions.completeDeletion, { long: true }),
 ];

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, dayIn, formatDay } from '@corporate-car/domain/dates';
 import { DELETION_DEADLINE_DAYS, type deletionRequestEndpoints as api } from '@corporate-car/domain/deletionRequests';
 import { trustedNow } from '../../clock';
-import { atomically, type Context, type Scope } from '../../context';
+import type { Context, Scope } from '../../context';
 import { conflict, forbidden, found } from '../../errors';
 import { takeTurn } from '../../repositories/companies';
 import { findDeletionRequest, insertDeletionRequest, openRequestsBefore } from '../../repositories/deletionRequests';
@@ -11,6 +11,7 @@ import { requireSuccessor } from '../members/members';
 import { accessTo } from '../shared/access';
 import { changed, notify } from '../shared/live';
 import { Repeat, type Service } from '../shared/service';
+import { inLane, step } from '../shared/steps';
 import { eraseMember } from './erasure';
 import { describeMentions, mentionsOf } from './mentions';
 
@@ -48,8 +49,10 @@ export const requestDeletion: Service<typeof api.create> = async (context, { use
   return request;
 };
 
-export const listMentions: Service<typeof api.mentions> = async (context, which) =>
-  describeMentions(await mentionsOf(context, (await access.get(context, which)).userId));
+export const listMentions: Service<typeof api.mentions> = async (context, which) => {
+  const { userId } = await access.get(context, which);
+  return describeMentions(await inLane(context, () => mentionsOf(context, userId)));
+};
 
 export const completeDeletion: Service<typeof api.complete> = async (context, { id, ...decisions }) => {
   await takeTurn(context, 'members');
@@ -65,7 +68,7 @@ export async function completeDueDeletions(outer: Scope): Promise<void> {
     outer,
     new Date(trustedNow(outer).getTime() - (DELETION_DEADLINE_DAYS - 1) * DAY_MS),
   )) {
-    await atomically(outer, async (scope) => {
+    await step(outer, async (scope) => {
       await takeTurn(scope, 'members');
       const current = await findDeletionRequest(scope, request.id);
       if (current?.status === 'received' && !current.needsSuccessor) await eraseMember(scope, current);

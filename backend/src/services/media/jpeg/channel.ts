@@ -1,4 +1,3 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { range, sortBy } from 'es-toolkit';
 
 /** A block's 64 frequencies, across and down, in the order in which a file gives them. */
@@ -61,7 +60,7 @@ export class Channel {
   }
 
   /** The channel at `size` eighths of its width and height. `steps` is its quantisation table. */
-  async draw(steps: number[]): Promise<{ samples: Uint8ClampedArray; width: number; height: number }> {
+  draw(steps: number[]): { samples: Uint8ClampedArray; width: number; height: number } {
     const { size, kept, layout } = this;
     const area = size * size;
     const wave = (frequency: number, at: number): number =>
@@ -76,7 +75,7 @@ export class Channel {
 
     const [width, height] = [Math.ceil((layout.width * size) / 8), Math.ceil((layout.height * size) / 8)];
     const samples = new Uint8ClampedArray(width * height);
-    const drawRow = (y: number): void => {
+    for (let y = 0; y < height; y += 1) {
       for (let x = 0; x < width; x += 1) {
         const first = (Math.floor(y / size) * layout.across + Math.floor(x / size)) * area;
         const within = (y % size) * size + (x % size);
@@ -85,10 +84,6 @@ export class Channel {
           sample += (kept[first + slot] ?? 0) * (shares[slot * area + within] ?? 0);
         samples[y * width + x] = sample;
       }
-    };
-    for (let y = 0; y < height; y += 1) {
-      drawRow(y);
-      if (y % 64 === 0) await nextTurn();
     }
     return { samples, width, height };
   }

@@ -49,14 +49,16 @@ function quantisationTables(segments: Segment[]): Map<number, number[]> {
   return tables;
 }
 
-async function readChannels(segments: Segment[], frame: Buffer, eighths: number): Promise<Channel[]> {
+function readChannels(segments: Segment[], frame: Buffer, small: Size): Channel[] {
   if (segments.filter(({ marker }) => marker === MARKER.scan).length > MOST_SCANS) throw new Error('Too many scans');
-  const channels = layoutsOf(frame).map((layout) => new Channel(layout, eighths));
+  const eighthsOf = ({ width, height }: Size): number =>
+    Math.min(Math.ceil(8 * Math.max(small.width / width, small.height / height)), 8);
+  const channels = layoutsOf(frame).map((layout) => new Channel(layout, eighthsOf(layout)));
   const coding: Coding = { restartEvery: 0, tables: new Map() };
   for (const segment of segments) {
     if (segment.marker === MARKER.huffman) readCodeTables(segment.body, coding.tables);
     if (segment.marker === MARKER.restarts) coding.restartEvery = segment.body.readUInt16BE();
-    if (segment.marker === MARKER.scan) await readScan(segment, channels, coding);
+    if (segment.marker === MARKER.scan) readScan(segment, channels, coding);
   }
   return channels;
 }
@@ -64,7 +66,7 @@ async function readChannels(segments: Segment[], frame: Buffer, eighths: number)
 /** With the standard tables, so that those of any one channel serve for all. */
 async function asGreyJpeg(channel: Channel, steps: number[] | undefined, size: Size): Promise<Segment[]> {
   if (!steps) throw new Error('The JPEG lacks a table');
-  const { samples, width, height } = await channel.draw(steps);
+  const { samples, width, height } = channel.draw(steps);
   const grey = await sharp(samples, { raw: { width, height, channels: 1 } })
     .resize({ ...size, fit: 'fill' })
     .toColourspace('b-w')
@@ -84,7 +86,7 @@ export async function shrinkProgressive(jpeg: Buffer, side: number): Promise<Buf
   const { width, height } = sizeOf(frame);
   const scale = Math.min(side / Math.max(width, height), 1);
   const small = { width: Math.round(width * scale) || 1, height: Math.round(height * scale) || 1 };
-  const channels = await readChannels(segments, frame, Math.ceil(8 * scale));
+  const channels = readChannels(segments, frame, small);
   const tables = quantisationTables(segments);
 
   const frameOfAll = (grey: Buffer): Buffer =>

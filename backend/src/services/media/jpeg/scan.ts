@@ -1,10 +1,7 @@
-import { setImmediate as nextTurn } from 'node:timers/promises';
 import { range } from 'es-toolkit';
 import { Bits, type CodeTable } from './bits';
 import type { Channel } from './channel';
 import type { Segment } from './segments';
-
-const UNITS_IN_A_TURN = 20_000;
 
 /** What is in force when a scan begins. */
 export interface Coding {
@@ -78,7 +75,7 @@ class BlockReader {
 }
 
 /** Adds what one scan of a progressive JPEG says to its channels. */
-export async function readScan({ body, coded }: Segment, channels: Channel[], coding: Coding): Promise<void> {
+export function readScan({ body, coded }: Segment, channels: Channel[], coding: Coding): void {
   const [first = 0, last = 0, places = 0] = body.subarray(-3);
   const band = { first, last, unit: 1 << (places & 15), refines: places >> 4 > 0 };
   const bits = new Bits(coded ?? Buffer.of());
@@ -97,7 +94,7 @@ export async function readScan({ body, coded }: Segment, channels: Channel[], co
   const columns = alone ? Math.ceil(width / 8) : across / unit.across;
   const units = columns * (alone ? Math.ceil(height / 8) : down / unit.down);
 
-  function readUnit(index: number): void {
+  for (let index = 0; index < units; index += 1) {
     if (index > 0 && coding.restartEvery > 0 && index % coding.restartEvery === 0)
       for (const each of [bits, ...readers]) each.restart();
     const column = index % columns;
@@ -109,9 +106,5 @@ export async function readScan({ body, coded }: Segment, channels: Channel[], co
       for (let y = 0; y < high; y += 1)
         for (let x = 0; x < wide; x += 1) reader.read((row * high + y) * layout.across + column * wide + x);
     }
-  }
-  for (let index = 0; index < units; index += 1) {
-    readUnit(index);
-    if (index % UNITS_IN_A_TURN === 0) await nextTurn();
   }
 }
