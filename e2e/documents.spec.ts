@@ -56,6 +56,11 @@ test('120 cars and their documents move in from a spreadsheet, and one renewal m
     mimeType: 'application/pdf',
     buffer: Buffer.from('%PDF-1.4\n%%EOF'),
   });
+  await manager.page.route('**/documents/renew', async (route) => {
+    const response = await route.fetch();
+    await manager.sees('Renewing: 120 of 120');
+    await route.fulfill({ response });
+  });
   await manager.save({ Number: 'FLEET-2' }, 'Renew 120 documents');
   await manager.sees('No matches');
   expect((await downloaded(manager, 'Export')).filter((line) => line.includes('FLEET-2'))).toHaveLength(120);
