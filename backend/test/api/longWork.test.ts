@@ -77,7 +77,7 @@ function onFirstStep(member, act) {
 function holdLane() {
   let release;
   const released = new Promise((resolve) => (release = resolve));
-  for (const _ of range(2)) void inLane(server.work, () => released);
+  void Promise.all(range(2).map(() => inLane(server.work, () => released)));
   onTestFinished(() => release());
   return () => release();
 }
