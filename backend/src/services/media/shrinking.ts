@@ -4,6 +4,8 @@ import { unsupported } from '../../errors';
 import { shrinkProgressive } from './jpeg/progressive';
 
 const THUMB_SIDE = 320;
+/** Up to here libjpeg reads a progressive photo in 80 MB, and far quicker. */
+const MOST_PIXELS_HELD = 13_000_000;
 
 export type Shrunk = [full: Buffer, thumb: Buffer];
 
@@ -34,7 +36,7 @@ export async function shrinkPhoto(bytes: Buffer): Promise<Shrunk> {
 
 /** For the child process: it can keep a thread busy for a second. */
 export async function shrinkLargePhoto(bytes: Buffer): Promise<Shrunk> {
-  const { format, isProgressive } = await describePhoto(bytes);
-  const progressive = format === 'jpeg' && isProgressive;
-  return shrinkPhoto(progressive ? await shrinkProgressive(bytes, MAX_PHOTO_SIDE).catch(refuse) : bytes);
+  const { format, isProgressive, width, height } = await describePhoto(bytes);
+  const costly = format === 'jpeg' && isProgressive && width * height > MOST_PIXELS_HELD;
+  return shrinkPhoto(costly ? await shrinkProgressive(bytes, MAX_PHOTO_SIDE).catch(refuse) : bytes);
 }

@@ -1,3 +1,5 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
+import { chunk } from 'es-toolkit';
 import ICAL from 'ical.js';
 
 // A line may have 75 bytes, and the library does not count the space that starts a folded one.
@@ -60,5 +62,14 @@ const HEADER: Property[] = [
   ['x-published-ttl', {}, 'unknown', 'PT1H'],
 ];
 
-export const iCalendar = (now: Date, events: CalendarEvent[]): string =>
-  ICAL.stringify(['vcalendar', HEADER, events.map((each) => event(now, each))]);
+const EVENTS_IN_A_TURN = 100;
+
+/** A fleet's calendar takes long to write, so other requests get their turns in between. */
+export async function iCalendar(now: Date, events: CalendarEvent[]): Promise<string> {
+  let written = '';
+  for (const some of chunk(events, EVENTS_IN_A_TURN)) {
+    written += some.map((each) => ICAL.stringify(event(now, each))).join('');
+    await nextTurn();
+  }
+  return ICAL.stringify(['vcalendar', HEADER, []]).replace('END:VCALENDAR', (end) => written + end);
+}

@@ -75,15 +75,19 @@ export class Channel {
 
     const [width, height] = [Math.ceil((layout.width * size) / 8), Math.ceil((layout.height * size) / 8)];
     const samples = new Uint8ClampedArray(width * height);
-    for (let y = 0; y < height; y += 1) {
-      for (let x = 0; x < width; x += 1) {
-        const first = (Math.floor(y / size) * layout.across + Math.floor(x / size)) * area;
-        const within = (y % size) * size + (x % size);
-        let sample = 128;
-        for (let slot = 0; slot < area; slot += 1)
-          sample += (kept[first + slot] ?? 0) * (shares[slot * area + within] ?? 0);
-        samples[y * width + x] = sample;
+    const patch = new Float32Array(area);
+    for (let block = 0; block < layout.across * layout.down; block += 1) {
+      patch.fill(128);
+      for (let slot = 0; slot < area; slot += 1) {
+        const amount = kept[block * area + slot] ?? 0;
+        if (amount === 0) continue;
+        for (let n = 0; n < area; n += 1) patch[n] = (patch[n] ?? 0) + amount * (shares[slot * area + n] ?? 0);
       }
+      const left = (block % layout.across) * size;
+      const top = Math.floor(block / layout.across) * size;
+      for (let y = 0; y < size && top + y < height; y += 1)
+        for (let x = 0; x < size && left + x < width; x += 1)
+          samples[(top + y) * width + left + x] = patch[y * size + x] ?? 0;
     }
     return { samples, width, height };
   }
