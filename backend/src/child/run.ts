@@ -18,7 +18,8 @@ function start(): ChildProcess {
   const child = fork(CHILD_PROCESS, {
     execArgv: [`--max-old-space-size=${HEAP_MB}`, '--max-semi-space-size=2', `--wasm-max-mem-pages=${WASM_PAGES}`],
     // It gets none of the server's secrets. Node adds the variables that Windows needs.
-    env: {},
+    // With a fixed threshold, glibc gives large buffers back as soon as they are freed.
+    env: { MALLOC_MMAP_THRESHOLD_: '131072' },
     serialization: 'advanced',
     stdio: ['ignore', 'ignore', 'ignore', 'ipc'],
   });
