@@ -177,7 +177,10 @@ export const documentEndpoints = {
     path: '/documents/renew',
     summary: 'Renew many vehicle documents with shared dates and scan. Without `number`, each keeps its own',
     body: term.extend({ documentIds: field.manyIds, number: term.shape.number.nullish() }),
-    response: z.object({ renewed: z.number(), skipped: z.number().describe('Those already renewed or retired') }),
+    response: z.object({
+      renewed: z.number(),
+      skipped: z.number().describe('Those already renewed or retired, or changed meanwhile'),
+    }),
     slow: true,
   }),
 };

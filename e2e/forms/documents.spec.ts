@@ -81,7 +81,7 @@ formCase('Renew many', 'RenewMany', async (world) => {
     edit: { fill: { Number: 'FLEET-2' } },
     meanwhile: {
       change: () => world.admin.api(`/documents/${first.id}/renew`, { ...NEXT, number: 'THEIRS' }),
-      says: '1 document renewed, 1 already renewed or retired',
+      says: '1 document renewed, 1 already renewed, retired or changed',
       stored: [{ number: 'THEIRS' }, { number: 'FLEET-22' }],
     },
   };

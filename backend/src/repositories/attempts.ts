@@ -28,6 +28,12 @@ export const findAttempt = <Outcome>(
 export const deleteOldAttempts = (work: Work): Promise<void> =>
   work.db.run(sql`DELETE FROM attempts WHERE created_at < ${new Date(trustedNow(work).getTime() - KEPT_MS)}`);
 
+const tallyKey = (keyHash: string): string => `tally:${keyHash}`;
+
+/** There is one once a write in steps has taken its first. */
+export const findTally = (work: Work, keyHash: string): Promise<{ requestHash: string } | undefined> =>
+  findAttempt(work, tallyKey(keyHash));
+
 /** Adds to the count of records that a write in steps has changed so far, in all its runs. It has a row of its own. */
 export const addToTally = (
   work: Work,
@@ -35,6 +41,6 @@ export const addToTally = (
   count: number,
 ): Promise<{ requestHash: string; tally: number }> =>
   work.db.one(sql`
-    INSERT INTO attempts ${values({ keyHash: `tally:${keyHash}`, userId, requestHash, outcome: String(count), createdAt: latestNow(work) })}
+    INSERT INTO attempts ${values({ keyHash: tallyKey(keyHash), userId, requestHash, outcome: String(count), createdAt: latestNow(work) })}
     ON CONFLICT (key_hash) DO UPDATE SET outcome = to_jsonb(attempts.outcome::int + excluded.outcome::int)
     RETURNING request_hash AS "requestHash", outcome AS tally`);

@@ -2,7 +2,7 @@ import type { LongWork } from '@corporate-car/domain/events';
 import { sum, uniq } from 'es-toolkit';
 import type { Context } from '../../context';
 import { keyReused } from '../../errors';
-import { addToTally } from '../../repositories/attempts';
+import { addToTally, findTally } from '../../repositories/attempts';
 import { commitWrite, findAttempt } from './attempts';
 import { inSteps } from './steps';
 
@@ -28,7 +28,10 @@ export async function writeInBulk<Answer>(outer: Context, write: BulkWrite<Answe
   // The caller of a write that has been finished before is answered from its record.
   if (attempt && (await findAttempt(outer, attempt.keyHash))) throw keyReused();
   const ids = uniq(write.ids).sort();
-  await write.check(ids);
+  const begun = attempt && (await findTally(outer, attempt.keyHash));
+  if (begun && begun.requestHash !== attempt.requestHash) throw keyReused();
+  // Once begun it must be able to end, also if one of its records has been archived or deleted since.
+  if (!begun) await write.check(ids);
 
   const steps = await inSteps(
     outer,

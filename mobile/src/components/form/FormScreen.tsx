@@ -18,7 +18,8 @@ interface SubmitProps {
 }
 
 /** What became of the last attempt, and what has changed under the form. */
-export function FormBanners({ form: { failure, inDoubt, noted, keepSaved } }: { form: FormStatus }): ReactNode {
+export function FormBanners({ form, progress }: Pick<SubmitProps, 'form' | 'progress'>): ReactNode {
+  const { failure, inDoubt, noted, keepSaved } = form;
   const fields = noted.map((label) => label.replace(/ \(.*\)$/, '')).join(', ');
   if (failure === ALREADY_SAVED) {
     return (
@@ -33,13 +34,16 @@ export function FormBanners({ form: { failure, inDoubt, noted, keepSaved } }: { 
     );
   }
   const changed = fields && `Changed meanwhile: ${fields}`;
+  const doubt = progress
+    ? 'It may be done in part, or in full. Retry does the rest.'
+    : 'It may have arrived all the same. Retry stores it only once.';
   if (!failure) return changed ? <Banner tone="caution" icon="git-compare" title={changed} /> : null;
   return (
     <Banner
       tone="bad"
       icon={failure.code === 'offline' ? 'cloud-offline' : 'alert-circle'}
       title={failure.message}
-      text={inDoubt ? 'It may have arrived all the same. Retry stores it only once.' : changed}
+      text={inDoubt ? doubt : changed}
     />
   );
 }
@@ -53,7 +57,7 @@ export function Submit({ form, action = 'Save', danger, progress }: SubmitProps)
   }
   return (
     <>
-      <FormBanners form={form} />
+      <FormBanners form={form} progress={progress} />
       {sending && progress && <WorkProgress {...progress} />}
       <Button
         label={failure && !isFinal(failure) && failure.status !== 401 ? 'Retry' : action}

@@ -77,7 +77,9 @@ function RenewMany({
     },
     save: async (values, { send }) => {
       const { renewed, skipped } = await send(documentEndpoints.renewMany, values);
-      finish(`${counted(renewed, 'document')} renewed${skipped > 0 ? `, ${skipped} already renewed or retired` : ''}`);
+      finish(
+        `${counted(renewed, 'document')} renewed${skipped > 0 ? `, ${skipped.toLocaleString()} already renewed, retired or changed` : ''}`,
+      );
     },
   });
   const { documentIds, validFrom, issuedOn } = form.values;

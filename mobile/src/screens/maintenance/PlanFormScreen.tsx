@@ -35,7 +35,9 @@ function PlanForm({ plan }: { plan?: MaintenancePlan }): ReactNode {
       else if (first && !second) await send(maintenancePlanEndpoints.create, { ...values, vehicleId: first });
       else {
         const { created, skipped } = await send(maintenancePlanEndpoints.apply, values);
-        return finish(`Added to ${counted(created, 'vehicle')}${skipped > 0 ? `; ${skipped} already had it` : ''}`);
+        return finish(
+          `Added to ${counted(created, 'vehicle')}${skipped > 0 ? `; ${skipped.toLocaleString()} already had it or left the fleet` : ''}`,
+        );
       }
       finish('Plan saved');
     },
@@ -51,7 +53,7 @@ function PlanForm({ plan }: { plan?: MaintenancePlan }): ReactNode {
     <FormScreen
       title={plan ? 'Edit plan' : 'Add plan'}
       form={form}
-      progress={{ name: 'plans', doing: 'Adding to vehicles' }}
+      progress={many ? { name: 'plans', doing: 'Adding to vehicles' } : undefined}
     >
       <Section icon="repeat" title="Interval" subtitle="By distance, by time, or whichever comes first.">
         {!plan && <VehicleField {...form.field('vehicleIds', 'Vehicles')} />}
