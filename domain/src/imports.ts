@@ -3,6 +3,8 @@ import { endpoint, type InputOf } from './endpoint';
 import * as field from './fields';
 
 export const MAX_CSV_BYTES = 5 * 1024 * 1024;
+/** Each step of an import works out its owners' whole histories, which takes time by the square of their length. */
+export const MAX_DOCUMENTS_PER_OWNER = 200;
 
 export interface ImportColumn {
   name: string;

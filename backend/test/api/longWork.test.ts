@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { MAX_DOCUMENTS_PER_OWNER } from '@corporate-car/domain/imports';
 import { range } from 'es-toolkit';
 import { raw } from 'sql-template-tag';
 import { expect, onTestFinished, test } from 'vitest';
@@ -39,6 +40,8 @@ const ACTIONS = [
     body: { name: 'Service', everyMonths: 12 },
     other: { name: 'Tyres' },
     whole: { created: CARS, skipped: 0 },
+    withdraw: (manager, id) => manager.patch(`/vehicles/${id}`, { archived: true }),
+    rest: { created: CARS - 1, skipped: 1 },
   },
   {
     action: 'renewing many',
@@ -49,6 +52,8 @@ const ACTIONS = [
     body: { issuedOn: '2027-06-01', validFrom: '2028-01-01', expiresOn: '2028-12-31' },
     other: { number: 'Another' },
     whole: { renewed: CARS, skipped: 0 },
+    withdraw: (manager, id) => manager.send('DELETE', `/documents/${id}`),
+    rest: { renewed: CARS - 1, skipped: 1 },
   },
 ];
 
@@ -96,20 +101,33 @@ test.each(ACTIONS)('$action lets an accident in between its steps, and reports i
   await expect.poll(() => stream.of('progress').at(-1)).toMatchObject({ name: action.name, done: CARS, total: CARS });
 });
 
-test.each(ACTIONS)('$action is finished after a cut, and answers with its whole outcome', async (action) => {
-  const { manager, send, added } = await prepare(action);
+async function cutAfterFirstStep({ manager, send }) {
   const setRole = (role) => run(`UPDATE users SET role = '${role}' WHERE id = '${manager.id}'`);
   onFirstStep(manager, () => void setRole('driver').finally(holdLane()));
   expect((await send()).status).toBe(401);
+  await setRole('manager');
+}
+
+test.each(ACTIONS)('$action is finished after a cut, and answers with its whole outcome', async (action) => {
+  const { manager, send, added } = await prepare(action);
+  await cutAfterFirstStep({ manager, send });
   const soFar = await added();
   expect(soFar).toSatisfy((count) => count > 0 && count < CARS);
 
-  await setRole('manager');
   expect((await send(action.other)).body.code).toBe('key_reused');
   expect(await added()).toBe(soFar);
   const together = await Promise.all([send(), send()]);
   expect([...together, await send()].map(({ body }) => body)).toEqual([action.whole, action.whole, action.whole]);
   expect(await added()).toBe(CARS);
+});
+
+test.each(ACTIONS)('$action is finished after a cut, without a record that has gone since', async (action) => {
+  const fleet = await prepare(action);
+  await cutAfterFirstStep(fleet);
+  await action.withdraw(fleet.admin, fleet[action.ids].toSorted().at(-1));
+
+  expect((await fleet.send(action.other)).body.code).toBe('key_reused');
+  expect((await fleet.send()).body).toEqual(action.rest);
 });
 
 test.each(ACTIONS)('$action changes nothing if its last record is unknown', async (action) => {
@@ -125,6 +143,24 @@ test('renewing many changes nothing if one document would be cut short', async (
   await manager.patch(`/documents/${documentIds.toSorted().at(-1)}`, { expiresOn: '2030-01-01' });
   await refused(manager.post('/documents/renew', { ...ACTIONS[1].body, documentIds }), 400, 'expiresOn');
   expect(await added()).toBe(0);
+});
+
+test('an import takes one car’s documents up to a limit, counting those on file, as its preview says', async () => {
+  const { manager } = await largeFleet();
+  const rows = range(MAX_DOCUMENTS_PER_OWNER + 200).map((n) => `CAR0,Other,Permit ${n},N${n},2026-01-01,2028-12-31`);
+  const file = ['plate,type,title,number,issued,expires', ...rows, 'CAR1,Other,Permit,N,2026-01-01,2028-12-31'].join(
+    '\n',
+  );
+  const preview = await manager.post('/documents/import?dryRun=true', file);
+  const result = await manager.post('/documents/import', file);
+
+  expect(result).toEqual(preview);
+  expect([result.imported, result.rejected.length]).toEqual([MAX_DOCUMENTS_PER_OWNER, 201]);
+  expect(result.rejected[0]).toEqual({
+    line: MAX_DOCUMENTS_PER_OWNER + 1,
+    message: expect.stringMatching(/CAR0 .* 200/),
+  });
+  expect((await manager.post('/documents/import', file)).imported).toBe(0);
 });
 
 test('new requirements are saved without working out the fleet, and each reader sees them at once', async () => {

@@ -9,7 +9,9 @@ import {
   type Document,
   type DocumentType,
 } from '@corporate-car/domain/documents';
+import { MAX_DOCUMENTS_PER_OWNER } from '@corporate-car/domain/imports';
 import { unique } from '@corporate-car/domain/lists';
+import { countBy } from 'es-toolkit';
 import { bareWord } from '../../csv/table';
 import { invalid, validated } from '../../errors';
 import { documents, documentsOf, type DocumentRow } from '../../repositories/documents';
@@ -63,6 +65,7 @@ export const documentImporter: Importer<'documents', Item> = {
       (each) => !claims.get(identityOf(each)),
     );
     const identities = new Set(filed.map(identityOf));
+    const countOnFile = countBy(filed, (each) => each.ownerId);
     const watched = new Map(filed.filter((each) => each.watched).map((each) => [termOf(each), each]));
 
     function ownerOf(
@@ -100,6 +103,13 @@ export const documentImporter: Importer<'documents', Item> = {
             number: `${documentName(item)} ${item.number} of ${ownerName} is a duplicate of ${twin ? `line ${twin.line}` : 'a document on file'}.`,
           });
         requireNoCorrection(item, watched.get(termOf(item)));
+        const count = (claims.get(item.ownerId)?.count ?? 0) + 1;
+        if (count + (countOnFile[item.ownerId] ?? 0) > MAX_DOCUMENTS_PER_OWNER)
+          throw invalid({
+            [owner.ownerType === 'vehicle' ? 'plate' : 'driverEmail']:
+              `${ownerName} would have more than ${MAX_DOCUMENTS_PER_OWNER} documents. Check this column, or leave out the oldest.`,
+          });
+        claims.set(item.ownerId, { line, count });
         claims.set(identity, { line });
         return item;
       },

@@ -11,6 +11,8 @@ const PREVIEW_ROWS = 10;
 export interface Claim {
   line: number;
   plate?: string;
+  /** Of something that several rows may have: how many have it so far. */
+  count?: number;
 }
 export type Claims = Pick<Map<string, Claim>, 'get'> & { set: (key: string, claim: Claim) => void };
 
