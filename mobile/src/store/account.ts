@@ -4,6 +4,7 @@ import { connect, hangUp, keepTokens } from '../api/http';
 import { openCache, wipeCache } from '../offline/cache';
 import { wipeMedia } from '../offline/media';
 import { forgetNotices } from '../offline/notices';
+import { forgetImports } from '../offline/sentImports';
 import { closeOutbox, openOutbox } from '../offline/outbox';
 import { reportError } from '../services/crashReports';
 import { readValue, removeValue, writeValue } from '../storage/values';
@@ -73,7 +74,7 @@ export async function signOut(signOutReason?: string): Promise<void> {
     await hangUp();
     // Another tab may already have signed someone else in.
     if (((await readValue<Account>(ACCOUNT)) ?? account).user.id !== account.user.id) return;
-    await Promise.all([removeValue(ACCOUNT), wipeCache(), wipeMedia(), forgetNotices()]);
+    await Promise.all([removeValue(ACCOUNT), wipeCache(), wipeMedia(), forgetNotices(), forgetImports()]);
     if (signOutReason) await writeValue(SIGN_OUT_REASON, signOutReason);
   } finally {
     store.dispatch(signedOut({ lastServer: account.server, signOutReason }));

@@ -21,9 +21,11 @@ function Lines({ rows }: { rows: { line: number; text: string }[] }): ReactNode 
 export function ImportReport({
   result: { imported, preview, rejected, invites },
   done,
+  onDownloaded,
 }: {
   result: ImportResult;
   done: boolean;
+  onDownloaded: () => Promise<void>;
 }): ReactNode {
   const [shown, setShown] = useState(MOST_SHOWN);
   return (
@@ -58,13 +60,14 @@ export function ImportReport({
           <SmallButton
             label="Download invite links"
             icon="download-outline"
-            onPress={() =>
-              saveCsv(
+            onPress={async () => {
+              await saveCsv(
                 'invites.csv',
                 csvHeader(['email', 'code', 'link']) +
                   csvRows(invites.map(({ email, inviteCode, inviteUrl }) => [email, inviteCode, inviteUrl])),
-              )
-            }
+              );
+              await onDownloaded();
+            }}
           />
         </Section>
       )}

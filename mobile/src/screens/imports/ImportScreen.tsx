@@ -8,7 +8,8 @@ import {
   type ImportResult,
 } from '@corporate-car/domain/imports';
 import { counted } from '@corporate-car/domain/words';
-import { useState, type ReactNode } from 'react';
+import { randomUUID } from 'expo-crypto';
+import { useEffect, useState, type ReactNode } from 'react';
 import { write } from '../../api/calls';
 import { asFailure, isFinal, type Failure } from '../../api/failure';
 import { Banner } from '../../components/Banner';
@@ -21,19 +22,17 @@ import { Screen } from '../../components/Screen';
 import { Hint } from '../../components/Text';
 import { WorkProgress } from '../../components/WorkProgress';
 import { goBack, useParams } from '../../navigation/go';
+import { forgetImport, noteImport, unfinishedImport, type SentImport } from '../../offline/sentImports';
 import { pickCsv } from '../../services/csvFiles';
 import { saveCsv } from '../../services/outside';
 import { ImportReport } from './ImportReport';
 
-interface Attempt {
+interface Attempt extends SentImport {
   name: string;
   csv: string;
-  dateOrder?: 'dmy' | 'mdy';
-  /** The user's word on what a column means, by its position from 1. */
-  mapping: Record<number, string | undefined>;
   result?: ImportResult;
   failure?: Failure;
-  /** `asked` is an import, not a preview, that got no answer. Only repeating it tells what it did. */
+  /** `asked` is an import, not a preview, whose answer the user has not had. Only repeating it tells what it did. */
   stage?: 'asked' | 'done';
 }
 
@@ -81,31 +80,45 @@ export function ImportScreen(): ReactNode {
       .map(({ name }) => name)
       .join(', ');
 
-  async function send({ name, csv, dateOrder, mapping }: Attempt, dryRun: boolean): Promise<void> {
+  async function send({ name, csv, key, dateOrder, mapping }: Attempt, dryRun: boolean): Promise<void> {
     const mapped = Object.entries(mapping)
       .flatMap(([position, column]) => (column ? `${position}:${column}` : []))
       .join();
     setDoing(dryRun ? 'preview' : 'import');
-    const outcome = await write(importEndpoints[kind], { csv, dateOrder, dryRun, columns: mapped }).then(
+    if (!dryRun) await noteImport(kind, csv, { key, dateOrder, mapping });
+    const outcome = await write(importEndpoints[kind], { csv, dateOrder, dryRun, columns: mapped }, { key }).then(
       (result): Partial<Attempt> => ({ result, stage: dryRun ? undefined : 'done' }),
       (error: unknown): Partial<Attempt> => {
         const failure = asFailure(error);
         return { failure, stage: dryRun || isFinal(failure) ? undefined : 'asked' };
       },
     );
+    if (!dryRun && !outcome.stage) await forgetImport(kind, csv);
     setDoing(undefined);
-    setAttempt({ name, csv, dateOrder, mapping, ...outcome });
+    setAttempt({ name, csv, key, dateOrder, mapping, ...outcome });
   }
 
-  const preview = (next: Attempt): Promise<void> => send(next, true);
+  const preview = (next: Omit<Attempt, 'key'>): Promise<void> => send({ ...next, key: randomUUID() }, true);
 
   async function choose(): Promise<void> {
     const file = await pickCsv();
-    if (file) await preview({ ...file, mapping: {} });
+    if (!file) return;
+    const sent = await unfinishedImport(kind, file.csv);
+    if (sent) setAttempt({ ...file, ...sent, stage: 'asked' });
+    else await preview({ ...file, mapping: {} });
+  }
+
+  async function startAgain(given: Attempt): Promise<void> {
+    await forgetImport(kind, given.csv);
+    await preview(given);
   }
 
   const { result, failure, stage } = attempt ?? {};
   const done = stage === 'done';
+  // Only a result that reaches the screen has been had, and its invite links only once they are downloaded.
+  const finishedFile = done && result?.invites.length === 0 ? attempt?.csv : undefined;
+  useEffect(() => void (finishedFile && forgetImport(kind, finishedFile)), [kind, finishedFile]);
+
   if (attempt && doing === 'import') {
     return (
       <Screen title={`Import ${kind}`}>
@@ -125,6 +138,20 @@ export function ImportScreen(): ReactNode {
           text={`${attempt.name} may have been imported in part, or in full. Retry goes on from there, and shows the whole result.`}
         />
         <Button label="Retry" onPress={() => send(attempt, false)} />
+      </Screen>
+    );
+  }
+  if (attempt && stage === 'asked') {
+    return (
+      <Screen title={`Import ${kind}`}>
+        <Banner
+          tone="caution"
+          icon="alert-circle"
+          title={`${attempt.name} was sent before`}
+          text="Finishing imports any rows that are left, and shows the whole result with its invite links. Nothing is imported twice."
+        />
+        <Button label="Finish import" onPress={() => send(attempt, false)} />
+        <Button label="Preview as a new import" look="plain" onPress={() => startAgain(attempt)} />
       </Screen>
     );
   }
@@ -183,7 +210,9 @@ export function ImportScreen(): ReactNode {
       {result && done && (
         <Banner tone="good" icon="checkmark-circle" title={`${counted(result.imported, 'row')} imported`} />
       )}
-      {result && <ImportReport result={result} done={done} />}
+      {attempt && result && (
+        <ImportReport result={result} done={done} onDownloaded={() => forgetImport(kind, attempt.csv)} />
+      )}
       {attempt &&
         result &&
         !done &&
