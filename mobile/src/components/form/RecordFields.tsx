@@ -19,7 +19,7 @@ function summarize(picked: Picked, first: string | undefined, none = 'Choose'): 
   const { length } = idsIn(picked);
   if (length === 0) return none;
   if (!first) return `${length} chosen`;
-  return length > 1 ? `${first} and ${length - 1} more` : first;
+  return length > 1 ? `${first} and ${(length - 1).toLocaleString()} more` : first;
 }
 
 const withNone = (options: Option[] | undefined, none: string | undefined): Option[] | undefined =>

@@ -33,7 +33,10 @@ function TroubleCard({ trouble }: { trouble: Trouble }): ReactNode {
             To: jumpedFrom && formatDay(dayOf(since)),
             Since: !jumpedFrom && when(since),
             Cause: cause && (CAUSES[cause] ?? cause),
-            'Free space': freeBytes !== undefined && `About ${(freeBytes / 2 ** 20).toLocaleString()} MB`,
+            'Free space':
+              freeBytes === 0
+                ? 'Almost none'
+                : freeBytes !== undefined && `About ${(freeBytes / 2 ** 20).toLocaleString()} MB`,
             'Last backup': lastBackupOn && formatDay(lastBackupOn),
             Expires: kind === 'certificate_expiring' && expiresAt && when(expiresAt),
           }}
