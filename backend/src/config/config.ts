@@ -83,6 +83,9 @@ export function loadConfig(): Config {
   return parseConfig(process.env);
 }
 
+export const placeOfData = ({ databaseUrl, dataDir }: Config): string =>
+  databaseUrl ? 'The database in DATABASE_URL' : dataDir;
+
 export function addressOf({ publicUrl, tls, host, port }: Config): string {
   const name = ['0.0.0.0', '::'].includes(host) ? 'localhost' : host.includes(':') ? `[${host}]` : host;
   return publicUrl ?? `${tls ? 'https' : 'http'}://${name}:${port}`;

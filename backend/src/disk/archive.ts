@@ -1,13 +1,13 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { createReadStream, createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
+import { rm } from 'node:fs/promises';
 import { dirname } from 'node:path';
 import type { Writable } from 'node:stream';
 import { buffer } from 'node:stream/consumers';
 import { pipeline } from 'node:stream/promises';
 import { createGunzip, createGzip } from 'node:zlib';
 import { extract, pack } from 'tar-stream';
-import { flush } from './durable';
+import { flush, renamePatiently } from './durable';
 
 /** The last entry: a SHA-256 of the name, size and bytes of every entry before it. */
 const CHECKSUM = 'checksum.sha256';
@@ -42,7 +42,7 @@ export async function writeArchive(file: string, fill: (add: EntryHandler) => Pr
   const filled = fillAndSeal().catch((error: Error) => tar.destroy(error));
   try {
     await written;
-    await rename(draft, file);
+    await renamePatiently(draft, file);
     await flush(dirname(file));
   } finally {
     tar.destroy();

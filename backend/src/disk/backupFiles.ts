@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { promisify } from 'node:util';
 import { gunzip, gzip } from 'node:zlib';
-import { flush } from './durable';
+import { flush, renamePatiently } from './durable';
 
 /** The files that a folder's backups share. A media file never changes, so its name stands for its bytes. */
 export const storeIn = (folder: string): string => join(folder, 'files');
@@ -19,7 +19,7 @@ export async function replaceFile(file: string, content: string | Buffer | Reada
   const draft = `${file}.${randomUUID()}.part`;
   try {
     await writeFile(draft, content, { mode: 0o600, flush: true });
-    await rename(draft, file);
+    await renamePatiently(draft, file);
     await flush(dirname(file));
   } finally {
     await rm(draft, { force: true });

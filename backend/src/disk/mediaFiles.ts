@@ -1,7 +1,9 @@
-import { mkdir, rename, rm, writeFile } from 'node:fs/promises';
+import { mkdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import { isPdf } from '@corporate-car/domain/media';
-import { flush } from './durable';
+import { codeOf } from '../errors';
+import { replaceFile } from './backupFiles';
+import { flush, renamePatiently } from './durable';
 
 export const mediaDir = (dataDir: string): string => join(dataDir, 'media');
 export const mediaFile = (dataDir: string, name: string): string => join(mediaDir(dataDir), name.slice(0, 2), name);
@@ -25,9 +27,14 @@ export function writeMediaFile(dataDir: string, name: string, bytes: Buffer): Pr
   return place(file, () => writeFile(file, bytes, { flush: true, mode: 0o600 }));
 }
 
+/** The media folder may be a disk of its own, which no rename reaches. */
 export function moveToMedia(dataDir: string, source: string): Promise<void> {
   const file = mediaFile(dataDir, basename(source));
-  return place(file, () => rename(source, file));
+  return place(file, () =>
+    renamePatiently(source, file).catch(async (error: unknown) =>
+      codeOf(error) === 'EXDEV' ? replaceFile(file, await readFile(source)) : Promise.reject(error),
+    ),
+  );
 }
 
 export async function removeMediaFiles(dataDir: string, path: string): Promise<void> {

@@ -1,4 +1,4 @@
-import type { Config } from '../config/config';
+import { placeOfData, type Config } from '../config/config';
 import { workOf } from '../context';
 import { withRuntime } from '../runtime';
 import { restoreBackup, type AccessSource, type Restored } from '../services/backups/restore';
@@ -8,14 +8,18 @@ const UNKNOWN =
   'who was erased or removed after the backup, or whose role, cars or password changed. Check Members and repeat those.';
 
 export function describeRestore(restored: Restored, move: boolean): Outcome {
-  const { createdAt, safetyCopy, embeddedCopy, lostFiles, sources, ledgerAt, lacksAdmin } = restored;
+  const { createdAt, safetyCopy, embeddedCopy, lostFiles, sources, ledgerAt, lacksAdmin, dropped } = restored;
   const access: Record<AccessSource, string> = {
     present: 'Members, passwords, sign-ins and who drives which car stay as they were before this restore.',
+    newerBackup:
+      'The replaced data came from an older backup, so access is as in this one, less what is known to have been taken away. Check Members.',
     ledger: `Erasures, removals and other losses of access up to ${ledgerAt} were repeated. A member who changed their password after the backup needs a reset code.`,
     olderLedger: `ledger.json dates from ${ledgerAt}, before the backup, so this restore cannot know ${UNKNOWN}`,
     backup: `No ledger.json of this company lies beside the backup or in BACKUP_DIR, so this restore cannot know ${UNKNOWN}`,
   };
   const advice = [
+    dropped.length > 0 &&
+      `The backup lacks ${dropped.join(', ')}. If it was the wrong file, undo this with: corporate-car restore "${safetyCopy}"`,
     ...new Set(sources.map((source) => access[source])),
     !move &&
       sources.some((source) => source !== 'present') &&
@@ -32,5 +36,9 @@ export function describeRestore(restored: Restored, move: boolean): Outcome {
   };
 }
 
-export const restore = async (config: Config, file: string, move: boolean): Promise<Outcome> =>
-  describeRestore(await withRuntime(config, (runtime) => restoreBackup(workOf(runtime), file, { move })), move);
+export async function restore(config: Config, file: string, move: boolean): Promise<Outcome> {
+  const restored = await withRuntime(config, (runtime) => restoreBackup(workOf(runtime), file, { move }));
+  const { result, advice } = describeRestore(restored, move);
+  // Or a restore in the wrong folder would pass for one of the server's data.
+  return { result: restored.safetyCopy ? result : `${result} ${placeOfData(config)} was empty before.`, advice };
+}

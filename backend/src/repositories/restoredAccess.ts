@@ -73,6 +73,8 @@ export async function carryOverUnowned(work: Work): Promise<void> {
   await copyReplaced(work, 'ended_tokens', sql`true`);
 }
 
+export const everyVehicleId = ({ db }: Work): Promise<string[]> => db.column(sql`SELECT id FROM vehicles`);
+
 export const vehiclesInUse = ({ db, company }: Scope): Promise<string[]> =>
   db.column(sql`SELECT id FROM vehicles WHERE company_id = ${company.id} AND NOT archived`);
 

@@ -101,7 +101,7 @@ test('a damaged archive, or one from a newer release, is refused before anything
   );
   await expect(restoreInto(server, file)).rejects.toThrow(/newer release/);
   expect(await readAll(admin)).toEqual(before);
-  expect(readdirSync(join(server.settings.DATA_DIR, 'backups'))).toEqual(['ledger.json']);
+  expect(readdirSync(join(server.settings.DATA_DIR, 'backups'))).toEqual(['ledger.json', 'numbers.json']);
   expect(readdirSync(join(server.settings.DATA_DIR, 'backup-scratch'))).toEqual([]);
 });
 
@@ -141,7 +141,7 @@ test('the commands work beside a running server, except restore', async () => {
   });
   expect(await command(settings, 'backup', 'missing/copy.tar.gz')).toMatchObject({
     code: 1,
-    stderr: expect.stringContaining('ENOENT'),
+    stderr: expect.stringContaining('There is no folder'),
   });
   expect(await command(settings, 'backup', 'copy.tar.gz')).toMatchObject({ code: 0 });
   expect(await command(settings, 'restore', 'copy.tar.gz')).toMatchObject({

@@ -80,7 +80,7 @@ test('a backup that would eat the reserve stops, having pruned all that expired 
   const room = vi.spyOn(space, 'requireRoom').mockRejectedValue(space.diskFull());
   onTestFinished(() => room.mockRestore());
   await expect(backUp(45)).rejects.toMatchObject({ code: 'disk_full' });
-  expect(readdirSync(folder).filter((name) => name !== 'files')).toEqual([
+  expect(readdirSync(folder).filter((name) => !['files', 'numbers.json'].includes(name))).toEqual([
     'ledger.json',
     'my-copy.tar.gz',
     `nightly-${dayOf(3)}.files`,

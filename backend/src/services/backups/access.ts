@@ -1,5 +1,5 @@
 import type { Role } from '@corporate-car/domain/members';
-import { differenceBy, keyBy } from 'es-toolkit';
+import { differenceBy, groupBy, keyBy } from 'es-toolkit';
 import type { Scope } from '../../context';
 import {
   accessOfEveryone,
@@ -24,7 +24,7 @@ const ours = ({ company }: Scope, members: Access[]): Access[] =>
 const restoredMembers = async (scope: Scope): Promise<Access[]> => ours(scope, await accessOfEveryone(scope));
 const byId = (members: Access[]): Partial<Record<string, Access>> => keyBy(members, ({ userId }) => userId);
 
-const assignmentsOf = (members: Access[]): Assignment[] =>
+export const assignmentsOf = (members: Access[]): Assignment[] =>
   members.flatMap(({ userId, vehicleIds }) => vehicleIds.map((vehicleId) => ({ vehicleId, userId })));
 const without = (pairs: Assignment[], others: Assignment[]): Assignment[] =>
   differenceBy(pairs, others, ({ vehicleId, userId }) => vehicleId + userId);
@@ -37,6 +37,15 @@ async function reassign(scope: Scope, leaving: Assignment[], joining: Assignment
   documentsChanged(scope, [...vehicleIds, ...pairs.map(({ userId }) => userId)]);
   mileageChanged(scope, vehicleIds);
   visitsChanged(scope, vehicleIds);
+}
+
+/** Gives those who are still active the cars that an earlier restore took away. */
+export function withCarsSetAside(members: Access[], setAside: Assignment[]): Access[] {
+  const byDriver = groupBy(setAside, ({ userId }) => userId);
+  return members.map((member) => {
+    const cars = member.status === 'active' ? (byDriver[member.userId] ?? []) : [];
+    return { ...member, vehicleIds: [...member.vehicleIds, ...cars.map(({ vehicleId }) => vehicleId)] };
+  });
 }
 
 /** For a company that the replaced data has too. `present` are the members of that data. */

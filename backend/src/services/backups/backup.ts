@@ -1,17 +1,21 @@
 import { createReadStream, existsSync } from 'node:fs';
-import { appendFile, mkdir, readFile, stat, writeFile } from 'node:fs/promises';
+import { appendFile, readFile, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import * as z from 'zod';
+import { placeOfData } from '../../config/config';
 import type { Work } from '../../context';
 import { MIGRATIONS } from '../../db/migrate';
 import { writeArchive, type EntryHandler } from '../../disk/archive';
+import { prepareBackupDir } from '../../disk/backupDisk';
 import { listOf, putInStore, replaceFile, storedFile } from '../../disk/backupFiles';
 import { holdingLock } from '../../disk/lock';
 import { fileNames, mediaFile } from '../../disk/mediaFiles';
 import { requireRoom } from '../../disk/space';
+import { cannotRun, codeOf } from '../../errors';
 import { RELEASE } from '../../paths';
 import { anyCompanyExists } from '../../repositories/companies';
 import { dumpInOneTransaction, dumpInTurns, type Dump } from '../../repositories/dumps';
+import { readLineage } from '../../repositories/lineage';
 import { BACKED_UP_TABLES, sequencePositions } from '../../repositories/snapshots';
 import { inLane } from '../shared/steps';
 import { trySavingLedger } from './ledgerFile';
@@ -25,6 +29,7 @@ export const manifestSchema = z.object({
   format: z.number(),
   release: z.string(),
   createdAt: z.string(),
+  forkedAt: z.string().optional(),
   migrations: z.array(z.string()),
   sequences: z.record(z.string(), z.number()).default({}),
 });
@@ -82,6 +87,7 @@ async function archive(work: Work, file: string, format: number): Promise<void> 
     format,
     release: RELEASE,
     createdAt: work.now.toISOString(),
+    forkedAt: (await readLineage(work)).forkedAt,
     migrations: MIGRATIONS,
     sequences: await sequencePositions(work),
   };
@@ -102,15 +108,31 @@ async function archive(work: Work, file: string, format: number): Promise<void> 
   );
 }
 
+/** For a command, whose operator needs to know which disk it was. */
+const ifFull =
+  (advice: string) =>
+  (error: unknown): never => {
+    throw ['ENOSPC', 'EDQUOT', 'disk_full'].includes(codeOf(error)) ? cannotRun(advice) : error;
+  };
+
 /** One archive with the database as of one moment, and every file that it refers to. */
 export async function writeBackup(work: Work, file: string): Promise<void> {
-  await holdingLock(work.runtime.config.dataDir, 'media', () => archive(work, file, FORMATS.whole));
+  const { config } = work.runtime;
+  if (!(await anyCompanyExists(work))) {
+    throw cannotRun(
+      `${placeOfData(config)} holds no company, so nothing was backed up. Run this in the server’s folder, with its settings.`,
+    );
+  }
+  if (!existsSync(dirname(file))) throw cannotRun(`There is no folder ${dirname(file)}. Create it, or name another.`);
+  await holdingLock(config.dataDir, 'media', () => archive(work, file, FORMATS.whole)).catch(
+    ifFull(`There is no room for ${file}. Free some space, or name another disk.`),
+  );
   await trySavingLedger(work.runtime);
 }
 
 /** A backup that shares its files with the others in its folder. Hold the media lock. */
 export async function shelve(work: Work, file: string): Promise<void> {
-  await mkdir(dirname(file), { recursive: true, mode: 0o700 });
+  await prepareBackupDir(work.runtime.config);
   await archive(work, file, FORMATS.shared);
 }
 
@@ -121,6 +143,10 @@ export async function writeSafetyCopy(work: Work): Promise<string | undefined> {
     join(work.runtime.config.backupDir, `before-restore-${new Date(ms).toISOString().replace(/[:.]/g, '')}.tar.gz`);
   let stamp = work.now.getTime();
   while (existsSync(nameAt(stamp))) stamp += 1;
-  await shelve(work, nameAt(stamp));
+  await shelve(work, nameAt(stamp)).catch(
+    ifFull(
+      `There is no room in ${work.runtime.config.backupDir} to save the present data. Free some space, or set BACKUP_DIR to another disk.`,
+    ),
+  );
   return nameAt(stamp);
 }

@@ -1,8 +1,9 @@
-import { mkdir, readFile } from 'node:fs/promises';
+import { readFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { Mutex } from 'async-mutex';
 import { mergeWith, sortBy, unionBy } from 'es-toolkit';
 import { workOf, type Runtime, type Work } from '../../context';
+import { prepareBackupDir } from '../../disk/backupDisk';
 import { replaceFile } from '../../disk/backupFiles';
 import { holdingLock } from '../../disk/lock';
 import { codeOf } from '../../errors';
@@ -14,6 +15,8 @@ import { sequencePositions, type Positions } from '../../repositories/snapshots'
 import { backupFolders } from './shelf';
 
 const FILE = 'ledger.json';
+/** The sequences alone, since they move with every request, and the ledger of a large company is long. */
+const NUMBERS_FILE = 'numbers.json';
 /** Changes that come together share one write. */
 const GATHER_MS = 1000;
 
@@ -34,6 +37,9 @@ export const readLedger = async (work: Work): Promise<Ledger> => ({
   sequences: await sequencePositions(work),
 });
 
+const furthest = (some: Positions, others: Positions): Positions =>
+  mergeWith({ ...some }, others, (a = 0, b: number) => Math.max(a, b));
+
 /** The newer has the last word on what it knows. So a server that starts empty beside old backups forgets nothing. */
 export function mergeLedgers(older: Ledger | undefined, newer: Ledger): Ledger {
   if (!older) return newer;
@@ -43,65 +49,94 @@ export function mergeLedgers(older: Ledger | undefined, newer: Ledger): Ledger {
     erasures: unionBy(older.erasures, newer.erasures, ({ userId }) => userId),
     places: [...older.places.filter(({ companyId }) => !companies.has(companyId)), ...newer.places],
     members: unionBy(newer.members, older.members, ({ userId }) => userId),
-    sequences: mergeWith({ ...older.sequences }, newer.sequences, (a = 0, b: number) => Math.max(a, b)),
+    sequences: furthest(older.sequences, newer.sequences),
   };
 }
 
 /** A damaged one counts as none. */
-async function ledgerIn(folder: string): Promise<Ledger[]> {
-  try {
-    return [JSON.parse(await readFile(join(folder, FILE), 'utf8')) as Ledger];
-  } catch (error) {
-    if (error instanceof SyntaxError || ['ENOENT', 'ENOTDIR'].includes(codeOf(error))) return [];
-    throw error;
+async function readEach<T>(folders: string[], name: string): Promise<T[]> {
+  const found: T[] = [];
+  for (const folder of folders) {
+    try {
+      found.push(JSON.parse(await readFile(join(folder, name), 'utf8')) as T);
+    } catch (error) {
+      if (!(error instanceof SyntaxError) && !['ENOENT', 'ENOTDIR'].includes(codeOf(error))) throw error;
+    }
   }
+  return found;
 }
 
-export async function loadLedger(folders: string[]): Promise<Ledger | undefined> {
-  const found = (await Promise.all(folders.map(ledgerIn))).flat();
-  return sortBy(found, ['writtenAt']).reduce<Ledger | undefined>(mergeLedgers, undefined);
+export const loadLedger = async (folders: string[]): Promise<Ledger | undefined> =>
+  sortBy(await readEach<Ledger>(folders, FILE), ['writtenAt']).reduce<Ledger | undefined>(mergeLedgers, undefined);
+
+export const loadNumbers = async (folders: string[]): Promise<Positions> =>
+  (await readEach<Positions>(folders, NUMBERS_FILE)).reduce(furthest, {});
+
+async function writeLedger(runtime: Runtime): Promise<void> {
+  const { config } = runtime;
+  const current = await readLedger(workOf(runtime));
+  if (current.members.length === 0) return;
+  await prepareBackupDir(config);
+  const saved = await loadLedger(backupFolders(config));
+  // Even after a clock that ran ahead, this one must count as newer than every copy of the last.
+  if (saved && saved.writtenAt >= current.writtenAt)
+    current.writtenAt = new Date(Date.parse(saved.writtenAt) + 1).toISOString();
+  await replaceFile(join(config.backupDir, FILE), JSON.stringify(mergeLedgers(saved, current)));
 }
 
-const writers = new WeakMap<Runtime, { turn: Mutex; due?: NodeJS.Timeout }>();
+async function writeNumbers(runtime: Runtime): Promise<void> {
+  const { config } = runtime;
+  await prepareBackupDir(config);
+  const positions = furthest(await loadNumbers([config.backupDir]), await sequencePositions(workOf(runtime)));
+  await replaceFile(join(config.backupDir, NUMBERS_FILE), JSON.stringify(positions));
+}
 
-function writerOf(runtime: Runtime): { turn: Mutex; due?: NodeJS.Timeout } {
-  const writer = writers.get(runtime) ?? { turn: new Mutex() };
+type Write = (runtime: Runtime) => Promise<void>;
+interface Writer {
+  turn: Mutex;
+  due: Map<Write, NodeJS.Timeout>;
+}
+const writers = new WeakMap<Runtime, Writer>();
+
+function writerOf(runtime: Runtime): Writer {
+  const writer = writers.get(runtime) ?? { turn: new Mutex(), due: new Map() };
   writers.set(runtime, writer);
   return writer;
 }
 
-/** Brings the ledger beside the backups up to the database. */
-export function saveLedger(runtime: Runtime): Promise<void> {
-  const { config } = runtime;
-  const writer = writerOf(runtime);
-  clearTimeout(writer.due);
-  writer.due = undefined;
-  return writer.turn.runExclusive(() =>
-    holdingLock(config.dataDir, 'ledger', async () => {
-      const current = await readLedger(workOf(runtime));
-      if (current.members.length === 0) return;
-      const merged = mergeLedgers(await loadLedger(backupFolders(config)), current);
-      await mkdir(config.backupDir, { recursive: true, mode: 0o700 });
-      await replaceFile(join(config.backupDir, FILE), JSON.stringify(merged));
-    }),
-  );
+function save(runtime: Runtime, write: Write): Promise<void> {
+  const { turn, due } = writerOf(runtime);
+  clearTimeout(due.get(write));
+  due.delete(write);
+  return turn.runExclusive(() => holdingLock(runtime.config.dataDir, 'ledger', () => write(runtime)));
 }
 
 /** The backup job tries again, and it is that job's failure that the admins hear of. */
-export const trySavingLedger = (runtime: Runtime): Promise<void> =>
-  saveLedger(runtime).catch((error: unknown) =>
+const trySaving = (runtime: Runtime, write: Write): Promise<void> =>
+  save(runtime, write).catch((error: unknown) =>
     logFailure(runtime.config, 'The ledger waits for the backup job', error),
   );
 
-/** Call when a member is erased, or loses any access. */
-export function ledgerChanged({ db, runtime }: Work): void {
+function saveSoon({ db, runtime }: Work, write: Write): void {
   db.afterCommit(() => {
-    writerOf(runtime).due ??= setTimeout(() => void trySavingLedger(runtime), GATHER_MS).unref();
+    const { due } = writerOf(runtime);
+    if (!due.has(write)) due.set(write, setTimeout(() => void trySaving(runtime, write), GATHER_MS).unref());
   });
 }
 
+/** Brings the ledger beside the backups up to the database. */
+export const saveLedger = (runtime: Runtime): Promise<void> => save(runtime, writeLedger);
+export const trySavingLedger = (runtime: Runtime): Promise<void> => trySaving(runtime, writeLedger);
+
+/** Call when a member is erased, or loses any access. */
+export const ledgerChanged = (work: Work): void => saveSoon(work, writeLedger);
+
+/** Call when a number is given out that people will quote. */
+export const numberTaken = (work: Work): void => saveSoon(work, writeNumbers);
+
 /** Call before the database closes. */
-export function settleLedger(runtime: Runtime): Promise<void> {
+export async function settleLedger(runtime: Runtime): Promise<void> {
   const { due, turn } = writerOf(runtime);
-  return due ? trySavingLedger(runtime) : turn.waitForUnlock();
+  for (const write of [...due.keys()]) await trySaving(runtime, write);
+  await turn.waitForUnlock();
 }

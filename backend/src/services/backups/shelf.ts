@@ -48,5 +48,5 @@ export const scratchFolder = ({ dataDir }: Config): string => join(dataDir, 'bac
 export async function withScratch<T>(config: Config, use: (folder: string) => Promise<T>): Promise<T> {
   await mkdir(scratchFolder(config), { recursive: true, mode: 0o700 });
   const folder = await mkdtemp(join(scratchFolder(config), 'run-'));
-  return use(folder).finally(() => rm(folder, { recursive: true, force: true }));
+  return use(folder).finally(() => rm(folder, { recursive: true, force: true, maxRetries: 3 }));
 }

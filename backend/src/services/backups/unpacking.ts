@@ -1,5 +1,5 @@
 import { existsSync } from 'node:fs';
-import { mkdir, readdir, readFile, writeFile } from 'node:fs/promises';
+import { mkdir, readdir, readFile, stat, writeFile } from 'node:fs/promises';
 import { basename, dirname, join } from 'node:path';
 import type { Work } from '../../context';
 import { requireKnownMigrations } from '../../db/migrate';
@@ -57,7 +57,11 @@ async function fetchSharedFiles({ runtime: { config } }: Work, file: string, scr
 
 /** Checks a backup, and lays it out in the folders `tables` and `media` of `scratch`. */
 export async function unpack(work: Work, file: string, scratch: string): Promise<Manifest & { lostFiles: number }> {
+  if (!existsSync(file) || (await stat(file)).isDirectory())
+    throw cannotRun(`There is no file ${file}. Name a backup’s .tar.gz file. Nothing was changed.`);
   const manifest = await extract(file, scratch);
+  if (!(await readdir(join(scratch, 'tables'))).some((name) => name.endsWith('-companies.json')))
+    throw cannotRun(`${file} holds no company. Choose another backup. Nothing was changed.`);
   return {
     ...manifest,
     lostFiles: manifest.format === FORMATS.shared ? await fetchSharedFiles(work, file, scratch) : 0,

@@ -14,6 +14,7 @@ import { findDocument } from '../../repositories/documents';
 import { findRequest, insertRequest, serviceRequests, type StoredRequest } from '../../repositories/serviceRequests';
 import { appendStep, deleteTimeline } from '../../repositories/timeline';
 import { findVehicle } from '../../repositories/vehicles';
+import { numberTaken } from '../backups/ledgerFile';
 import { requirePlansOf } from '../maintenance/completions';
 import { mileageChanged } from '../maintenance/mileage';
 import { releaseReading, setReading } from '../maintenance/readings';
@@ -82,6 +83,7 @@ export const createRequest: Service<typeof api.create> = (context, input) =>
       planIds: unique(planIds),
       photoPaths: unique(photoPaths),
     });
+    numberTaken(context);
     const { id: vehicleId, odometerKm: standsAt } = vehicle;
     await setReading(context, { recordId: id, vehicleId, km: input.odometerKm, takenAt, standsAt });
     linksChanged(context, request);
