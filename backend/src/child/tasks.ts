@@ -4,7 +4,10 @@ import { readSheet } from '../csv/sheet';
  * What the child process can do. A task takes and gives plain data or bytes, and may throw a `Refusal`. One that needs
  * a large library loads it with `import()`, so that the others start without it.
  */
-export const TASKS = { readSheet };
+export const TASKS = {
+  readSheet,
+  shrinkPhoto: async (bytes: Buffer) => (await import('../services/media/shrinking')).shrinkPhoto(bytes),
+};
 
 export type Tasks = typeof TASKS;
 

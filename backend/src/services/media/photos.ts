@@ -1,7 +1,9 @@
-import { MAX_PHOTO_BYTES, MAX_PHOTO_SIDE } from '@corporate-car/domain/media';
+import { MAX_PHOTO_BYTES } from '@corporate-car/domain/media';
 import { Semaphore } from 'async-mutex';
-import sharp, { type Metadata } from 'sharp';
-import { Refusal, tooLarge, unsupported } from '../../errors';
+import type { Metadata } from 'sharp';
+import { inChild } from '../../child/run';
+import { Refusal, tooLarge } from '../../errors';
+import { describePhoto, shrinkPhoto, type Shrunk } from './shrinking';
 
 const MAX_PIXELS = 50_000_000;
 /** What a progressive JPEG of that size needs, as cameras and editors save it. */
@@ -10,17 +12,6 @@ const MAX_BYTES_HELD = 3 * MAX_PIXELS;
 const LARGE_PIXELS = 4_000_000;
 /** Each holds its upload in memory while it waits. */
 const MOST_LARGE_WAITING = 40;
-const THUMB_SIDE = 320;
-
-type Shrunk = [full: Buffer, thumb: Buffer];
-
-sharp.cache(false);
-sharp.block({ operation: ['VipsForeignLoad'] });
-sharp.unblock({ operation: ['VipsForeignLoadJpegBuffer', 'VipsForeignLoadPngBuffer', 'VipsForeignLoadWebpBuffer'] });
-
-const refuse = (): never => {
-  throw unsupported('This file is not a whole JPEG, PNG, WebP or PDF. Take the photo again, or save it as JPEG.');
-};
 
 /** A progressive or interlaced picture cannot be read strip by strip. A JPEG's decoder keeps two bytes for each sample. */
 function bytesHeld({ isProgressive, format, width, height, channels, depth, chromaSubsampling }: Metadata): number {
@@ -29,41 +20,27 @@ function bytesHeld({ isProgressive, format, width, height, channels, depth, chro
   return format === 'jpeg' || depth === 'ushort' ? 2 * samples : samples;
 }
 
-const jpeg = (bytes: Buffer, side: number): Promise<Buffer> =>
-  sharp(bytes, { failOn: 'error' })
-    .autoOrient()
-    .resize(side, side, { fit: 'inside', withoutEnlargement: true })
-    .flatten({ background: 'white' })
-    // Optimised coding would save up to a tenth, but buffers the whole picture, and each thread keeps that memory.
-    .jpeg({ quality: 80, optimiseCoding: false })
-    .toBuffer();
-
-async function shrink(bytes: Buffer): Promise<Shrunk> {
-  const full = await jpeg(bytes, MAX_PHOTO_SIDE).catch(refuse);
-  return [full, await jpeg(full, THUMB_SIDE)];
-}
-
 // Small photos, an accident's among them, never wait for large ones.
 const [small, large] = [new Semaphore(2), new Semaphore(1)];
 let largeWaiting = 0;
 
-/** One at a time, the smallest first. */
+/** One at a time, the smallest first, in a process that gives its memory back. */
 async function shrinkInTurn(bytes: Buffer, pixels: number): Promise<Shrunk> {
   if (largeWaiting >= MOST_LARGE_WAITING)
     throw new Refusal(429, 'too_many_requests', 'Many large photos are waiting. Make it smaller, or try again soon.');
   largeWaiting += 1;
-  return large.runExclusive(() => shrink(bytes), 1, -pixels).finally(() => (largeWaiting -= 1));
+  return large.runExclusive(() => inChild('shrinkPhoto', bytes), 1, -pixels).finally(() => (largeWaiting -= 1));
 }
 
 /** An upright JPEG with no metadata, and its thumbnail. */
 export async function preparePhoto(bytes: Buffer): Promise<Shrunk> {
   if (bytes.length > MAX_PHOTO_BYTES) throw tooLarge('A photo can be at most 2 MB. Make it smaller and try again.');
-  const metadata = await sharp(bytes, { limitInputPixels: false }).metadata().catch(refuse);
+  const metadata = await describePhoto(bytes);
   const pixels = metadata.width * metadata.height;
   if (pixels > MAX_PIXELS) throw tooLarge('A photo can have at most 50 megapixels. Make it smaller and try again.');
   if (bytesHeld(metadata) > MAX_BYTES_HELD)
     throw tooLarge(
       'This photo takes too much memory to read. Make it smaller, or save it as a plain JPEG, not progressive.',
     );
-  return pixels > LARGE_PIXELS ? shrinkInTurn(bytes, pixels) : small.runExclusive(() => shrink(bytes));
+  return pixels > LARGE_PIXELS ? shrinkInTurn(bytes, pixels) : small.runExclusive(() => shrinkPhoto(bytes));
 }
