@@ -10,6 +10,8 @@ const SETTINGS = [
   'fsync=on',
   'wal_sync_method=fsync',
   'shared_buffers=48MB',
+  // A search index files its new entries all at once, and everybody waits meanwhile: half a second at the default 4 MB.
+  'gin_pending_list_limit=256kB',
   // Otherwise each checkpoint writes a new file for them, and panics if the disk is full.
   'max_active_replication_origins=0',
   ...LOG_SETTINGS,
