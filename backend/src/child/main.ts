@@ -4,8 +4,9 @@ import { TASKS, type Order, type Reply } from './tasks';
 
 async function carryOut({ task, input, timeoutMs }: Order): Promise<Reply> {
   try {
+    const run = await TASKS[task]();
     // The server kills a child that takes too long. This limit ends one that is busy when its server is killed.
-    const output: unknown = await runInNewContext('run(input)', { run: TASKS[task], input }, { timeout: timeoutMs });
+    const output: unknown = await runInNewContext('run(input)', { run, input }, { timeout: timeoutMs });
     return { output, bytesHeld: process.memoryUsage.rss() };
   } catch (error) {
     if (codeOf(error) === 'ERR_SCRIPT_EXECUTION_TIMEOUT') process.exit(1);

@@ -1,15 +1,13 @@
-import { readSheet } from '../csv/sheet';
-
 /**
- * What the child process can do. A task takes and gives plain data or bytes, and may throw a `Refusal`. One that needs
- * a large library loads it with `import()`, so that the others start without it.
+ * What the child process can do. A task takes and gives plain data or bytes, and may throw a `Refusal`. Each is loaded
+ * when it is first asked for, so that none carries the others' libraries in its memory.
  */
 export const TASKS = {
-  readSheet,
-  shrinkPhoto: async (bytes: Buffer) => (await import('../services/media/shrinking')).shrinkPhoto(bytes),
+  readSheet: async () => (await import('../csv/sheet')).readSheet,
+  shrinkPhoto: async () => (await import('../services/media/shrinking')).shrinkPhoto,
 };
 
-export type Tasks = typeof TASKS;
+export type Tasks = { [Name in keyof typeof TASKS]: Awaited<ReturnType<(typeof TASKS)[Name]>> };
 
 export interface Order {
   task: keyof Tasks;
