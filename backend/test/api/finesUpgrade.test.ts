@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { raw } from 'sql-template-tag';
 import { expect, test } from 'vitest';
 import { atomically } from '../../src/context';
-import { promoteStaging, STAGING_SCHEMA, useStaging } from '../../src/repositories/snapshots';
+import { STAGING_SCHEMA, swappingInStaging, useStaging } from '../../src/repositories/snapshots';
 import { catchUp } from '../../src/services/catchUp';
 import { ownServer } from '../support/server';
 
@@ -51,7 +51,7 @@ test('an upgrade ends the dispute of a fine that changed hands, and withdraws th
     await inside.db.run(raw(ROWS_OF_THE_FIRST_RELEASE));
   });
   await work.runtime.database.migrate(STAGING_SCHEMA);
-  await atomically(work, promoteStaging);
+  await atomically(work, (inside) => swappingInStaging(inside, async () => {}));
   await catchUp(work);
 
   const column = (text) => work.db.column(raw(text));

@@ -1,6 +1,7 @@
 import { toldSchema } from '@corporate-car/domain/told';
 import sharp from 'sharp';
 import { expect, onTestFinished } from 'vitest';
+import { GREAT_JUMP_MS } from '../../src/clock';
 import { ROUTES } from '../../src/routes';
 
 export const PASSWORD = 'a long password';
@@ -45,10 +46,11 @@ export class Client {
     });
   }
 
-  /** Signs in again when the test's clock has outrun the token. */
+  /** Signs in again when the test's clock has outrun the token, or has been put far back. */
   async keepSignedIn() {
-    const { exp } = JSON.parse(Buffer.from(this.session.accessToken.split('.')[1], 'base64url').toString());
-    if (exp * 1000 > (this.server.now ?? new Date()).getTime()) return;
+    const { exp, iat } = JSON.parse(Buffer.from(this.session.accessToken.split('.')[1], 'base64url').toString());
+    const now = (this.server.now ?? new Date()).getTime();
+    if (now < exp * 1000 && now >= iat * 1000 - GREAT_JUMP_MS) return;
     const answer = await new Client(this.server).send('POST', '/auth/login', { email: this.email, password: PASSWORD });
     if (answer.status === 200) this.session = answer.body;
   }
