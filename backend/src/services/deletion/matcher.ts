@@ -1,7 +1,7 @@
 import { DELETED_USER } from '@corporate-car/domain/deletionRequests';
-import { sortBy } from 'es-toolkit';
+import { once, sortBy } from 'es-toolkit';
 import type { Person } from '../../repositories/erasure';
-import { emailAddress, fullName, inflected, LINKS, phoneNumber, spelled, wholeWords, wordsOf } from './patterns';
+import { emailAddress, fullName, inflected, LINKS, phoneNumber, plain, spelled, wholeWords, wordsOf } from './patterns';
 
 export interface Span {
   start: number;
@@ -41,6 +41,20 @@ export function sievesFor({ email, names, phones }: Person): { any: string; whol
   return { any: [...whole, ...parts].join('|'), whole: whole.join('|') };
 }
 
+/** Thousands may share a word with the person, and a pattern is slow to compile. So only likely names get one. */
+function fullNameFinder(names: string[]): (text: string) => Span[] {
+  const all = severalWords(names).map((words) => ({
+    plainWords: words.map(plain),
+    pattern: once(() => wholeWords(fullName(words))),
+  }));
+  return (text) => {
+    const plainText = plain(text);
+    return all
+      .filter(({ plainWords }) => plainWords.every((word) => plainText.includes(word)))
+      .flatMap(({ pattern }) => spansOf(text, pattern()));
+  };
+}
+
 /** "Anna Maria" is one mention of Anna Maria Roth, not two. */
 function joinNeighbours(text: string, matches: Match[]): Match[] {
   const joined: Match[] = [];
@@ -68,15 +82,15 @@ export function matcherFor({ email, names, phones }: Person, otherNames: string[
     }));
   const singleWords = names.flatMap(tellingWords).map((word) => wholeWords(spelled(word)));
   const inflections = names.flatMap(tellingWords).map(inflected);
-  const colleagues = severalWords(otherNames).map((words) => wholeWords(fullName(words)));
+  const colleaguesIn = fullNameFinder(otherNames);
   const struck = new RegExp(DELETED_USER, 'g');
 
   return (text, own) => {
     const matches = spansOf(text, address).map((span) => ({ ...span, certain: true, suggested: true }));
     const untouchable = [LINKS, struck].flatMap((pattern) => spansOf(text, pattern));
-    const named = colleagues.flatMap((pattern) => spansOf(text, pattern));
+    const named = once(() => colleaguesIn(text));
     const inColleaguesName = (span: Span): boolean =>
-      named.some((name) => overlap(name, span) && name.end - name.start > span.end - span.start);
+      named().some((name) => overlap(name, span) && name.end - name.start > span.end - span.start);
 
     /** Earlier matches go before later ones that overlap them. */
     function add(pattern: RegExp, when: (words: string) => boolean, certain: boolean, suggested = false): void {

@@ -34,6 +34,10 @@ export function isWordEdge(text: string, position: number): boolean {
 
 export const wordsOf = (name: string): string[] => name.match(/[\p{L}\p{N}][\p{L}\p{M}\p{N}'’]*/gu) ?? [];
 
+/** The same for every way of writing a text that `spelled` takes: without letter case, accents or curly apostrophes. */
+export const plain = (text: string): string =>
+  text.toLowerCase().toUpperCase().normalize('NFD').replace(/\p{M}/gu, '').replaceAll('’', "'");
+
 /** With a prefix or a short ending, as grammar gives a name in "Annas" or "Петрову". */
 export const inflected = (word: string): RegExp =>
   wholeWords(`${PREFIX}?${spelled(word)}${word.length < LEAST_INFLECTED_LENGTH ? '' : ENDING}`);
