@@ -35,7 +35,8 @@ export function insertNotifications(
 ): Promise<(Addressee & { count: number })[]> {
   return db.rows(sql`
     WITH addressed AS (
-      SELECT n.*, u.id AS user_id, u.display_name, u.status
+      SELECT n.category, n.title, n.body, n."refPath", n.urgent, n."groupKey", n.key, n.premise, n."aboutUserId",
+        u.id AS user_id, u.display_name, u.status
       FROM json_to_recordset(${JSON.stringify(notices)}) AS n (
           category text, title text, body text, "refPath" text, urgent boolean, "groupKey" text, key text, premise text,
           "aboutUserId" uuid, "exceptUserId" uuid, roles text[], "vehicleIds" uuid[], "userIds" uuid[]),
