@@ -1,5 +1,4 @@
-export const unique = <T>(items: Iterable<T>): T[] => [...new Set(items)];
-
+/** Unlike es-toolkit's, it gives a Map, whose groups keep their order and are known not to be empty. */
 export function groupBy<T, K>(items: T[], keyOf: (item: T) => K): Map<K, [T, ...T[]]> {
   const groups = new Map<K, [T, ...T[]]>();
   for (const item of items) {
@@ -9,8 +8,4 @@ export function groupBy<T, K>(items: T[], keyOf: (item: T) => K): Map<K, [T, ...
     else groups.set(key, [item]);
   }
   return groups;
-}
-
-export function chunks<T>(items: T[], size: number): T[][] {
-  return Array.from({ length: Math.ceil(items.length / size) }, (_, at) => items.slice(at * size, (at + 1) * size));
 }

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { chunks } from '@corporate-car/domain/lists';
+import { chunk } from 'es-toolkit';
 import pg from 'pg';
 import type { Bus, Signal } from './bus';
 
@@ -63,7 +63,7 @@ export async function startRelay(connectionString: string, bus: Bus): Promise<()
 
   await connect();
   bus.forward = (channels, signal) =>
-    chunks(channels, CHANNELS_PER_NOTIFY).forEach((some) => post([origin, some, signal]));
+    chunk(channels, CHANNELS_PER_NOTIFY).forEach((some) => post([origin, some, signal]));
   const heartbeat = setInterval(flush, HEARTBEAT_MS);
   return async () => {
     stopped = true;

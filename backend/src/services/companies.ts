@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import type { accountEndpoints } from '@corporate-car/domain/accounts';
 import type { companyEndpoints as api } from '@corporate-car/domain/companies';
-import { unique } from '@corporate-car/domain/lists';
 import { EVERYONE, FLEET } from '@corporate-car/domain/members';
+import { uniq } from 'es-toolkit';
 import { scopeOf, type Scope, type Work } from '../context';
 import { conflict, invalid, Refusal } from '../errors';
 import { deleteFirstSetupCodes, takeCode } from '../repositories/accessCodes';
@@ -61,8 +61,8 @@ async function requireNoAmounts(scope: Scope): Promise<void> {
 export const changeSettings: Service<typeof api.update> = async (context, input) => {
   const changes = differences(context.company, {
     ...input,
-    requiredVehicleDocuments: input.requiredVehicleDocuments && unique(input.requiredVehicleDocuments),
-    requiredDriverDocuments: input.requiredDriverDocuments && unique(input.requiredDriverDocuments),
+    requiredVehicleDocuments: input.requiredVehicleDocuments && uniq(input.requiredVehicleDocuments),
+    requiredDriverDocuments: input.requiredDriverDocuments && uniq(input.requiredDriverDocuments),
   });
   if (Object.keys(changes).length === 0) return context.company;
   const minorDigits = changes.currency ? minorDigitsOf(changes.currency) : undefined;

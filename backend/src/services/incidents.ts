@@ -7,9 +7,9 @@ import {
   type Incident,
   type incidentEndpoints as api,
 } from '@corporate-car/domain/incidents';
-import { unique } from '@corporate-car/domain/lists';
 import { isManager, MANAGERS } from '@corporate-car/domain/members';
 import { sentenceCase, shortened } from '@corporate-car/domain/words';
+import { uniq } from 'es-toolkit';
 import type { Context } from '../context';
 import { conflict, forbidden, invalid, requireVersion } from '../errors';
 import { findIncident, incidents } from '../repositories/incidents';
@@ -86,7 +86,7 @@ export const reportIncident: Service<typeof api.create> = (context, { clientId, 
       ...(await nameDriver(context, input.driverId ?? context.actor.id)),
       id,
       occurredAt: input.occurredAt && readPastInstant(context, 'occurredAt', input.occurredAt),
-      photoPaths: unique(photoPaths),
+      photoPaths: uniq(photoPaths),
       locationText: input.locationText || null,
       otherParty: input.otherParty || null,
     });
@@ -103,7 +103,7 @@ export const correctIncident: Service<typeof api.correct> = async (context, { id
     ...input,
     driverId: driverId === null ? context.actor.id : driverId,
     occurredAt: input.occurredAt && readPastInstant(context, 'occurredAt', input.occurredAt, before.createdAt),
-    photoPaths: input.photoPaths && unique(input.photoPaths),
+    photoPaths: input.photoPaths && uniq(input.photoPaths),
     locationText: input.locationText === '' ? null : input.locationText,
     otherParty: input.otherParty === '' ? null : input.otherParty,
   });

@@ -1,4 +1,3 @@
-import { unique } from '@corporate-car/domain/lists';
 import {
   describeOpenWork,
   plateWithoutSpaces,
@@ -7,6 +6,7 @@ import {
   type vehicleInput,
   type VehicleUse,
 } from '@corporate-car/domain/vehicles';
+import { uniq } from 'es-toolkit';
 import type * as z from 'zod';
 import type { Context } from '../context';
 import { conflict, invalid, requireVersion } from '../errors';
@@ -40,10 +40,8 @@ export const getVehicle = access.get;
 export type NewVehicle = z.output<typeof vehicleInput> & { id: string };
 
 export async function addVehicles(context: Context, added: NewVehicle[]): Promise<void> {
-  const pairs = added.flatMap(({ id, driverIds = [] }) =>
-    unique(driverIds).map((userId) => ({ vehicleId: id, userId })),
-  );
-  const driverIds = unique(pairs.map((pair) => pair.userId));
+  const pairs = added.flatMap(({ id, driverIds = [] }) => uniq(driverIds).map((userId) => ({ vehicleId: id, userId })));
+  const driverIds = uniq(pairs.map((pair) => pair.userId));
   await requireAssignable(context, 'driverIds', driverIds);
   await vehicles.insertMany(
     context,
@@ -67,7 +65,7 @@ export const createVehicle: Service<typeof api.create> = (context, { clientId, .
 
 /** Gives the vehicle exactly these drivers, and brings what depends on it up to date. */
 async function assign(context: Context, { id, driverIds: before }: Vehicle, after: string[]): Promise<void> {
-  const joining = unique(after).filter((userId) => !before.includes(userId));
+  const joining = uniq(after).filter((userId) => !before.includes(userId));
   const leaving = before.filter((userId) => !after.includes(userId));
   await requireAssignable(context, 'driverIds', joining);
   await insertAssignments(

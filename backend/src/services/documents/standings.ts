@@ -1,9 +1,8 @@
 import { addMonths } from '@corporate-car/domain/dates';
-import { chunks } from '@corporate-car/domain/lists';
 import { linkTerms } from '@corporate-car/domain/renewals';
 import { assess, COVER_STATES, type FiledTerm, type overviewEndpoint } from '@corporate-car/domain/standings';
 import { isWatched } from '@corporate-car/domain/validity';
-import { difference, isEqual } from 'es-toolkit';
+import { chunk, difference, isEqual } from 'es-toolkit';
 import { scopeOf, type Context, type Scope } from '../../context';
 import { currentCompany } from '../../repositories/companies';
 import { countExpiriesByMonth } from '../../repositories/documents';
@@ -84,7 +83,7 @@ async function workOutOwners(outer: Scope, ids: string[]): Promise<void> {
  * which are watched, how each owner stands, and which reminders still apply.
  */
 export const documentsChanged = consequence(async (scope, ownerIds) => {
-  for (const ids of chunks(ownerIds.toSorted(), OWNERS_AT_ONCE)) await workOutOwners(scope, ids);
+  for (const ids of chunk(ownerIds.toSorted(), OWNERS_AT_ONCE)) await workOutOwners(scope, ids);
 });
 
 /**

@@ -10,8 +10,7 @@ import {
   type DocumentType,
 } from '@corporate-car/domain/documents';
 import { MAX_DOCUMENTS_PER_OWNER } from '@corporate-car/domain/imports';
-import { unique } from '@corporate-car/domain/lists';
-import { countBy } from 'es-toolkit';
+import { countBy, uniq } from 'es-toolkit';
 import { bareWord } from '../../csv/table';
 import { invalid, validated } from '../../errors';
 import { documents, documentsOf, type DocumentRow } from '../../repositories/documents';
@@ -59,7 +58,7 @@ export const documentImporter: Importer<'documents', Item> = {
   prepare: async (context, column, claims) => {
     const plates = await platesAmong(context, column('plate'));
     const drivers = await driversAmong(context, 'driverEmail', column('driverEmail'));
-    const vehicleIds = unique(column('plate')).flatMap((plate) => plates.find(plate)?.id ?? []);
+    const vehicleIds = uniq(column('plate')).flatMap((plate) => plates.find(plate)?.id ?? []);
     // What earlier steps saved counts as part of the file, so that where a step ends changes nothing.
     const filed = (await documentsOf(context, [...vehicleIds, ...drivers.ids])).filter(
       (each) => !claims.get(identityOf(each)),

@@ -1,7 +1,7 @@
-import { unique } from '@corporate-car/domain/lists';
 import { FLEET, type Member } from '@corporate-car/domain/members';
 import { plateAsTyped, plateWithoutSpaces } from '@corporate-car/domain/vehicles';
 import { shortened } from '@corporate-car/domain/words';
+import { uniq } from 'es-toolkit';
 import type { Context } from '../../context';
 import { invalid } from '../../errors';
 import { accountsByEmail } from '../../repositories/members';
@@ -45,7 +45,7 @@ export async function platesAmong(
   typed: string[],
   which?: 'even archived',
 ): Promise<Plates<VehicleBrief>> {
-  const vehicles = await holdVehiclesWithPlates(context, unique(typed.map(plateWithoutSpaces)));
+  const vehicles = await holdVehiclesWithPlates(context, uniq(typed.map(plateWithoutSpaces)));
   return new Plates(vehicles.filter((vehicle) => which || !vehicle.archived));
 }
 
@@ -58,7 +58,7 @@ interface Drivers {
 }
 
 export async function driversAmong(context: Context, field: string, emails: string[]): Promise<Drivers> {
-  const accounts = await accountsByEmail(context, unique(emails.map((email) => email.toLowerCase())));
+  const accounts = await accountsByEmail(context, uniq(emails.map((email) => email.toLowerCase())));
   const drivers = accounts.filter(
     ({ companyId, status, role }) => companyId === context.company.id && status !== 'removed' && FLEET.includes(role),
   );

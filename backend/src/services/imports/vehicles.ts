@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import * as field from '@corporate-car/domain/fields';
-import { unique } from '@corporate-car/domain/lists';
 import {
   MAX_DRIVERS_PER_VEHICLE,
   plateAsTyped,
@@ -8,6 +7,7 @@ import {
   vehicleInput,
 } from '@corporate-car/domain/vehicles';
 import { kilometres } from '@corporate-car/domain/words';
+import { uniq } from 'es-toolkit';
 import * as z from 'zod';
 import { readWholeNumber } from '../../csv/numbers';
 import { requireValid, validated } from '../../errors';
@@ -59,7 +59,7 @@ export const vehicleImporter: Importer<'vehicles', z.output<typeof rowSchema>> =
           ...vehicle.driverEmails,
         ].join(' · '),
       save: async (vehicles) => {
-        const newcomers = unique(vehicles.flatMap((vehicle) => vehicle.driverEmails)).filter(
+        const newcomers = uniq(vehicles.flatMap((vehicle) => vehicle.driverEmails)).filter(
           (email) => !drivers.find(email),
         );
         const invites = await inviteNewcomers(context, newcomers, 'driver');

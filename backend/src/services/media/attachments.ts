@@ -1,4 +1,4 @@
-import { unique } from '@corporate-car/domain/lists';
+import { uniq } from 'es-toolkit';
 import { workOf, type Context, type Runtime, type Work } from '../../context';
 import { takeLock } from '../../disk/lock';
 import { removeMediaFiles } from '../../disk/mediaFiles';
@@ -17,7 +17,7 @@ import { setPhotos, type PhotoHolder } from '../../repositories/photos';
 
 type Paths = string[] | string | null | undefined;
 
-const listOf = (paths: Paths): string[] => unique([paths ?? []].flat());
+const listOf = (paths: Paths): string[] => uniq([paths ?? []].flat());
 
 /** Removes trashed files from the disk. During a backup they wait for the next upkeep. */
 export async function emptyTrash(runtime: Runtime): Promise<void> {

@@ -1,5 +1,4 @@
 import type { InputOf } from '@corporate-car/domain/endpoint';
-import { unique } from '@corporate-car/domain/lists';
 import { isManager, MANAGERS } from '@corporate-car/domain/members';
 import {
   MAX_REQUEST_PHOTOS,
@@ -7,6 +6,7 @@ import {
   type serviceRequestEndpoints as api,
 } from '@corporate-car/domain/serviceRequests';
 import { shortened } from '@corporate-car/domain/words';
+import { uniq } from 'es-toolkit';
 import type { Context, Scope } from '../../context';
 import { forbidden, invalid } from '../../errors';
 import { keepRemains } from '../../repositories/clientWrites';
@@ -80,8 +80,8 @@ export const createRequest: Service<typeof api.create> = (context, input) =>
       ...fields,
       id,
       driverId,
-      planIds: unique(planIds),
-      photoPaths: unique(photoPaths),
+      planIds: uniq(planIds),
+      photoPaths: uniq(photoPaths),
     });
     numberTaken(context);
     const { id: vehicleId, odometerKm: standsAt } = vehicle;
@@ -106,7 +106,7 @@ export const updateRequest: Service<typeof api.update> = async (
     request = await rebook(context, request, place);
   }
 
-  const set = differences(request, { ...input, photoPaths: input.photoPaths && unique(input.photoPaths) });
+  const set = differences(request, { ...input, photoPaths: input.photoPaths && uniq(input.photoPaths) });
   if (Object.keys(set).length === 0) return detailOf(context, request);
   if (set.preferredDate && set.preferredDate < context.today)
     throw invalid({ preferredDate: 'Choose today or a later day.' });

@@ -1,4 +1,4 @@
-import { unique } from '@corporate-car/domain/lists';
+import { uniq } from 'es-toolkit';
 import type { Context, Scope } from '../../context';
 import { conflict, forbidden, found, invalid, notFound } from '../../errors';
 import { keepRemains } from '../../repositories/clientWrites';
@@ -51,7 +51,7 @@ export async function requireVehicles(
   ids: string[],
   archived?: 'even archived',
 ): Promise<[VehicleBrief, ...VehicleBrief[]]> {
-  const wanted = unique(ids);
+  const wanted = uniq(ids);
   const held = await holdVehicles(context, wanted);
   const [first, ...rest] = held;
   if (!first || held.length < wanted.length) throw notFound('vehicle');
@@ -62,7 +62,7 @@ export async function requireVehicles(
 }
 
 export async function requireAssignable(scope: Scope, field: string, ids: string[]): Promise<void> {
-  if (ids.length > 0 && (await assignableAmong(scope, ids)).length < unique(ids).length) {
+  if (ids.length > 0 && (await assignableAmong(scope, ids)).length < uniq(ids).length) {
     throw invalid({ [field]: 'Choose a current driver or manager of this company.' });
   }
 }

@@ -1,6 +1,6 @@
 import type { Topic } from '@corporate-car/domain/events';
-import { unique } from '@corporate-car/domain/lists';
 import { MANAGERS } from '@corporate-car/domain/members';
+import { uniq } from 'es-toolkit';
 import type { Actor, Scope, Work } from '../../context';
 import type { Signal } from '../../db/bus';
 import {
@@ -14,7 +14,7 @@ import {
 export const userChannel = (userId: string): string => `user:${userId}`;
 
 function channels(companyId: string, { roles = [], vehicleIds = [], userIds = [] }: Audience): string[] {
-  return unique([
+  return uniq([
     ...roles.map((role) => `${role}:${companyId}`),
     ...vehicleIds.map((id) => `vehicle:${id}`),
     ...userIds.map(userChannel),

@@ -5,7 +5,7 @@ import {
   type DocumentType,
   type OwnerType,
 } from '@corporate-car/domain/documents';
-import { unique } from '@corporate-car/domain/lists';
+import { uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { Section } from '../../components/Card';
 import { choicesOf } from '../../components/Chips';
@@ -23,7 +23,7 @@ export function TypeFields({
     <>
       <ChoiceField
         {...field('type', 'Type')}
-        choices={choicesOf(unique([...USUAL_TYPES[ownerType], type]), DOCUMENT_NAMES)}
+        choices={choicesOf(uniq([...USUAL_TYPES[ownerType], type]), DOCUMENT_NAMES)}
       />
       <TextField
         {...field('title', type === 'other' ? 'Title' : 'Title (optional)')}

@@ -2,10 +2,9 @@ import { DEFAULT_DURATION_MIN } from '@corporate-car/domain/booking';
 import { formatDay, wallTime } from '@corporate-car/domain/dates';
 import { MAX_PAGE_SIZE } from '@corporate-car/domain/endpoint';
 import * as field from '@corporate-car/domain/fields';
-import { unique } from '@corporate-car/domain/lists';
 import { serviceRequestEndpoints } from '@corporate-car/domain/serviceRequests';
 import { workshopEndpoints, type Workshop } from '@corporate-car/domain/workshops';
-import { pick } from 'es-toolkit';
+import { pick, uniq } from 'es-toolkit';
 import type { ReactNode } from 'react';
 import { useRead } from '../../../api/reading';
 import { Banner } from '../../../components/Banner';
@@ -70,7 +69,7 @@ function Booking({ request, workshops }: StepProps & { workshops: Workshop[] }):
         {!place.workshopId && <TextField {...form.field('workshop', 'Workshop name')} icon="storefront-outline" />}
         <ChoiceField
           {...form.field('durationMin', 'Duration')}
-          choices={unique([...DURATIONS, place.durationMin]).map((value) => ({
+          choices={uniq([...DURATIONS, place.durationMin]).map((value) => ({
             value,
             label: describeDuration(value),
           }))}
